@@ -1,0 +1,15 @@
+export * as accounts from './accounts/index.js';
+export * as assistant from './assistant/index.js';
+export * as auth from './auth/index.js';
+export * as billing from './billing/index.js';
+export * as budgets from './budgets/index.js';
+export * as categories from './categories/index.js';
+export * as goals from './goals/index.js';
+export * as imports from './imports/index.js';
+export * as invites from './invites/index.js';
+export * as members from './members/index.js';
+export * as rates from './rates/index.js';
+export * as schedules from './schedules/index.js';
+export * as shopping from './shopping/index.js';
+export * as summaries from './summaries/index.js';
+export * as workspaces from './workspaces/index.js';

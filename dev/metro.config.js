@@ -1,0 +1,3 @@
+const { createMetroConfig } = require('../mobile-app/createMetro.config');
+
+module.exports = createMetroConfig(__dirname);
