@@ -1,0 +1,10 @@
+export { isActiveMembership } from './authorizeCaller.js';
+export { defineOperation } from './defineOperation.js';
+export { createDocumentReader, runStoreTransaction, toDocument } from './documentStore.js';
+export { enforceRateLimit } from './enforceRateLimit.js';
+export { createOperationError } from './operationError.js';
+export { parseInput } from './parseInput.js';
+export * from './readableRecords.js';
+export { getServerDate } from './serverDate.js';
+export * from './summaryRequests.js';
+export { writeTransactionRows } from './writeTransactionRows.js';
