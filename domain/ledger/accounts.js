@@ -1,0 +1,48 @@
+import * as v from 'valibot';
+import { getAmountRangeError } from '../money/index.js';
+import {
+  checkFields,
+  currencySchema,
+  idSchema,
+  nameSchema,
+  signedAmountMinorSchema,
+} from '../validation/index.js';
+
+export const ACCOUNT_TYPES = ['bank', 'card', 'cash', 'savings', 'other'];
+export const ACCOUNT_VISIBILITIES = ['household', 'private_amounts'];
+
+export const accountInputSchema = v.pipe(
+  v.object({
+    accountId: idSchema,
+    name: nameSchema,
+    type: v.picklist(ACCOUNT_TYPES, 'validation.selectionRequired'),
+    currency: currencySchema,
+    visibility: v.optional(
+      v.picklist(ACCOUNT_VISIBILITIES, 'validation.selectionRequired'),
+      'household',
+    ),
+    archived: v.optional(v.boolean('validation.valueInvalid'), false),
+    openingBalanceMinor: v.nullish(signedAmountMinorSchema, 0),
+  }),
+  checkFields(({ openingBalanceMinor, currency }) => ({
+    openingBalanceMinor: getAmountRangeError(openingBalanceMinor, {
+      currency,
+      allowNegative: true,
+      allowZero: true,
+    }),
+  })),
+);
+
+export function isPrivateAccount(account) {
+  return account.visibility === 'private_amounts';
+}
+
+/** Tells whether the member `userId` may read the rows, schedules and balance of `account`. */
+export function canReadAccount(account, userId) {
+  return !isPrivateAccount(account) || account.ownerUserId === userId;
+}
+
+/** Returns the undeleted account `accountId` in `accounts`, or `undefined`. */
+export function findAccount(accounts, accountId) {
+  return accounts.find((account) => account.id === accountId && !account.deleted);
+}
