@@ -82,6 +82,19 @@ export const transactionTemplateSchema = createInputSchema(templateEntries);
 /** The rules of a transaction input that need no other document. */
 export const transactionInputSchema = createInputSchema({ ...templateEntries, date: dateSchema });
 
+export function hasSameAccounts(input, otherInput) {
+  return (
+    input.accountId === otherInput.accountId &&
+    (input.toAccountId ?? null) === (otherInput.toAccountId ?? null)
+  );
+}
+
+function getDateError(input, { today, previousInput }) {
+  // A change of account creates new rows, and security rules check the date of every new row.
+  const isStoredDate = input.date === previousInput?.date && hasSameAccounts(input, previousInput);
+  return isStoredDate ? null : getDateRangeError(input.date, today);
+}
+
 function getAccountError(account, { userId, previousInput }) {
   if (!account || (userId && !canReadAccount(account, userId))) {
     return 'validation.accountUnavailable';
@@ -104,8 +117,7 @@ function getContextErrors(input, context) {
     accountId:
       getAccountError(account, context) ??
       (account.currency !== input.currency && 'validation.accountCurrencyMismatch'),
-    date:
-      input.date !== context.previousInput?.date && getDateRangeError(input.date, context.today),
+    date: getDateError(input, context),
     ...(input.type === 'transfer' && getTransferErrors(input, context)),
   };
 }
