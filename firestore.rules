@@ -57,11 +57,12 @@ service cloud.firestore {
     }
 
     // Last write wins by `updatedAt`. An equal value is accepted, so a resend is harmless.
+    // A tombstone accepts only its own resend, so two offline moves of one row cannot both commit.
     function isNextVersion(data, stored) {
       return stored.ownerUserId == data.ownerUserId
         && stored.createdBy == data.createdBy
         && stored.updatedAt <= data.updatedAt
-        && (data.deleted || !stored.deleted);
+        && (!stored.deleted || data.diff(stored).affectedKeys().hasOnly(['syncedAt']));
     }
 
     function isOwnDocument(data) {
@@ -199,15 +200,16 @@ service cloud.firestore {
           }
 
           function isValidAdjustment(row) {
-            return row.amountMinor > -getAmountLimit(row.currency) && hasNoTransferFields(row);
+            return row.type == 'adjustment'
+              && row.amountMinor > -getAmountLimit(row.currency)
+              && hasNoTransferFields(row);
           }
 
           function isValidForType(row) {
             return row.type in ['expense', 'income']
               ? isValidIncomeOrExpense(row)
-              : row.categoryId == null && row.splits == null && (
-                row.type == 'transfer' ? isValidTransfer(row) : row.type == 'adjustment' && isValidAdjustment(row)
-              );
+              : [row.categoryId, row.splits] == [null, null]
+                && (row.type == 'transfer' ? isValidTransfer(row) : isValidAdjustment(row));
           }
 
           // All 24 fields are read by name, so the count leaves no room for an unknown one.
