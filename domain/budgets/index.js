@@ -1,0 +1,4 @@
+export * from './budgetHistory.js';
+export * from './budgetInput.js';
+export * from './budgetProposals.js';
+export * from './budgetStatus.js';

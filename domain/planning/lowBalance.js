@@ -1,0 +1,62 @@
+import { addDays } from '../dates/index.js';
+import { buildTransactionRows, getSignedAmountMinor } from '../ledger/index.js';
+import { listUnresolvedOccurrences } from './occurrences.js';
+
+const LOW_BALANCE_DAYS = 30;
+
+/** Returns the dates of the transactions that `listLowBalanceWarnings` needs on `today`. */
+export function getLowBalanceRange(today) {
+  return { fromDate: addDays(today, 1), toDate: addDays(today, LOW_BALANCE_DAYS) };
+}
+
+/** Nets `rows` by day, in date order. An overdue row counts on `today`. */
+function listDailyChanges(rows, today) {
+  const changesByDate = new Map();
+  for (const row of rows) {
+    const date = row.date < today ? today : row.date;
+    changesByDate.set(date, (changesByDate.get(date) ?? 0) + getSignedAmountMinor(row));
+  }
+  return [...changesByDate].sort(([leftDate], [rightDate]) => (leftDate < rightDate ? -1 : 1));
+}
+
+function findShortfall(currentBalanceMinor, dailyChanges) {
+  let balanceMinor = currentBalanceMinor;
+  let shortfall = null;
+  for (const [date, changeMinor] of dailyChanges) {
+    balanceMinor += changeMinor;
+    if (changeMinor >= 0 || balanceMinor >= 0) continue;
+    shortfall ??= { date, shortfallMinor: -balanceMinor, maxShortfallMinor: 0 };
+    if (-balanceMinor > shortfall.maxShortfallMinor) {
+      shortfall = { ...shortfall, maxShortfallMinor: -balanceMinor, maxShortfallDate: date };
+    }
+  }
+  return shortfall;
+}
+
+/**
+ * Lists the accounts that scheduled items and future-dated `transactions` take below zero in the
+ * next 30 days, soonest first. `balances` maps each readable account's id to today's balance.
+ *
+ * A warning is `{ account, date, shortfallMinor, maxShortfallDate, maxShortfallMinor }`, for the
+ * first and the lowest negative day, in the account's currency.
+ */
+export function listLowBalanceWarnings({ today, accounts, balances, transactions, schedules }) {
+  const { fromDate, toDate } = getLowBalanceRange(today);
+  const futureRows = transactions.filter(
+    (row) => !row.deleted && !row.isOpeningBalance && row.date >= fromDate && row.date <= toDate,
+  );
+  const scheduledRows = listUnresolvedOccurrences(schedules, { toDate, accounts }).flatMap(
+    (occurrence) => buildTransactionRows(occurrence, { id: occurrence.id, accounts }),
+  );
+  const rows = [...futureRows, ...scheduledRows];
+
+  return accounts
+    .filter((account) => account.type !== 'card' && !account.archived && balances.has(account.id))
+    .flatMap((account) => {
+      const accountRows = rows.filter((row) => row.accountId === account.id);
+      const dailyChanges = listDailyChanges(accountRows, today);
+      const shortfall = findShortfall(balances.get(account.id), dailyChanges);
+      return shortfall ? [{ account, ...shortfall }] : [];
+    })
+    .sort((left, right) => left.date.localeCompare(right.date));
+}
