@@ -1,0 +1,2 @@
+export * from './goalProgress.js';
+export * from './goalSchemas.js';

@@ -1,0 +1,111 @@
+import { foldText } from '../ledger/index.js';
+
+const UNPURCHASED_VALUES = { checked: false, removed: false, checkoutId: null, assigneeId: null };
+const DEFAULT_VALUES = {
+  ...UNPURCHASED_VALUES,
+  name: '',
+  qty: 1,
+  estPrice: null,
+  purchaseCount: 0,
+};
+
+/** Equal timestamps fall back to the id and the value, so that every device picks one winner. */
+function isNewerEntry(entry, otherEntry) {
+  if (entry.updatedAt !== otherEntry.updatedAt) return entry.updatedAt > otherEntry.updatedAt;
+  const getTieKey = ({ change, value }) => JSON.stringify([change.id, value]);
+  return getTieKey(entry) > getTieKey(otherEntry);
+}
+
+/** Merges one item's change documents, in any order, by taking the newest value of each field. */
+export function mergeShoppingItem(changes) {
+  const newestEntries = {};
+  for (const change of changes) {
+    for (const [field, { value, updatedAt }] of Object.entries(change.fields)) {
+      const entry = { value, updatedAt, change };
+      if (!newestEntries[field] || isNewerEntry(entry, newestEntries[field])) {
+        newestEntries[field] = entry;
+      }
+    }
+  }
+  const item = { id: changes[0]?.itemId, listId: changes[0]?.listId, ...DEFAULT_VALUES };
+  const updatedAtByField = {};
+  for (const field of Object.keys(newestEntries).sort()) {
+    item[field] = newestEntries[field].value;
+    updatedAtByField[field] = newestEntries[field].updatedAt;
+  }
+  const checkedBy = (item.checked && newestEntries.checked.change.createdBy) || null;
+  return { ...item, checkedBy, updatedAtByField };
+}
+
+/** Returns a Map from item id to that item's change documents. */
+export function groupShoppingChanges(changes) {
+  const changesByItemId = new Map();
+  for (const change of changes) {
+    changesByItemId.set(change.itemId, [...(changesByItemId.get(change.itemId) ?? []), change]);
+  }
+  return changesByItemId;
+}
+
+export const isItemOnList = (item) => !item.removed && !item.checkoutId && item.name !== '';
+
+/** Every addition writes `removed`, so its timestamp is when a listed item was added. */
+export const getItemAddedAt = (item) => item.updatedAtByField.removed ?? 0;
+
+/** Merges every item of `changes`, removed and checked-out ones too, newest addition first. */
+export function mergeShoppingItems(changes) {
+  return [...groupShoppingChanges(changes).values()]
+    .map(mergeShoppingItem)
+    .sort(
+      (left, right) =>
+        getItemAddedAt(right) - getItemAddedAt(left) || (left.id < right.id ? -1 : 1),
+    );
+}
+
+/**
+ * Returns the device's change document for `item` (`{ id, listId }`) with `values` applied.
+ * `changes` holds the known change documents; each timestamp is later than the value it replaces.
+ */
+export function buildShoppingChange(item, values, { changes, deviceId, userId, now }) {
+  const id = `${item.id}_${deviceId}`;
+  const itemChanges = changes.filter(({ itemId }) => itemId === item.id);
+  const previousChange = itemChanges.find((change) => change.id === id);
+  const { updatedAtByField } = mergeShoppingItem(itemChanges);
+  const fields = { ...previousChange?.fields };
+  for (const [field, value] of Object.entries(values)) {
+    fields[field] = { value, updatedAt: Math.max(now, (updatedAtByField[field] ?? 0) + 1) };
+  }
+  return {
+    id,
+    itemId: item.id,
+    listId: item.listId,
+    fields,
+    ownerUserId: userId,
+    createdBy: userId,
+    createdAt: previousChange?.createdAt ?? now,
+    updatedAt: now,
+    deleted: false,
+  };
+}
+
+export function findItemByName(items, name) {
+  const foldedName = foldText(name);
+  return items.find((item) => foldText(item.name) === foldedName);
+}
+
+/**
+ * Returns the change that puts an item on a list. It reuses that list's earlier item of the same
+ * name, which keeps its price and stops weekly shopping from adding documents without bound.
+ * `options` is that of `buildShoppingChange`, plus the merged `items` and an unused `newItemId`.
+ */
+export function buildShoppingAddition({ listId, name, qty, estPrice, assigneeId }, options) {
+  const earlierItems = options.items.filter(
+    (item) => item.listId === listId && !isItemOnList(item),
+  );
+  const item = findItemByName(earlierItems, name) ?? { id: options.newItemId, listId };
+  const optionalValues = { ...(estPrice && { estPrice }), ...(assigneeId && { assigneeId }) };
+  return buildShoppingChange(
+    item,
+    { ...UNPURCHASED_VALUES, name, qty, ...optionalValues },
+    options,
+  );
+}

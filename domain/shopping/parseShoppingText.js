@@ -1,0 +1,29 @@
+const LIST_MARKER = /^(?:[-–—*•·▪◦☐☑✓✔]\s*|\[[ xX]?\]\s*|\d+[.)]\s+)+/;
+const QUANTITY = /^(?:\d+(?:[.,]\d{0,3})?|[.,]\d{1,3})$/;
+const LEADING_QUANTITY = /^(\d[\d.,]*)(?:\s*[x×*])?\s+(.+)$/i;
+const TRAILING_QUANTITY = /^(.+?)\s+[x×*]\s*(\d[\d.,]*)$/i;
+// "500 g flour" is one item of that size, not 500 items.
+const MEASUREMENT_UNIT =
+  /^(?:%|[km]?g|gr|grams?|gram[om]e?s?|kilos?|[mcd]?l|lt|lit(?:er|re|ro)s?|oz|lbs?|γρ|γραμμάρια|κιλ[όά]|λίτρ[οα])\.?\s/i;
+
+/** Reads a quantity with either decimal mark. Other text gives NaN, which the schema rejects. */
+export function parseQuantity(text) {
+  return QUANTITY.test(text.trim()) ? Number(text.replace(',', '.')) : NaN;
+}
+
+function parseShoppingLine(line) {
+  const [, trailingName, trailingQuantity] = line.match(TRAILING_QUANTITY) ?? [];
+  if (trailingName) return { name: trailingName, qty: parseQuantity(trailingQuantity) };
+  const [, leadingQuantity, leadingName] = line.match(LEADING_QUANTITY) ?? [];
+  if (!leadingName || MEASUREMENT_UNIT.test(leadingName)) return { name: line, qty: 1 };
+  return { name: leadingName, qty: parseQuantity(leadingQuantity) };
+}
+
+/** Returns an unvalidated `{ name, qty }` for each non-blank line of typed or pasted `text`. */
+export function parseShoppingText(text) {
+  return text
+    .split(/[\r\n]+/)
+    .map((line) => line.replace(/\s+/g, ' ').trim().replace(LIST_MARKER, ''))
+    .filter(Boolean)
+    .map(parseShoppingLine);
+}
