@@ -1,0 +1,33 @@
+import { StyleSheet, Text } from 'react-native';
+
+import { typography } from '../../constants/theme';
+import { createThemedStyles } from '../../hooks';
+
+const MAX_FONT_SIZE_MULTIPLIER = 1.6;
+
+/**
+ * @param props.variant display, title, heading, subheading, body, bodyStrong, bodySmall, label,
+ *   caption or captionStrong.
+ * @param props.tone default, secondary, muted, primary, income, expense, warning, info or onGradient.
+ * @param props.align 'center' or 'right'.
+ */
+export function AppText({ variant = 'body', tone = 'default', align, style, ...textProps }) {
+  const toneStyles = useToneStyles();
+  return (
+    <Text
+      maxFontSizeMultiplier={MAX_FONT_SIZE_MULTIPLIER}
+      style={[styles[variant], toneStyles[tone], styles[align], style]}
+      {...textProps}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  ...typography,
+  center: { textAlign: 'center' },
+  right: { textAlign: 'right' },
+});
+
+const useToneStyles = createThemedStyles(({ tones }) =>
+  Object.fromEntries(Object.entries(tones).map(([tone, { color }]) => [tone, { color }])),
+);

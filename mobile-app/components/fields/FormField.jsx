@@ -1,0 +1,36 @@
+import { useController } from 'react-hook-form';
+
+import { getErrorMessage } from '../../hooks';
+import { TextField } from './TextField';
+
+/**
+ * Connects a field to react-hook-form, and translates its error code.
+ * @example <FormField control={control} name="amountMinor" component={AmountField} currency="EUR" />
+ * @param props.component TextField by default. It receives the remaining props.
+ * @param props.onChange Called with the new value after the form has it.
+ */
+export function FormField({
+  control,
+  name,
+  component: Field = TextField,
+  onChange,
+  ...fieldProps
+}) {
+  const { field, fieldState } = useController({ control, name });
+
+  function handleChange(value) {
+    field.onChange(value);
+    onChange?.(value);
+  }
+
+  return (
+    <Field
+      ref={field.ref}
+      value={field.value}
+      onChange={handleChange}
+      onBlur={field.onBlur}
+      error={fieldState.error && getErrorMessage(fieldState.error)}
+      {...fieldProps}
+    />
+  );
+}

@@ -1,0 +1,95 @@
+import { useContext } from 'react';
+import { KeyboardAvoidingView, ScrollView, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { spacing } from '../../constants/theme';
+import { TabScreenContext } from '../../context/TabScreenContext';
+import { createThemedStyles, useBottomClearance } from '../../hooks';
+import { OfflineBanner } from '../feedback/OfflineBanner';
+import { ScreenHeader } from './ScreenHeader';
+
+const FOOTER_PADDING = 12;
+
+/**
+ * The frame of every screen: safe areas, header, Offline banner, content and footer.
+ * @param props.title Omit it for a screen without a header.
+ * @param props.leading 'back', 'close', 'menu' or 'none'. The default is 'menu' in a tab, else 'back'.
+ * @param props.onBack Replaces `navigateBack`.
+ * @param props.actions IconButtons at the end of the header.
+ * @param props.scroll True pads the content and separates children by 16 points. False leaves it
+ *   unpadded for a list, which takes its bottom padding from `useBottomClearance`.
+ * @param props.footer Stays above the keyboard, the tab bar and the home bar.
+ */
+export function Screen({
+  title,
+  subtitle,
+  leading,
+  onBack,
+  actions,
+  scroll = true,
+  scrollRef,
+  footer,
+  contentStyle,
+  testID,
+  children,
+}) {
+  const styles = useStyles();
+  const insets = useSafeAreaInsets();
+  const isTabScreen = useContext(TabScreenContext);
+  const bottomClearance = useBottomClearance();
+  const obscuredHeight = bottomClearance - spacing.lg;
+
+  return (
+    <KeyboardAvoidingView
+      behavior="padding"
+      // The keyboard covers the home bar and the tab bar, so their clearance is not added to it.
+      keyboardVerticalOffset={-obscuredHeight}
+      testID={testID}
+      style={[styles.screen, { paddingTop: insets.top }]}
+    >
+      {title != null && (
+        <ScreenHeader
+          title={title}
+          subtitle={subtitle}
+          leading={leading ?? (isTabScreen ? 'menu' : 'back')}
+          onBack={onBack}
+          actions={actions}
+        />
+      )}
+      <OfflineBanner />
+      {scroll ? (
+        <ScrollView
+          ref={scrollRef}
+          keyboardShouldPersistTaps="handled"
+          contentContainerStyle={[
+            styles.content,
+            { paddingBottom: footer ? spacing.md : bottomClearance },
+            contentStyle,
+          ]}
+        >
+          {children}
+        </ScrollView>
+      ) : (
+        <View style={[styles.fixedContent, contentStyle]}>{children}</View>
+      )}
+      {footer && (
+        <View style={[styles.footer, { paddingBottom: obscuredHeight + FOOTER_PADDING }]}>
+          {footer}
+        </View>
+      )}
+    </KeyboardAvoidingView>
+  );
+}
+
+const useStyles = createThemedStyles(({ colors }) => ({
+  screen: { flex: 1, backgroundColor: colors.page },
+  content: { flexGrow: 1, gap: spacing.md, paddingHorizontal: spacing.md, paddingTop: spacing.xs },
+  fixedContent: { flex: 1 },
+  footer: {
+    gap: spacing.sm,
+    paddingHorizontal: spacing.md,
+    paddingTop: FOOTER_PADDING,
+    borderTopWidth: 1,
+    borderTopColor: colors.border,
+  },
+}));

@@ -1,0 +1,15 @@
+export { confirmDiscard, requestConfirmation } from '../context/confirmationStore';
+export { useServices } from '../context/ServicesContext';
+export { getSettings, updateSettings, useSettings } from '../context/settingsStore';
+export { createThemedStyles, useIsMotionReduced, useTheme } from '../context/ThemeContext';
+export { showErrorToast, showToast } from '../context/toastStore';
+export { getErrorMessage, getLanguage, getLocale, useLanguage, useLocale } from '../i18n';
+export { playSelectionHaptic, playSuccessHaptic } from './haptics';
+export { navigateBack } from './navigateBack';
+export { useAppForeground } from './useAppForeground';
+export { useBottomClearance } from './useBottomClearance';
+export { useDiscardGuard } from './useDiscardGuard';
+export { AMOUNT_MASK, useFormatAmount } from './useFormatAmount';
+export { useFormatDate } from './useFormatDate';
+export { useFormatPercent } from './useFormatPercent';
+export { useLayoutWidth } from './useLayoutWidth';

@@ -1,0 +1,23 @@
+import { capitalizeText } from './capitalizeText';
+
+const names = new Map();
+
+/**
+ * Returns the localized name of `currency`, or null if the runtime has none. Hermes has no
+ * Intl.DisplayNames, so the name is taken from a formatted amount.
+ */
+export function getCurrencyName(currency, locale) {
+  const cacheKey = `${locale} ${currency}`;
+  if (!names.has(cacheKey)) {
+    const formatter = new Intl.NumberFormat(locale, {
+      style: 'currency',
+      currency,
+      currencyDisplay: 'name',
+      minimumFractionDigits: 0,
+      maximumFractionDigits: 0,
+    });
+    const name = formatter.format(1).replace('1', '').trim();
+    names.set(cacheKey, name === currency ? null : capitalizeText(name));
+  }
+  return names.get(cacheKey);
+}
