@@ -1,4 +1,4 @@
-import { FieldValue } from 'firebase-admin/firestore';
+import { AggregateField, FieldValue } from 'firebase-admin/firestore';
 import { createOperationError } from './operationError.js';
 
 const MAX_TRANSACTION_ATTEMPTS = 10;
@@ -38,9 +38,10 @@ export function createDocumentReader(firestore, transaction = null) {
     return document;
   }
 
-  /** Excludes tombstones. */
-  async function listDocuments(collectionPath, refineQuery = (query) => query) {
-    return (await runQuery(refineQuery(queryUndeleted(collectionPath)))).docs.map(toDocument);
+  /** Excludes tombstones unless `includeDeleted`. */
+  async function listDocuments(path, refineQuery = (query) => query, { includeDeleted } = {}) {
+    const query = includeDeleted ? firestore.collection(path) : queryUndeleted(path);
+    return (await runQuery(refineQuery(query))).docs.map(toDocument);
   }
 
   /** Excludes tombstones. */
@@ -48,7 +49,13 @@ export function createDocumentReader(firestore, transaction = null) {
     return (await runQuery(refineQuery(queryUndeleted(collectionPath)).count())).data().count;
   }
 
-  return { getDocuments, getDocument, requireDocument, listDocuments, countDocuments };
+  /** Excludes tombstones. */
+  async function sumField(collectionPath, field, refineQuery) {
+    const query = refineQuery(queryUndeleted(collectionPath));
+    return (await runQuery(query.aggregate({ sum: AggregateField.sum(field) }))).data().sum;
+  }
+
+  return { getDocuments, getDocument, requireDocument, listDocuments, countDocuments, sumField };
 }
 
 function createDocumentWriter(enqueueWrite) {

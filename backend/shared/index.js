@@ -5,6 +5,7 @@ export { enforceRateLimit } from './enforceRateLimit.js';
 export { createOperationError } from './operationError.js';
 export { parseInput } from './parseInput.js';
 export * from './readableRecords.js';
+export { runJobs } from './runJobs.js';
 export { getServerDate } from './serverDate.js';
 export * from './summaryRequests.js';
 export { writeTransactionRows } from './writeTransactionRows.js';

@@ -25,11 +25,11 @@ export async function requireReadableAccount({ store, workspaceId, userId }, acc
 }
 
 /**
- * Returns the undeleted rows that the caller may read. Both dates are inclusive, and `refineQuery`
+ * Returns the rows that the caller may read. Both dates are inclusive, and `refineQuery`
  * applies to each account's query.
  */
 export async function listReadableTransactions(context, filter = {}) {
-  const { accountIds, fromDate, toDate, refineQuery = (query) => query } = filter;
+  const { accountIds, fromDate, toDate, includeDeleted, refineQuery = (query) => query } = filter;
 
   function applyFilter(baseQuery) {
     let query = baseQuery;
@@ -42,7 +42,9 @@ export async function listReadableTransactions(context, filter = {}) {
   const rowsByAccount = await Promise.all(
     (await listReadableAccounts(context))
       .filter(({ id }) => !accountIds || accountIds.includes(id))
-      .map(({ id }) => store.listDocuments(getTransactionsPath(workspaceId, id), applyFilter)),
+      .map(({ id }) =>
+        store.listDocuments(getTransactionsPath(workspaceId, id), applyFilter, { includeDeleted }),
+      ),
   );
   return rowsByAccount.flat();
 }

@@ -1,8 +1,6 @@
-import { getSummaryRequestPath } from '@kinpurse/domain';
+import { getSummaryRequestPath, isPrivateAccount } from '@kinpurse/domain';
 import { FieldValue } from 'firebase-admin/firestore';
 import { listAccounts } from './readableRecords.js';
-
-const isPrivate = (account) => account.visibility === 'private_amounts';
 
 function writeSummaryRequest({ store, workspaceId, today }, account, fields) {
   store.setUnsyncedDocument(
@@ -14,7 +12,7 @@ function writeSummaryRequest({ store, workspaceId, today }, account, fields) {
 
 /** Requests new summaries of `months` and of the forecast. Does nothing for a household account. */
 export function requestSummary(context, account, months = []) {
-  if (!isPrivate(account)) return;
+  if (!isPrivateAccount(account)) return;
   // arrayUnion needs at least one element.
   const fields = months.length > 0 ? { months: FieldValue.arrayUnion(...new Set(months)) } : {};
   writeSummaryRequest(context, account, fields);
@@ -27,7 +25,7 @@ export function requestFullSummary(context, account) {
 
 /** Requests every summary of every private account, after a change to rates or base currency. */
 export async function requestWorkspaceSummaries(context) {
-  for (const account of (await listAccounts(context)).filter(isPrivate)) {
+  for (const account of (await listAccounts(context)).filter(isPrivateAccount)) {
     requestFullSummary(context, account);
   }
 }

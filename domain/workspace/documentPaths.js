@@ -28,3 +28,9 @@ export const getSchedulePath = (workspaceId, accountId, scheduleId) =>
 
 export const getSummaryRequestPath = (workspaceId, accountId) =>
   getWorkspaceDocumentPath(workspaceId, 'summaryRequests', accountId);
+
+export const getExchangeRateId = ({ fromCurrency, toCurrency, date }) =>
+  `${fromCurrency}_${toCurrency}_${date}`;
+
+export const getExchangeRatePath = (workspaceId, rateId) =>
+  getWorkspaceDocumentPath(workspaceId, 'exchangeRates', rateId);

@@ -2,3 +2,5 @@ export * from './categoryStyles.js';
 export * from './defaultCategories.js';
 export * from './documentPaths.js';
 export * from './languages.js';
+export * from './signInSchemas.js';
+export * from './workspaceSchemas.js';

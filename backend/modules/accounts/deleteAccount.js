@@ -1,0 +1,23 @@
+import { getAccountPath, idSchema, isPrivateAccount } from '@kinpurse/domain';
+import * as v from 'valibot';
+import { createOperationError, defineOperation, requestFullSummary } from '../../shared/index.js';
+import { assertAccountOwner, hasTransactions } from './accountChecks.js';
+import { deleteOpeningBalance } from './openingBalance.js';
+
+export const deleteAccount = defineOperation({
+  access: 'member',
+  inputSchema: v.object({ accountId: idSchema }),
+  async handle(context, { accountId }) {
+    const { store, workspaceId } = context;
+    const path = getAccountPath(workspaceId, accountId);
+    const account = await store.requireDocument(path);
+    assertAccountOwner(context, account);
+    if (await hasTransactions(context, accountId)) {
+      throw createOperationError('failed-precondition', 'operation.accountHasTransactions');
+    }
+
+    await deleteOpeningBalance(context, account);
+    if (isPrivateAccount(account)) requestFullSummary(context, account);
+    store.deleteDocument(path);
+  },
+});

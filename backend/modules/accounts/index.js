@@ -1,0 +1,5 @@
+import { deleteAccount } from './deleteAccount.js';
+import { reconcileAccount } from './reconcileAccount.js';
+import { saveAccount } from './saveAccount.js';
+
+export const operations = { saveAccount, deleteAccount, reconcileAccount };

@@ -1,0 +1,44 @@
+import { randomUUID } from 'node:crypto';
+import {
+  buildAdjustmentRow,
+  getAccountPath,
+  getAmountRangeError,
+  reconciliationInputSchema,
+} from '@kinpurse/domain';
+import {
+  createOperationError,
+  defineOperation,
+  requireReadableAccount,
+  writeTransactionRows,
+} from '../../shared/index.js';
+import { queryBalance } from './queryBalance.js';
+
+export const reconcileAccount = defineOperation({
+  access: 'member',
+  inputSchema: reconciliationInputSchema,
+  async handle(context, { accountId, actualBalanceMinor, expectedBalanceMinor }) {
+    const { store, workspaceId, userId, today, now } = context;
+    const account = await requireReadableAccount(context, accountId);
+    // Reading and writing the account serializes parallel calls, so the later one finds no difference.
+    store.updateDocument(getAccountPath(workspaceId, accountId), { reconciledDate: today });
+
+    const balanceMinor = await queryBalance(context, accountId);
+    const differenceMinor = actualBalanceMinor - balanceMinor;
+    if (differenceMinor === 0) return { differenceMinor };
+
+    // An entry that is still in the device's outbox would otherwise be counted twice.
+    if (expectedBalanceMinor !== null && expectedBalanceMinor !== balanceMinor) {
+      throw createOperationError('failed-precondition', 'operation.balanceChanged');
+    }
+    const rangeOptions = { currency: account.currency, allowNegative: true, allowZero: true };
+    const rangeError = getAmountRangeError(differenceMinor, rangeOptions);
+    if (rangeError) throw createOperationError('invalid-argument', rangeError);
+
+    const row = buildAdjustmentRow(
+      { account, amountMinor: differenceMinor, date: today },
+      { id: randomUUID(), userId, now },
+    );
+    writeTransactionRows(context, [row], [account]);
+    return { differenceMinor };
+  },
+});

@@ -1,0 +1,74 @@
+import {
+  getTransactionPath,
+  getTransactionsPath,
+  getTransferRowIds,
+  isPrivateAccount,
+} from '@kinpurse/domain';
+import { createOperationError, requestFullSummary } from '../../shared/index.js';
+import { hasOtherMembersRows } from './accountChecks.js';
+import { reviseRow } from './reviseRow.js';
+
+const NO_DETAILS = { note: '', tagIds: [] };
+const REDACTED_FIELDS = { ...NO_DETAILS, amountMinor: 0, categoryId: null, splits: null };
+
+const hasDetails = ({ note, tagIds }) => note !== '' || tagIds.length > 0;
+
+function getCounterpartPath(workspaceId, { transferId, toAccountId, fromAccountId }) {
+  const [outgoingId, incomingId] = getTransferRowIds(transferId);
+  return toAccountId
+    ? getTransactionPath(workspaceId, toAccountId, incomingId)
+    : getTransactionPath(workspaceId, fromAccountId, outgoingId);
+}
+
+/** Between a private and a household account, only the private row may hold the note and tags. */
+async function moveTransferDetails(context, account, accounts) {
+  const { store, workspaceId } = context;
+  const privateIds = new Set(accounts.filter(isPrivateAccount).map(({ id }) => id));
+  const setDetails = (row, { note, tagIds }) =>
+    store.setDocument(
+      getTransactionPath(workspaceId, row.accountId, row.id),
+      reviseRow(context, row, { note, tagIds }),
+    );
+
+  const rows = await store.listDocuments(getTransactionsPath(workspaceId, account.id), (query) =>
+    query.where('type', '==', 'transfer'),
+  );
+  const counterparts = await store.getDocuments(
+    rows.map((row) => getCounterpartPath(workspaceId, row)),
+  );
+  for (const [index, row] of rows.entries()) {
+    const pair = [row, counterparts[index]].filter(Boolean);
+    const privateRow = pair.find(({ accountId }) => privateIds.has(accountId));
+    const householdRow = pair.find(({ accountId }) => !privateIds.has(accountId));
+    if (!privateRow || !householdRow || !hasDetails(householdRow)) continue;
+    if (!hasDetails(privateRow)) setDetails(privateRow, householdRow);
+    setDetails(householdRow, NO_DETAILS);
+  }
+}
+
+/** `account` and `accounts` are the state after the change. */
+export async function applyVisibilityChange(context, account, accounts) {
+  if (isPrivateAccount(account) && (await hasOtherMembersRows(context, account.id))) {
+    throw createOperationError('failed-precondition', 'operation.accountHasSharedRecords');
+  }
+  await moveTransferDetails(context, account, accounts);
+  requestFullSummary(context, account);
+}
+
+/**
+ * A tombstone keeps its fields. Without this, what the owner deleted while the account was private
+ * would reach other members' devices once it is shared. It is idempotent, and may exceed the size
+ * of one transaction.
+ */
+export async function redactTombstones({ firestore, workspaceId }, accountId) {
+  const tombstones = await firestore
+    .collection(getTransactionsPath(workspaceId, accountId))
+    .where('deleted', '==', true)
+    .select()
+    .get();
+  const writer = firestore.bulkWriter();
+  await Promise.all([
+    ...tombstones.docs.map(({ ref }) => writer.update(ref, REDACTED_FIELDS)),
+    writer.close(),
+  ]);
+}

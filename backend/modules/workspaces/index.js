@@ -1,0 +1,2 @@
+export { operations } from './operations.js';
+export { saveUser } from './saveUser.js';
