@@ -1,0 +1,3 @@
+import { endBudget, saveBudgets } from './budgetOperations.js';
+
+export const operations = { saveBudgets, endBudget };
