@@ -1,0 +1,128 @@
+import { buildTransactionDraft } from '@kinpurse/domain';
+import { findPreposition } from '../terms/accounts.js';
+import { containsTag, findTagged, findTagValue, hasTag, isContentTerm } from '../terms/termList.js';
+import { AMOUNT_RANK, containsAmount, findAmountTerm, readAmountMinor } from './amounts.js';
+import { resolveEntryAccount, resolveTransferAccounts } from './entryAccounts.js';
+import { classifyEntry } from './entryType.js';
+import { buildNote } from './notes.js';
+import { splitEntries } from './splitEntries.js';
+
+const MONEY_VERB_TAGS = ['expense', 'income', 'refund', 'repayment', 'withdrawal'];
+const MAX_UNKNOWN_WORD_COUNT = 3;
+
+/** Tells whether `terms` describe a transaction, as opposed to any sentence with a number in it. */
+function isAboutMoney(terms) {
+  if (containsAmount(terms, AMOUNT_RANK.decimal) || containsTag(terms, ...MONEY_VERB_TAGS))
+    return true;
+  const unknownWordCount = terms.filter(
+    (term) => isContentTerm(term) && !hasTag(term, 'concept', 'categoryId'),
+  ).length;
+  const hasSubject = containsTag(terms, 'concept', 'categoryId');
+  if (containsAmount(terms))
+    return (
+      hasSubject || containsTag(terms, 'account') || unknownWordCount <= MAX_UNKNOWN_WORD_COUNT
+    );
+  return (
+    (hasSubject && unknownWordCount < MAX_UNKNOWN_WORD_COUNT) ||
+    (containsTag(terms, 'transfer') && containsTag(terms, 'account'))
+  );
+}
+
+const isBeforeAmount = (entry, term) => entry.indexOf(term) < entry.indexOf(findAmountTerm(entry));
+
+/** A date holds until the next one. A date that ends the sentence also covers what precedes it. */
+function findEntryDate(entries, index) {
+  const earlierEntry = entries.slice(0, index + 1).findLast((entry) => containsTag(entry, 'date'));
+  if (earlierEntry) return findTagValue(earlierEntry, 'date');
+  const lastDateTerm = findTagged(entries.at(-1), 'date');
+  return lastDateTerm && !isBeforeAmount(entries.at(-1), lastDateTerm)
+    ? lastDateTerm.tags.date
+    : null;
+}
+
+/** The sentence's only account covers every entry if it opens the sentence, or ends it: "…, by card". */
+function findEntryMention(entries, index, context) {
+  const ownMention = findTagValue(entries[index], 'account');
+  const mentioningEntries = entries.filter((entry) => containsTag(entry, 'account'));
+  if (ownMention || mentioningEntries.length !== 1) return ownMention;
+
+  const [entry] = mentioningEntries;
+  const term = findTagged(entry, 'account');
+  const termIndex = entry.indexOf(term);
+  const opensSentence =
+    entry === entries[0] &&
+    isBeforeAmount(entry, term) &&
+    !entry.slice(0, termIndex).some(isContentTerm);
+  const endsSentence =
+    entry === entries.at(-1) &&
+    (findPreposition(entry, termIndex) ||
+      entry[termIndex - 1]?.key === ',' ||
+      containsTag(entry, 'both'));
+  const isSameType = classifyEntry(entry, context) === classifyEntry(entries[index], context);
+  return isSameType && (opensSentence || endsSentence) ? term.tags.account : null;
+}
+
+/** Returns the currencies of the amount, or those of a phrase such as "in dollars". */
+function findCurrencies(terms, amountTerm) {
+  const term = terms.find(
+    (candidate, index) =>
+      hasTag(candidate, 'currencies') &&
+      hasTag(terms[index - 1], 'preposition') &&
+      !isContentTerm(terms[index + 1]),
+  );
+  return amountTerm?.tags.number.currencies ?? term?.tags.currencies;
+}
+
+function findCategoryId(terms, { note, type }, { categoryMatcher }) {
+  return (
+    categoryMatcher.findByHistory(note, type) ??
+    categoryMatcher.findByTerms(terms, type) ??
+    (type === 'income' ? categoryMatcher.findByConcept('other_income', type) : null)
+  );
+}
+
+function parseEntry(entries, index, context) {
+  const terms = entries[index];
+  const entryType = classifyEntry(terms, context);
+  const type = entryType === 'refund' ? 'expense' : entryType;
+  const amountTerm = findAmountTerm(terms);
+  const currencies = findCurrencies(terms, amountTerm);
+  const { account, toAccount } =
+    type === 'transfer'
+      ? resolveTransferAccounts(terms, currencies, context)
+      : {
+          account: resolveEntryAccount(
+            findEntryMention(entries, index, context),
+            currencies,
+            context,
+          ),
+        };
+  const currency =
+    currencies && !currencies.includes(account?.currency)
+      ? currencies[0]
+      : (account?.currency ?? context.accounts[0]?.currency ?? context.baseCurrency);
+  const note = buildNote(terms, amountTerm, context);
+  const date = findEntryDate(entries, index);
+
+  return buildTransactionDraft(
+    {
+      type,
+      isRefund: entryType === 'refund',
+      amountMinor: amountTerm ? readAmountMinor(terms, amountTerm, { ...context, currency }) : null,
+      currency,
+      accountId: account?.id,
+      toAccountId: toAccount?.id,
+      date: date ? date.value : context.today,
+      categoryId: findCategoryId(terms, { note, type }, context),
+      note,
+    },
+    context,
+  );
+}
+
+/** Returns one transaction draft for each entry in `terms`, or none if they are not about money. */
+export function parseEntries(terms, context) {
+  if (!isAboutMoney(terms)) return [];
+  const entries = splitEntries(terms);
+  return entries.map((_, index) => parseEntry(entries, index, context));
+}

@@ -1,0 +1,95 @@
+import { buildShoppingItemDraft } from '@kinpurse/domain';
+import { AMOUNT_RANK, containsAmount, rankAmount } from './entries/amounts.js';
+import {
+  capitalizeText,
+  containsTag,
+  findTagValue,
+  hasTag,
+  isContentTerm,
+  isSeparator,
+  sliceText,
+  splitTerms,
+  trimTerms,
+} from './terms/termList.js';
+
+const PRODUCT_CONCEPTS = ['groceries', 'supplies', 'toiletries', 'alcohol', 'snacks'];
+const MIN_UNPUNCTUATED_ITEM_COUNT = 3;
+const MAX_MEASURED_QUANTITY = 20;
+
+const isProduct = (term) =>
+  PRODUCT_CONCEPTS.includes(term?.tags.concept) && !hasTag(term, 'categoryId', 'uncountable');
+
+/** Tells whether a number is a price: the 4 of "buy milk 4", but not the 12 of "buy 12 eggs". */
+function containsPrice(terms) {
+  const isQuantity = (index) =>
+    hasTag(terms[index - 1], 'times') ||
+    terms
+      .slice(index + 1, index + 3)
+      .some(
+        (term, offset) =>
+          isProduct(term) && (offset === 0 || !hasTag(terms[index + 1], 'preposition')),
+      );
+  return (
+    containsAmount(terms, AMOUNT_RANK.decimal) ||
+    terms.some(
+      (_, index) =>
+        rankAmount(terms, index) > AMOUNT_RANK.none &&
+        !isQuantity(index) &&
+        !(rankAmount(terms, index) === AMOUNT_RANK.doubtful && isContentTerm(terms[index + 1])),
+    )
+  );
+}
+
+export function isShoppingRequest(terms) {
+  if (containsTag(terms, 'list')) return !(containsTag(terms, 'expense') && containsPrice(terms));
+  return (
+    containsTag(terms, 'need', 'add') &&
+    !containsTag(terms, 'expense', 'income', 'account') &&
+    !containsPrice(terms)
+  );
+}
+
+/** Splits a dictated run such as "milk eggs bread", which has no separators. */
+function splitProductRun(terms) {
+  const isRun = terms.length >= MIN_UNPUNCTUATED_ITEM_COUNT && terms.every(isProduct);
+  return isRun ? terms.map((term) => [term]) : [terms];
+}
+
+function readItem(terms, { text }) {
+  const index = terms.findIndex((term) => hasTag(term, 'number') && !term.tags.number.currencies);
+  const qty = Number(terms[index]?.tags.number.text.replace(',', '.'));
+  // "500 g flour" and "2% milk" are one item each.
+  const isPartOfName =
+    terms[index + 1]?.key === '%' ||
+    (hasTag(terms[index + 1], 'measure') && qty > MAX_MEASURED_QUANTITY);
+  if (!qty || isPartOfName) return { name: sliceText(text, terms), qty: 1 };
+  const nameRuns = splitTerms(terms, (term) => term === terms[index]).map((run) =>
+    sliceText(text, trimTerms(run, isContentTerm)),
+  );
+  return { name: nameRuns.join(' ').trim(), qty };
+}
+
+/** Returns the terms that name the list: "list" and a list's name beside it or after "to". */
+function listTargetTerms(terms) {
+  return terms.filter(
+    (term, index) =>
+      hasTag(term, 'list') ||
+      (hasTag(term, 'listId') &&
+        (containsTag(terms.slice(Math.max(0, index - 2), index + 2), 'list') ||
+          hasTag(terms[index - 1], 'to'))),
+  );
+}
+
+/** Returns one shopping item draft for each thing that `terms` name. */
+export function parseShoppingItems(terms, context) {
+  const targetTerms = listTargetTerms(terms);
+  const listId = findTagValue(targetTerms, 'listId') ?? context.shoppingLists[0]?.id;
+  const isDelimiter = (term) =>
+    isSeparator(term) || targetTerms.includes(term) || hasTag(term, 'need', 'date');
+  return splitTerms(terms, isDelimiter)
+    .filter((run) => run.some(isContentTerm))
+    .map((run) => trimTerms(run, (term) => isContentTerm(term) || hasTag(term, 'number')))
+    .flatMap(splitProductRun)
+    .map((run) => readItem(run, context))
+    .map(({ name, qty }) => buildShoppingItemDraft({ listId, name: capitalizeText(name), qty }));
+}

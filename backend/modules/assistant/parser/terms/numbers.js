@@ -1,0 +1,144 @@
+import Big from 'big.js';
+import { hasTag, mergeTerms } from './termList.js';
+
+// A `number` tag is `{ text, integer, isSpelled }`. `text` is a numeral for `parseAmount`, and
+// `integer` is null unless it has only digits.
+
+const MULTIPLIERS = [100, 1000, 100_000, 1_000_000, 10_000_000, 1_000_000_000];
+
+export function createNumber(text, fields) {
+  return { ...fields, text, integer: /^\d+$/.test(text) ? Number(text) : null };
+}
+
+/** Returns the exclusive bound of what may follow `value` by addition: 10 after 40, 100 after 300. */
+function getAdditionBound(value, language) {
+  // French counts 70 and 90 as sixty-ten and eighty-ten.
+  if (language.code === 'fr' && [60, 80].includes(value % 100)) return 20;
+  if (value % 100 === 10 && language.code !== 'fr') return 0;
+  return [1000, 100, 10].find((power) => value > 0 && value % power === 0) ?? 0;
+}
+
+/** Returns `{ total, group }` extended by the word `value`, or null if it starts another number. */
+function appendWord({ total, group }, value, language) {
+  if (value === 100 && group > 0 && group < 100) return { total, group: group * 100 };
+  if (value > 100 && MULTIPLIERS.includes(value))
+    return { total: total + (group || 1) * value, group: 0 };
+  const isFirstInGroup = group === 0 && value > 0;
+  return isFirstInGroup || value < getAdditionBound(group, language)
+    ? { total, group: group + value }
+    : null;
+}
+
+function readWord(terms, index, { cardinals }) {
+  const pairValue = cardinals.get(`${terms[index]?.key} ${terms[index + 1]?.key}`);
+  if (pairValue !== undefined) return { value: pairValue, length: 2 };
+  const value = cardinals.get(terms[index]?.key);
+  return value === undefined ? null : { value, length: 1 };
+}
+
+/** Tells whether a joiner continues the number: "a hundred and five", but not "five and six". */
+const acceptsJoiner = ({ total, group }, { isHeadFinal }) =>
+  (total + group) % (isHeadFinal ? 100 : 10) === 0;
+
+function readSpelledNumber(terms, startIndex, language) {
+  const firstWord = readWord(terms, startIndex, language);
+  if (!firstWord || firstWord.value === 0) return firstWord;
+
+  let state = { total: 0, group: 0 };
+  let index = startIndex;
+  for (;;) {
+    const hasJoiner =
+      index > startIndex && hasTag(terms[index], 'numberJoiner') && acceptsJoiner(state, language);
+    const wordIndex = hasJoiner ? index + 1 : index;
+    const isNextArticle =
+      index > startIndex &&
+      hasTag(terms[wordIndex], 'article') &&
+      (language.isHeadFinal || hasTag(terms[wordIndex + 1], 'concept'));
+    const word = isNextArticle ? null : readWord(terms, wordIndex, language);
+    const nextState = word && appendWord(state, word.value, language);
+    if (!nextState) return { value: state.total + state.group, length: index - startIndex };
+    state = nextState;
+    index = wordIndex + word.length;
+  }
+}
+
+function matchSpelledNumber(terms, index, language) {
+  const nextWord = readWord(terms, index + 1, language);
+  const isArticle = hasTag(terms[index], 'article');
+  // An article is a number only in "a hundred" or "a dollar".
+  if (
+    isArticle &&
+    !MULTIPLIERS.includes(nextWord?.value) &&
+    !hasTag(terms[index + 1], 'currencies')
+  )
+    return null;
+  if (isArticle && terms[index + 1].kind === 'symbol') return null;
+
+  const number = readSpelledNumber(terms, index, language);
+  if (!number) return null;
+  const isInDozens = hasTag(terms[index + number.length], 'dozen');
+  const text = String(isInDozens ? number.value * 12 : number.value);
+  return {
+    length: number.length + (isInDozens ? 1 : 0),
+    tags: { number: createNumber(text, { isSpelled: true }) },
+  };
+}
+
+/** Returns the numeral at `index` with its space-separated thousands, as in "1 250,50". */
+function readGroupedDigits(terms, index) {
+  let { text } = terms[index];
+  let length = 1;
+  const isNextGroup = (term) =>
+    /^\d{3}([.,]\d\d?)?$/.test(term?.key) && term.start === terms[index].start + text.length + 1;
+  while (/^[1-9]\d{0,2}( \d{3})*$/.test(text) && isNextGroup(terms[index + length])) {
+    text += ` ${terms[index + length].text}`;
+    length += 1;
+  }
+  return { text, length };
+}
+
+function matchDigits(terms, index, { language, text: sourceText }) {
+  const [term, nextTerm] = terms.slice(index, index + 2);
+  if (nextTerm?.start === term.end && language.ordinalSuffixes.includes(nextTerm.key)) {
+    return { length: 2, tags: { ordinal: Number(term.text) } };
+  }
+  const nextValue = language.cardinals.get(nextTerm?.key);
+  if (
+    (MULTIPLIERS.includes(nextValue) || hasTag(nextTerm, 'dozen')) &&
+    /^\d+([.,]\d\d?)?$/.test(term.text)
+  ) {
+    const product = new Big(term.text.replace(',', '.')).times(nextValue);
+    return { length: 2, tags: { number: createNumber(product.toFixed()) } };
+  }
+  const isAfterMonth = language.months.has(terms[index - 1]?.key) && language.isHeadFinal;
+  const { text, length } =
+    isAfterMonth || sourceText[term.end] !== ' '
+      ? { text: term.text, length: 1 }
+      : readGroupedDigits(terms, index);
+  return { length, tags: { number: createNumber(text) } };
+}
+
+function matchSpelledOrdinal(terms, index, { cardinals, ordinals }) {
+  const tens = cardinals.get(terms[index].key);
+  const units = ordinals.get(terms[index + 1]?.key);
+  if ([20, 30].includes(tens) && units < 10) return { length: 2, tags: { ordinal: tens + units } };
+  const ordinal = ordinals.get(terms[index].key);
+  return ordinal && tens === undefined
+    ? { length: 1, tags: { ...terms[index].tags, ordinal } }
+    : null;
+}
+
+/**
+ * Tags numerals and number words. It uses the word tables of recognizers-text and not its extractor,
+ * which has no Greek, reads an article as 1, and compiles its French patterns for seconds.
+ */
+export function tagNumbers(terms, context) {
+  return mergeTerms(terms, (_, index) => {
+    const { kind, key } = terms[index];
+    if (kind === 'digits') return key.includes(' ') ? null : matchDigits(terms, index, context);
+    return (
+      matchSpelledOrdinal(terms, index, context.language) ??
+      matchSpelledNumber(terms, index, context.language)
+    );
+  });
+}

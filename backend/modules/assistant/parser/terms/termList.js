@@ -1,0 +1,81 @@
+// A term is one or more tokens with `tags`, the meanings found for them so far.
+
+export const hasTag = (term, ...names) => names.some((name) => term?.tags[name] !== undefined);
+
+export const isUntagged = (term) => Object.keys(term.tags).length === 0;
+
+/** Tells whether `term` is a word that neither `language` nor the household has a meaning for. */
+export const isUnknownWord = (term, language) =>
+  term.kind === 'word' && isUntagged(term) && !language.reservedWords.has(term.key);
+
+export const findTagged = (terms, ...names) => terms.find((term) => hasTag(term, ...names));
+
+export const containsTag = (terms, ...names) => terms.some((term) => hasTag(term, ...names));
+
+export const findTagValue = (terms, name) => findTagged(terms, name)?.tags[name] ?? null;
+
+export const isSeparator = (term) => hasTag(term, 'and', 'then') || /^[,;.!\n]$/.test(term.key);
+
+/**
+ * Scans `terms` from the left. Where `matchAt(terms, index)` returns `{ length, tags }`, that run
+ * becomes one term with those tags.
+ */
+export function mergeTerms(terms, matchAt) {
+  const mergedTerms = [];
+  for (let index = 0; index < terms.length;) {
+    const match = matchAt(terms, index);
+    const run = terms.slice(index, index + (match?.length ?? 1));
+    const key = run.map((term) => term.key).join(' ');
+    mergedTerms.push(match ? { ...run[0], key, end: run.at(-1).end, tags: match.tags } : run[0]);
+    index += run.length;
+  }
+  return mergedTerms;
+}
+
+/** Splits `terms` at those that satisfy `isDelimiter`, dropping them and any empty group. */
+export function splitTerms(terms, isDelimiter) {
+  const groups = [[]];
+  for (const term of terms) {
+    if (isDelimiter(term)) groups.push([]);
+    else groups.at(-1).push(term);
+  }
+  return groups.filter((group) => group.length > 0);
+}
+
+/** Returns the terms from the first to the last that satisfies `isKept`. */
+export function trimTerms(terms, isKept) {
+  const startIndex = terms.findIndex(isKept);
+  return startIndex < 0 ? [] : terms.slice(startIndex, terms.findLastIndex(isKept) + 1);
+}
+
+const FUNCTION_TAGS = [
+  ...[
+    'article',
+    'filler',
+    'preposition',
+    'from',
+    'to',
+    'and',
+    'then',
+    'both',
+    'back',
+    'correction',
+  ],
+  ...['price', 'each', 'times', 'currencies', 'add', 'record', 'list', 'need', 'question'],
+  ...['expense', 'income', 'gain', 'refund', 'repayment'],
+  ...['transfer', 'send', 'withdrawal', 'deposit', 'put', 'saving', 'topUp'],
+  ...['number', 'date', 'account'],
+];
+
+/** Tells whether `term` describes the subject, as opposed to carrying grammar or another field. */
+export function isContentTerm(term) {
+  if (term?.kind !== 'word' && !hasTag(term, 'concept')) return false;
+  return hasTag(term, 'concept', 'categoryId') || !hasTag(term, ...FUNCTION_TAGS);
+}
+
+/** Returns the source text of consecutive `terms`. */
+export const sliceText = (text, terms) =>
+  terms.length > 0 ? text.slice(terms[0].start, terms.at(-1).end).replace(/\s+/g, ' ') : '';
+
+export const capitalizeText = (text) =>
+  text.replace(/^\p{Ll}(?!\p{Lu})/u, (letter) => letter.toUpperCase());

@@ -1,0 +1,21 @@
+import recognizers from '@microsoft/recognizers-text-number';
+import { grammar as greekGrammar } from './el/grammar.js';
+import { keywords as greekKeywords } from './el/keywords.js';
+import { grammar as englishGrammar } from './en/grammar.js';
+import { keywords as englishKeywords } from './en/keywords.js';
+import { grammar as spanishGrammar } from './es/grammar.js';
+import { keywords as spanishKeywords } from './es/keywords.js';
+import { grammar as frenchGrammar } from './fr/grammar.js';
+import { keywords as frenchKeywords } from './fr/keywords.js';
+
+/**
+ * Each language as data. A phrase list is one comma-separated string, matched without case, accents
+ * or hyphens. A `dates` or `periods` entry is `[pattern, English phrase]`, the first match winning;
+ * in a pattern, `|` separates alternatives, `?` marks an optional element and `{name}` is a slot.
+ */
+export const VOCABULARIES = {
+  en: { ...englishGrammar, keywords: englishKeywords, numerals: recognizers.EnglishNumeric },
+  es: { ...spanishGrammar, keywords: spanishKeywords, numerals: recognizers.SpanishNumeric },
+  fr: { ...frenchGrammar, keywords: frenchKeywords, numerals: recognizers.FrenchNumeric },
+  el: { ...greekGrammar, keywords: greekKeywords },
+};
