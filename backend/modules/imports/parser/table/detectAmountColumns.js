@@ -1,0 +1,94 @@
+import { countMatches } from '../../collections.js';
+import { PARTIAL_MATCH_RANK } from './headerRoles.js';
+import { listColumnsByRole } from './profileColumns.js';
+import { isRunningBalance } from './runningBalance.js';
+
+const MAX_CANDIDATE_COUNT = 12;
+const NON_AMOUNT_ROLES = ['balance', 'otherAmount', 'identifier', 'reference', 'account'];
+
+const isNonZero = (cell) => /[1-9]/.test(cell);
+const hasFigures = ({ cells }) => cells.some(isNonZero);
+
+function findNamedColumns(profiles) {
+  const numericProfiles = profiles.filter(
+    ({ amountShare, values }) => amountShare >= 0.5 || values.length === 0,
+  );
+  const findOneSided = (role, oppositeRole) =>
+    listColumnsByRole(numericProfiles, role).find(({ roles }) => !(oppositeRole in roles));
+  const debit = findOneSided('debit', 'credit');
+  // A card statement pairs `Charges` with `Payments and credits`.
+  const credit =
+    findOneSided('credit', 'debit') ?? (debit && listColumnsByRole(numericProfiles, 'credit')[0]);
+  const amountProfiles = listColumnsByRole(numericProfiles, 'amount').filter(hasFigures);
+  const amount = amountProfiles.find(({ fillShare }) => fillShare >= 0.9) ?? amountProfiles[0];
+
+  const isSignedAmount = amount?.roles.amount < PARTIAL_MATCH_RANK && amount.negativeShare > 0;
+  if (debit && credit && [debit, credit].some(hasFigures) && !isSignedAmount) {
+    return { debit: debit.index, credit: credit.index };
+  }
+  if (amount && amount !== debit) return { amount: amount.index };
+  if (debit && hasFigures(debit)) return { debit: debit.index };
+  if (credit && hasFigures(credit)) return { credit: credit.index };
+  const [unreadableAmount] = listColumnsByRole(profiles, 'amount');
+  return unreadableAmount?.roles.amount < PARTIAL_MATCH_RANK
+    ? { amount: unreadableAmount.index }
+    : null;
+}
+
+function listUnnamedCandidates(profiles, rows) {
+  const numericProfiles = profiles.filter(
+    (profile) => profile.amountShare >= 0.8 && hasFigures(profile),
+  );
+  const monetaryProfiles = numericProfiles.filter(
+    ({ fractionShare, negativeShare }) => fractionShare > 0 || negativeShare > 0,
+  );
+  const candidates = (monetaryProfiles.length > 0 ? monetaryProfiles : numericProfiles)
+    .filter(({ roles }) => !NON_AMOUNT_ROLES.some((role) => role in roles))
+    .slice(0, MAX_CANDIDATE_COUNT);
+  const isBalance = (balance) =>
+    candidates.some(
+      (amount) =>
+        amount !== balance &&
+        isRunningBalance(rows, { balanceIndex: balance.index, amountIndex: amount.index }),
+    );
+  return candidates.filter((candidate) => !isBalance(candidate));
+}
+
+/** True if nearly every row has a figure in exactly one of the two columns. */
+function areComplementary(first, second) {
+  const isExclusive = (cell, rowIndex) => isNonZero(cell) !== isNonZero(second.cells[rowIndex]);
+  return first.cells.filter(isExclusive).length >= first.cells.length * 0.9;
+}
+
+function findUnnamedColumns(profiles, rows) {
+  const candidates = listUnnamedCandidates(profiles, rows);
+  const pairIndex = candidates.findIndex(
+    (candidate, index) => index > 0 && areComplementary(candidates[index - 1], candidate),
+  );
+  if (pairIndex !== -1) {
+    const pair = candidates.slice(pairIndex - 1, pairIndex + 1);
+    const [debit, credit] = pair[1].negativeShare > 0.5 ? pair.reverse() : pair;
+    return {
+      columns: { debit: debit.index, credit: credit.index },
+      isSignUncertain: debit.negativeShare <= 0.5,
+    };
+  }
+  const getScore = ({ cells, negativeShare }) =>
+    countMatches(cells, isNonZero) / cells.length + (negativeShare > 0 ? 0.25 : 0);
+  const rankedCandidates = candidates.sort((first, second) => getScore(second) - getScore(first));
+  return {
+    columns: { amount: rankedCandidates[0]?.index ?? null },
+    amountOptions: rankedCandidates
+      .filter(({ fillShare }) => fillShare > 0.5)
+      .map(({ index }) => index),
+  };
+}
+
+/**
+ * Finds either the amount column or the debit and credit columns: by header, or else by values.
+ * `amountOptions` and `isSignUncertain` report what the values left undecided.
+ */
+export function detectAmountColumns(profiles, rows) {
+  const columns = findNamedColumns(profiles);
+  return columns ? { columns } : findUnnamedColumns(profiles, rows);
+}

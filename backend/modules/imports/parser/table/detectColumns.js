@@ -1,0 +1,114 @@
+import { parseDirectionText, isKeyword } from '../values/keywordText.js';
+import { detectAmountColumns } from './detectAmountColumns.js';
+import { PARTIAL_MATCH_RANK } from './headerRoles.js';
+import { listColumnsByRole } from './profileColumns.js';
+
+const MAX_NOTE_COLUMN_COUNT = 5;
+const MAX_UNNAMED_NOTE_COLUMN_COUNT = 2;
+const MAX_ACCOUNT_NAME_COUNT = 40;
+
+const countDistinctValues = ({ values }) => new Set(values).size;
+const isUnnamed = ({ roles }) => Object.keys(roles).length === 0;
+
+function listDateColumns(profiles) {
+  const dateProfiles = profiles.filter(({ dateShare }) => dateShare >= 0.5);
+  const rankedProfiles = new Set([
+    ...listColumnsByRole(dateProfiles, 'date').filter(({ roles }) => !('valueDate' in roles)),
+    ...listColumnsByRole(dateProfiles, 'valueDate'),
+    ...dateProfiles.filter(({ fillShare, roles }) => fillShare >= 0.5 && !('amount' in roles)),
+  ]);
+  return [...rankedProfiles];
+}
+
+function findDirectionColumn(profiles, amountProfile) {
+  return [...listColumnsByRole(profiles, 'direction'), ...profiles].find((profile) => {
+    const directions = profile.cells.filter(Boolean).map(parseDirectionText);
+    const knownShare = directions.filter(Boolean).length / directions.length;
+    const hasBothDirections = directions.includes(-1) && directions.includes(1);
+    // Beside signed amounts, or under another header, a lone `C` may as well mean "cleared".
+    if (amountProfile.negativeShare > 0 || !('direction' in profile.roles)) {
+      return hasBothDirections && knownShare === 1;
+    }
+    return knownShare >= 0.5;
+  });
+}
+
+/** Of several currency columns, the account's is the one nearest to the amount. */
+function findCurrencyColumn(profiles, amountIndex) {
+  const getDistance = ({ index }) => Math.abs(index - amountIndex - 0.25);
+  const describesOtherAmount = (profile) =>
+    getDistance(profile) > 1.5 &&
+    [profiles[profile.index - 1], profiles[profile.index + 1]].some(
+      (neighbor) => neighbor && 'otherAmount' in neighbor.roles && neighbor.fillShare > 0,
+    );
+  return profiles
+    .filter(
+      (profile) =>
+        'currency' in profile.roles || (isUnnamed(profile) && countDistinctValues(profile) === 1),
+    )
+    .filter(({ currencyShare, fillShare }) => currencyShare >= 0.5 && fillShare >= 0.9)
+    .filter((profile) => !describesOtherAmount(profile))
+    .sort((first, second) => getDistance(first) - getDistance(second))[0];
+}
+
+function findExactColumn(profiles, role) {
+  return listColumnsByRole(profiles, role).find(({ roles }) => roles[role] < PARTIAL_MATCH_RANK);
+}
+
+function listNoteColumns(profiles) {
+  const filledProfiles = profiles.filter(({ values }) => values.length > 0);
+  const namedProfiles = new Set([
+    ...filledProfiles.filter(
+      ({ roles, amountShare }) => 'payee' in roles && !('account' in roles) && amountShare < 1,
+    ),
+    ...filledProfiles.filter(({ roles }) => 'description' in roles),
+  ]);
+  if (namedProfiles.size > 0) return [...namedProfiles].slice(0, MAX_NOTE_COLUMN_COUNT);
+
+  const countDistinctLetters = ({ values }) =>
+    [...new Set(values)].join('').replace(/\P{L}/gu, '').length;
+  return filledProfiles
+    .filter(
+      (profile) =>
+        profile.amountShare < 0.5 && profile.currencyShare < 1 && countDistinctLetters(profile) > 0,
+    )
+    .sort((first, second) => countDistinctLetters(second) - countDistinctLetters(first))
+    .slice(0, MAX_UNNAMED_NOTE_COLUMN_COUNT);
+}
+
+/** Assigns column indexes to roles, from the headers and the values under them. */
+export function detectColumns(profiles, rows) {
+  const dateProfiles = listDateColumns(profiles);
+  let freeProfiles = profiles.filter((profile) => !dateProfiles.includes(profile));
+  const claimColumn = (profile) => {
+    freeProfiles = freeProfiles.filter((freeProfile) => freeProfile !== profile);
+    return profile?.index ?? null;
+  };
+
+  const { columns: amountColumns, ...uncertainties } = detectAmountColumns(freeProfiles, rows);
+  const amount = claimColumn(profiles[amountColumns.amount]);
+  const debit = claimColumn(profiles[amountColumns.debit]);
+  const credit = claimColumn(profiles[amountColumns.credit]);
+  const hasStatusValue = ({ values }) => values.some((value) => isKeyword('notCompleted', value));
+  const mayNameAccounts = (profile) =>
+    profile.fillShare >= 0.9 && countDistinctValues(profile) <= MAX_ACCOUNT_NAME_COUNT;
+
+  const columns = {
+    date: dateProfiles[0]?.index ?? null,
+    fallbackDate: dateProfiles[1]?.index ?? null,
+    amount,
+    debit,
+    credit,
+    direction:
+      amount === null ? null : claimColumn(findDirectionColumn(freeProfiles, profiles[amount])),
+    currency: claimColumn(findCurrencyColumn(profiles, amount ?? debit ?? credit)),
+    status: claimColumn(listColumnsByRole(freeProfiles, 'status').find(hasStatusValue)),
+    account: claimColumn(findExactColumn(freeProfiles.filter(mayNameAccounts), 'account')),
+    category: claimColumn(
+      listColumnsByRole(freeProfiles, 'category').find(({ amountShare }) => amountShare < 1),
+    ),
+    tags: claimColumn(findExactColumn(freeProfiles, 'tags')),
+    note: listNoteColumns(freeProfiles).map(({ index }) => index),
+  };
+  return { columns, ...uncertainties };
+}

@@ -1,0 +1,61 @@
+import { countMatches } from '../../collections.js';
+import { parseAmountText } from '../values/amountText.js';
+import { parseCurrencyText } from '../values/currencyText.js';
+import { parseDateText } from '../values/dateText.js';
+import { isDataRow, MAX_COLUMN_COUNT } from './classifyRows.js';
+import { findHeaderRoles } from './headerRoles.js';
+
+const SAMPLE_ROW_COUNT = 400;
+
+/** True for an empty cell, and for the dash that some banks write in place of one. */
+export function isBlankCell(cell) {
+  return !cell || /^\p{Sc}? ?\p{Pd}+ ?\p{Sc}?$/u.test(cell);
+}
+
+/** At most `SAMPLE_ROW_COUNT` items, spread evenly over the list. */
+export function sampleEvenly(items) {
+  const step = Math.ceil(items.length / SAMPLE_ROW_COUNT);
+  return items.filter((_, index) => index % step === 0);
+}
+
+function profileColumn(index, header, cells) {
+  const values = cells.filter((cell) => !isBlankCell(cell));
+  const getShare = (isMatch) => countMatches(values, isMatch) / Math.max(values.length, 1);
+  const roles = findHeaderRoles(header);
+  const allowBareNumber = 'date' in roles || 'valueDate' in roles;
+  return {
+    index,
+    header,
+    roles,
+    cells,
+    values,
+    fillShare: values.length / cells.length,
+    dateShare: getShare((value) => parseDateText(value, { allowBareNumber })),
+    amountShare: getShare(parseAmountText),
+    fractionShare: getShare((value) => /\d[.,]\d{1,2}(?!\d)/.test(value)),
+    negativeShare: getShare((value) => parseAmountText(value)?.isNegative),
+    currencyShare: getShare(parseCurrencyText),
+  };
+}
+
+/** Describes each column by its header's roles and by the share of its values of each kind. */
+export function profileColumns({ headers, rows }) {
+  const sampleRows = sampleEvenly(rows);
+  const dataRows = sampleRows.filter(({ cells }) => isDataRow(cells));
+  const profiledRows = dataRows.length > sampleRows.length / 4 ? dataRows : sampleRows;
+  const columnCount = Math.max(headers.length, ...profiledRows.map(({ cells }) => cells.length));
+  return Array.from({ length: Math.min(columnCount, MAX_COLUMN_COUNT) }, (_, index) =>
+    profileColumn(
+      index,
+      headers[index] ?? '',
+      profiledRows.map(({ cells }) => cells[index] ?? ''),
+    ),
+  );
+}
+
+/** The columns whose header may name `role`, best match first. */
+export function listColumnsByRole(profiles, role) {
+  return profiles
+    .filter(({ roles }) => role in roles)
+    .sort((first, second) => first.roles[role] - second.roles[role]);
+}

@@ -1,0 +1,22 @@
+import { memoize } from '../../collections.js';
+import { KEYWORDS } from '../data/keywords.js';
+import { normalizeLabel, parseLabelList } from './text.js';
+
+const MAX_KEYWORD_LENGTH = 48;
+
+const getKeywordSet = memoize((listName) => new Set(parseLabelList(KEYWORDS[listName])));
+
+export function isKeyword(listName, text) {
+  return text.length <= MAX_KEYWORD_LENGTH && getKeywordSet(listName).has(normalizeLabel(text));
+}
+
+/** -1 for a word that means money out, 1 for money in, and 0 for any other text. */
+export function parseDirectionText(text) {
+  if (text === '-' || isKeyword('outflow', text)) return -1;
+  return text === '+' || isKeyword('inflow', text) ? 1 : 0;
+}
+
+/** True for `Closing balance` and `Beginning balance as of 01/02/2026`. */
+export function isBalanceLabel(text) {
+  return isKeyword('balance', text.replace(/ (as of|as at|on|am|au|al) \d.*$/i, ''));
+}

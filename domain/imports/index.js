@@ -1,0 +1,2 @@
+export * from './importMapping.js';
+export * from './importRequest.js';
