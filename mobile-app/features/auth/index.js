@@ -1,0 +1,1 @@
+export { createSocialProviders } from './services/createSocialProviders';

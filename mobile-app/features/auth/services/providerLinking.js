@@ -1,0 +1,19 @@
+/**
+ * Firebase links a provider to an existing user only if it trusts the provider for that address, as
+ * it does Google for gmail.com. Otherwise the user must first prove the address with a code.
+ */
+export const requiresLinking = (error) =>
+  error.code === 'auth/account-exists-with-different-credential' &&
+  Boolean(error.customData?.email);
+
+/** Returns a provider that signs in with `token`, then links the credential in `linkingError`. */
+export function createLinkingProvider(token, linkingError) {
+  return {
+    async signIn(auth) {
+      const { linkWithCredential, OAuthProvider, signInWithCustomToken } =
+        await import('firebase/auth');
+      const { user } = await signInWithCustomToken(auth, token);
+      return linkWithCredential(user, OAuthProvider.credentialFromError(linkingError));
+    },
+  };
+}
