@@ -287,6 +287,10 @@ service cloud.firestore {
           return value is number && value > 0 && value <= 9999;
         }
 
+        function isCount(value) {
+          return value is int && value >= 0 && value <= 1000000;
+        }
+
         function isOptionalPrice(price) {
           return price == null || (
             price.size() == 2
@@ -298,7 +302,8 @@ service cloud.firestore {
 
         function areValidFields(fields) {
           return fields.keys().hasOnly([
-              'name', 'qty', 'estPrice', 'checked', 'removed', 'assigneeId', 'checkoutId'
+              'name', 'qty', 'estPrice', 'checked', 'removed', 'assigneeId', 'checkoutId',
+              'purchaseCount'
             ])
             && (!('name' in fields)
               || isFieldChange(fields.name) && isItemName(fields.name.value))
@@ -313,7 +318,9 @@ service cloud.firestore {
             && (!('assigneeId' in fields)
               || isFieldChange(fields.assigneeId) && isOptionalId(fields.assigneeId.value))
             && (!('checkoutId' in fields)
-              || isFieldChange(fields.checkoutId) && isOptionalId(fields.checkoutId.value));
+              || isFieldChange(fields.checkoutId) && isOptionalId(fields.checkoutId.value))
+            && (!('purchaseCount' in fields)
+              || isFieldChange(fields.purchaseCount) && isCount(fields.purchaseCount.value));
         }
 
         function isValidChange(data) {

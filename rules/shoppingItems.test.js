@@ -25,6 +25,7 @@ const ALL_FIELDS = buildShoppingFields({
   removed: true,
   assigneeId: 'owner',
   checkoutId: 'checkout',
+  purchaseCount: 3,
 });
 
 test('accepts cleared optional fields', () =>
@@ -47,6 +48,7 @@ for (const [name, values] of Object.entries({
   'a non-boolean removal': { removed: 1 },
   'a numeric assignee': { assigneeId: 1 },
   'a numeric checkoutId': { checkoutId: 1 },
+  'a negative purchase count': { purchaseCount: -1 },
 })) {
   test(`denies ${name}`, () => assertFails(writeFields(buildShoppingFields(values))));
 }

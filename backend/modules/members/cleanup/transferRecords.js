@@ -1,0 +1,77 @@
+import {
+  getSchedulesPath,
+  getTransactionsPath,
+  getWorkspaceCollectionPath,
+  getWorkspaceDocumentPath,
+  getWorkspacePath,
+  isPrivateAccount,
+} from '@kinpurse/domain';
+import { listAccounts, requestSummary, runStoreTransaction } from '../../../shared/index.js';
+
+const PAGE_SIZE = 500;
+const PER_USER_COLLECTIONS = ['aiDrafts', 'aiInsights', 'importJobs'];
+
+// The query runs outside the transaction, where it would block the other members' writes.
+async function transferCollection({ firestore, store, workspaceId, userId }, collectionPath) {
+  let hasMore = true;
+  while (hasMore) {
+    const page = await store.listDocuments(collectionPath, (query) =>
+      query.where('ownerUserId', '==', userId).select().limit(PAGE_SIZE),
+    );
+    if (page.length === 0) return;
+    hasMore = await runStoreTransaction(firestore, async ({ getDocument, updateDocument }) => {
+      const workspace = await getDocument(getWorkspacePath(workspaceId));
+      if (!workspace || workspace.deleted) return false;
+      for (const { id } of page) {
+        updateDocument(`${collectionPath}/${id}`, { ownerUserId: workspace.ownerId });
+      }
+      return page.length === PAGE_SIZE;
+    });
+  }
+}
+
+/** Stops the schedules of a private account, which nobody could skip or edit any more. */
+function finishSchedules({ firestore, workspaceId }, account) {
+  return runStoreTransaction(firestore, async (store) => {
+    const schedulesPath = getSchedulesPath(workspaceId, account.id);
+    const schedules = await store.listDocuments(schedulesPath);
+    for (const { id } of schedules)
+      store.updateDocument(`${schedulesPath}/${id}`, { nextDate: null });
+    if (schedules.length > 0) requestSummary({ store, workspaceId }, account);
+  });
+}
+
+async function erasePerUserDocuments({ firestore, workspaceId, userId }) {
+  for (const collectionName of PER_USER_COLLECTIONS) {
+    const collection = firestore.collection(
+      getWorkspaceCollectionPath(workspaceId, collectionName),
+    );
+    const { docs } = await collection.where('userId', '==', userId).select().get();
+    await Promise.all(docs.map(({ ref }) => firestore.recursiveDelete(ref)));
+  }
+  await firestore.doc(getWorkspaceDocumentPath(workspaceId, 'clockSyncs', userId)).delete();
+}
+
+/**
+ * Passes a departed member's household records to the workspace owner. Shopping changes keep their
+ * owner, because members edit an item through documents of their own.
+ */
+export async function transferRecords(context) {
+  const { workspaceId, userId } = context;
+  const accounts = await listAccounts(context);
+  for (const account of accounts.filter(isPrivateAccount)) {
+    if (account.ownerUserId === userId) await finishSchedules(context, account);
+  }
+
+  // Schedules go first: until then, posting one creates rows that the departed member owns.
+  const householdAccounts = accounts.filter((account) => !isPrivateAccount(account));
+  for (const getCollectionPath of [getSchedulesPath, getTransactionsPath]) {
+    await Promise.all(
+      householdAccounts.map(({ id }) =>
+        transferCollection(context, getCollectionPath(workspaceId, id)),
+      ),
+    );
+  }
+  await transferCollection(context, getWorkspaceCollectionPath(workspaceId, 'goalContributions'));
+  await erasePerUserDocuments(context);
+}

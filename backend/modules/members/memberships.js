@@ -1,0 +1,47 @@
+import {
+  getMembershipPath,
+  getUserPath,
+  getWorkspaceCollectionPath,
+  isPrivateAccount,
+  selectActiveMemberships,
+} from '@kinpurse/domain';
+import { FieldValue } from 'firebase-admin/firestore';
+import { createOperationError, isActiveMembership } from '../../shared/index.js';
+
+export async function listActiveMemberships({ store, workspaceId }) {
+  const path = getWorkspaceCollectionPath(workspaceId, 'memberships');
+  return selectActiveMemberships(await store.listDocuments(path));
+}
+
+/** Throws unless `userId` is an active member other than the workspace owner. */
+export async function assertIsOtherMember({ store, workspaceId }, userId) {
+  const membership = await store.getDocument(getMembershipPath(workspaceId, userId));
+  if (!isActiveMembership(membership) || membership.role === 'owner') {
+    throw createOperationError('not-found', 'members.memberNotFound');
+  }
+}
+
+/** Throws unless the caller is now a member of `workspaceId`, which the client confirmed. */
+export function assertIsCurrentWorkspace(context, workspaceId) {
+  if (context.workspaceId !== workspaceId) {
+    throw createOperationError('permission-denied', 'operation.notMember');
+  }
+}
+
+export function assertIsOwner({ membership }) {
+  if (membership.role !== 'owner') {
+    throw createOperationError('permission-denied', 'operation.notOwner');
+  }
+}
+
+/** Revokes access, and records the workspace if the user keeps any of `accounts` as private. */
+export function endMembership({ store, workspaceId }, userId, accounts) {
+  const keepsAccounts = accounts.some(
+    (account) => account.ownerUserId === userId && isPrivateAccount(account),
+  );
+  store.updateDocument(getMembershipPath(workspaceId, userId), { status: 'removed' });
+  store.updateDocument(getUserPath(userId), {
+    workspaceId: null,
+    ...(keepsAccounts && { formerWorkspaceIds: FieldValue.arrayUnion(workspaceId) }),
+  });
+}

@@ -1,0 +1,17 @@
+import { getSummaryRequestPath } from '@kinpurse/domain';
+import { onDocumentWritten } from 'firebase-functions/firestore';
+import { processSummaryRequest } from './processSummaryRequest.js';
+
+const TRIGGER_OPTIONS = {
+  document: getSummaryRequestPath('{workspaceId}', '{accountId}'),
+  retry: true,
+  memory: '1GiB',
+  concurrency: 8,
+  timeoutSeconds: 300,
+};
+
+export const createEndpoints = (dependencies) => ({
+  updateAccountSummaries: onDocumentWritten(TRIGGER_OPTIONS, ({ params }) =>
+    processSummaryRequest(dependencies, params),
+  ),
+});
