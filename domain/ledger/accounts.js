@@ -22,9 +22,10 @@ export const accountInputSchema = v.pipe(
       'household',
     ),
     archived: v.optional(v.boolean('validation.valueInvalid'), false),
-    openingBalanceMinor: v.nullish(signedAmountMinorSchema, 0),
+    // An omitted value keeps the stored opening balance.
+    openingBalanceMinor: v.optional(signedAmountMinorSchema),
   }),
-  checkFields(({ openingBalanceMinor, currency }) => ({
+  checkFields(({ openingBalanceMinor = 0, currency }) => ({
     openingBalanceMinor: getAmountRangeError(openingBalanceMinor, {
       currency,
       allowNegative: true,

@@ -2,7 +2,7 @@ import assert from 'node:assert/strict';
 import { describe, it } from 'node:test';
 import fc from 'fast-check';
 import { buildAdjustmentRow, computeBalance, summarizeTransactions } from './index.js';
-import { createRows, ROW_OPTIONS, TODAY } from './testFixtures.js';
+import { createRows, ROW_OPTIONS, TODAY } from './testing/fixtures.js';
 
 const getBalance = (rows, accountId) => computeBalance(rows, { accountId, today: TODAY });
 

@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
 import { describe, it } from 'node:test';
 import { buildNoteIndex, foldText, suggestCategoryId } from './index.js';
-import { createInput } from './testFixtures.js';
+import { createInput } from './testing/fixtures.js';
 
 const noteIndex = buildNoteIndex(
   [

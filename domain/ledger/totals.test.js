@@ -3,7 +3,7 @@ import { describe, it } from 'node:test';
 import fc from 'fast-check';
 import { convertToBase, sumAmounts } from '../money/index.js';
 import { mergeTotals, selectCountedSummaries, summarizeTransactions } from './index.js';
-import { ACCOUNTS, createInput, TODAY } from './testFixtures.js';
+import { ACCOUNTS, createInput, TODAY } from './testing/fixtures.js';
 
 const PROPERTY_OPTIONS = { seed: 20270107, numRuns: 500 };
 const OPTIONS = {

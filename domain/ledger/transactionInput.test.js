@@ -2,7 +2,7 @@ import assert from 'node:assert/strict';
 import { describe, it } from 'node:test';
 import * as v from 'valibot';
 import { accountInputSchema, validateTransactionInput } from './index.js';
-import { ACCOUNTS, createInput, TODAY } from './testFixtures.js';
+import { ACCOUNTS, createInput, TODAY } from './testing/fixtures.js';
 
 function validateFields(fields, previousInput) {
   const context = { accounts: ACCOUNTS, today: TODAY, userId: 'alex', previousInput };

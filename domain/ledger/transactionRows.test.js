@@ -7,7 +7,7 @@ import {
   normalizeTransactionInput,
   toTransactionInput,
 } from './index.js';
-import { ACCOUNTS, createInput, createRows } from './testFixtures.js';
+import { ACCOUNTS, createInput, createRows } from './testing/fixtures.js';
 
 const TRANSFER = { type: 'transfer', toAccountId: 'cash', note: 'watch', tagIds: ['gift'] };
 const EDIT_OPTIONS = { newId: 'new', accounts: ACCOUNTS, userId: 'alex', now: 2000 };

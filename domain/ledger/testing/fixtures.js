@@ -1,4 +1,4 @@
-import { buildTransactionRows } from './transactionRows.js';
+import { buildTransactionRows } from '../transactionRows.js';
 
 export const TODAY = '2027-03-15';
 
