@@ -98,6 +98,27 @@ describe('deleteAccount', () => {
   });
 });
 
+test("another member's schedule fixes the currency and visibility, and is deleted with the account", async () => {
+  const account = await addAccount(owner);
+  await member.call('saveSchedule', {
+    scheduleId: 'rent',
+    accountId: null,
+    template: { type: 'expense', accountId: account.id, amountMinor: 900, currency: 'EUR' },
+    frequency: 'monthly',
+    interval: 1,
+    startDate: '2027-04-01',
+    endDate: null,
+    autoPost: false,
+  });
+  await assertRejectsWithReason(
+    editAccount(account, { currency: 'USD' }),
+    'operation.currencyLocked',
+  );
+  await assertRejectsWithReason(editAccount(account, PRIVATE), 'operation.accountHasSharedRecords');
+  await deleteAccount(account);
+  assert.deepEqual(await listDocuments(`accounts/${account.id}/schedules`), []);
+});
+
 describe('changing visibility', () => {
   const addTransfer = (account, toAccount) =>
     addTransaction(owner, account, {

@@ -1,6 +1,12 @@
 import { getAccountPath, idSchema, isPrivateAccount } from '@kinpurse/domain';
 import * as v from 'valibot';
-import { createOperationError, defineOperation, requestFullSummary } from '../../shared/index.js';
+import {
+  createOperationError,
+  defineOperation,
+  listAccounts,
+  requestFullSummary,
+} from '../../shared/index.js';
+import { listAccountSchedules, removeSchedule } from '../schedules/index.js';
 import { assertAccountOwner, hasTransactions } from './accountChecks.js';
 import { deleteOpeningBalance } from './openingBalance.js';
 
@@ -16,6 +22,10 @@ export const deleteAccount = defineOperation({
       throw createOperationError('failed-precondition', 'operation.accountHasTransactions');
     }
 
+    const accounts = await listAccounts(context);
+    for (const schedule of await listAccountSchedules(context, accountId)) {
+      removeSchedule(context, schedule, accounts);
+    }
     await deleteOpeningBalance(context, account);
     if (isPrivateAccount(account)) requestFullSummary(context, account);
     store.deleteDocument(path);

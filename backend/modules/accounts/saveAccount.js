@@ -1,5 +1,6 @@
 import { accountInputSchema, getAccountPath, isPrivateAccount, LIMITS } from '@kinpurse/domain';
 import { createOperationError, defineOperation, listAccounts } from '../../shared/index.js';
+import { listAccountSchedules } from '../schedules/index.js';
 import { assertAccountOwner, hasTransactions } from './accountChecks.js';
 import { saveOpeningBalance } from './openingBalance.js';
 import { applyVisibilityChange, redactTombstones } from './visibility.js';
@@ -20,7 +21,8 @@ function assertWithinAccountLimit(accounts) {
 }
 
 async function assertCurrencyUnused(context, accountId) {
-  if (await hasTransactions(context, accountId)) {
+  const schedules = await listAccountSchedules(context, accountId);
+  if (schedules.length > 0 || (await hasTransactions(context, accountId))) {
     throw createOperationError('failed-precondition', 'operation.currencyLocked');
   }
 }

@@ -5,6 +5,7 @@ import {
   isPrivateAccount,
 } from '@kinpurse/domain';
 import { createOperationError, requestFullSummary } from '../../shared/index.js';
+import { listAccountSchedules, relocateSchedules } from '../schedules/index.js';
 import { hasOtherMembersRows } from './accountChecks.js';
 import { reviseRow } from './reviseRow.js';
 
@@ -46,11 +47,20 @@ async function moveTransferDetails(context, account, accounts) {
   }
 }
 
-/** `account` and `accounts` are the state after the change. */
-export async function applyVisibilityChange(context, account, accounts) {
-  if (isPrivateAccount(account) && (await hasOtherMembersRows(context, account.id))) {
+async function assertOwnsAllRecords(context, account, schedules) {
+  const hasOtherMembersSchedules = schedules.some(
+    ({ ownerUserId }) => ownerUserId !== context.userId,
+  );
+  if (hasOtherMembersSchedules || (await hasOtherMembersRows(context, account.id))) {
     throw createOperationError('failed-precondition', 'operation.accountHasSharedRecords');
   }
+}
+
+/** `account` and `accounts` are the state after the change. */
+export async function applyVisibilityChange(context, account, accounts) {
+  const schedules = await listAccountSchedules(context, account.id);
+  if (isPrivateAccount(account)) await assertOwnsAllRecords(context, account, schedules);
+  relocateSchedules(context, schedules, accounts);
   await moveTransferDetails(context, account, accounts);
   requestFullSummary(context, account);
 }
