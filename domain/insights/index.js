@@ -1,0 +1,3 @@
+export * from './categoryShares.js';
+export * from './categorySpikes.js';
+export * from './recurringCharges.js';
