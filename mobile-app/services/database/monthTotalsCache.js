@@ -1,0 +1,113 @@
+import { getMonth, getMonthRange, listMonths, summarizeTransactions } from '@kinpurse/domain';
+
+import { selectDocuments, selectWorkspace } from './selectors';
+import { compileTransactionFilter } from './transactionFilter';
+import { buildJsonSelect } from './transactionTable';
+
+const SUMMARY_FIELDS = [
+  'createdBy',
+  'type',
+  'isRefund',
+  'categoryId',
+  'currency',
+  'splits',
+  'date',
+  'amountMinor',
+];
+
+export const selectConversionOptions = (state) => ({
+  baseCurrency: selectWorkspace(state)?.baseCurrency ?? null,
+  rates: selectDocuments(state, 'exchangeRates'),
+});
+
+/**
+ * Reads the input of `summarizeTransactions` for `filter`. SQL adds up the unsplit rows in the base
+ * currency. Every other row is returned by itself, because it converts and rounds on its own.
+ */
+export function selectSummableRows(database, state, filter) {
+  const { condition, params } = compileTransactionFilter(filter, state);
+  return database.selectJson(
+    buildJsonSelect(
+      `SELECT createdBy, type, isRefund, categoryId, currency, splits, date,
+        sum(amountMinor) AS amountMinor
+      FROM transactions WHERE ${condition} AND type IN ('expense', 'income')
+      GROUP BY createdBy, type, isRefund, categoryId,
+        iif(currency = ?${params.length + 1} AND splits IS NULL, NULL, accountId || '/' || id)`,
+      SUMMARY_FIELDS,
+    ),
+    [...params, selectConversionOptions(state).baseCurrency],
+  );
+}
+
+/** Fingerprints the rates that can apply in `month`, so a new rate invalidates no earlier month. */
+function createRatesKeyGetter(state) {
+  const { baseCurrency, rates } = selectConversionOptions(state);
+  const checksumsByMonth = new Map();
+  for (const { date, syncedAt } of rates) {
+    const month = getMonth(date);
+    checksumsByMonth.set(month, (checksumsByMonth.get(month) ?? 0) + (syncedAt % 1e10) + 1);
+  }
+  return (month) => {
+    let checksum = 0;
+    checksumsByMonth.forEach((value, rateMonth) => {
+      if (rateMonth <= month) checksum += value;
+    });
+    return `${baseCurrency}:${checksum}`;
+  };
+}
+
+function computeMonth(replica, month) {
+  return replica.read(async (database, state) => {
+    const rows = await selectSummableRows(database, state, getMonthRange(month));
+    const memberTotals = [...new Set(rows.map(({ createdBy }) => createdBy))].map((memberId) => ({
+      memberId,
+      ...summarizeTransactions(
+        rows.filter(({ createdBy }) => createdBy === memberId),
+        selectConversionOptions(state),
+      ),
+    }));
+    const ratesKey = createRatesKeyGetter(state)(month);
+    return { month, ratesKey, memberTotals, transactionChange: state.transactionChange };
+  });
+}
+
+function storeMonths(replica, computedMonths) {
+  return replica.read((database, state) => {
+    const values = computedMonths
+      .filter(({ transactionChange }) => transactionChange === state.transactionChange)
+      .map(({ month, ratesKey, memberTotals }) => [month, ratesKey, memberTotals]);
+    return database.run(
+      'REPLACE INTO monthTotals SELECT value ->> 0, value ->> 1, value -> 2 FROM json_each(?)',
+      [JSON.stringify(values)],
+    );
+  });
+}
+
+/**
+ * Lists `{ month, memberTotals }` for the local rows of each month in the range. A month is
+ * computed once, and again only after its rows, its rates or the base currency change.
+ */
+export async function readMemberTotalsByMonth(replica, { fromMonth, toMonth }) {
+  const cachedMonths = await replica.read((database) =>
+    database.selectJson(
+      `SELECT json_group_object(month, json_object('ratesKey', ratesKey, 'memberTotals', json(value)))
+       FROM monthTotals WHERE month BETWEEN ? AND ?`,
+      [fromMonth, toMonth],
+    ),
+  );
+  const getRatesKey = createRatesKeyGetter(replica.getState());
+  const months = listMonths(fromMonth, toMonth);
+  const staleMonths = months.filter(
+    (month) => cachedMonths[month]?.ratesKey !== getRatesKey(month),
+  );
+  // One month a task, so that input and other queries run in between.
+  for (const month of staleMonths) cachedMonths[month] = await computeMonth(replica, month);
+  if (staleMonths.length > 0) {
+    // The result does not wait for the cache, and a failed write only costs a recomputation.
+    storeMonths(
+      replica,
+      staleMonths.map((month) => cachedMonths[month]),
+    ).catch(() => {});
+  }
+  return months.map((month) => ({ month, memberTotals: cachedMonths[month].memberTotals }));
+}

@@ -1,0 +1,76 @@
+import isDeepEqual from 'fast-deep-equal/es6';
+import { useCallback, useState } from 'react';
+
+import { createAppError } from '../appError';
+import { selectIsRangeLoaded, selectLoadedFromDate } from '../database/selectors';
+import { readTransactions } from '../database/transactionQueries';
+import { getReplica } from '../session/stores';
+import { listFilterCollections, localizeFilter } from './filterInputs';
+import { useQuery } from './useQuery';
+
+/** Keeps the identity of unchanged rows, so that memoized list rows do not render again. */
+function reuseRows(previous, next) {
+  if (!previous || !next) return next;
+  const previousRows = new Map(previous.rows.map((row) => [row.id, row]));
+  const rows = next.rows.map((row) =>
+    isDeepEqual(row, previousRows.get(row.id)) ? previousRows.get(row.id) : row,
+  );
+  return { ...next, rows };
+}
+
+async function loadPage(replica, filter, limit) {
+  const state = replica.getState();
+  if (selectIsRangeLoaded(state, filter.fromDate)) {
+    const rows = await readTransactions(replica, filter, { limit: limit && limit + 1 });
+    return { rows: rows.slice(0, limit), hasMore: rows.length > limit };
+  }
+  // History downloads newest first, so the start of a list, or a row found by id, is already final.
+  if (!limit && !filter.ids && !filter.transferId) return undefined;
+  const fromDate = selectLoadedFromDate(state);
+  const rows = await readTransactions(replica, { ...filter, fromDate }, { limit });
+  return rows.length > 0 ? { rows, hasMore: Boolean(limit) } : undefined;
+}
+
+/**
+ * Lists the rows that match `filter`, newest first, as `{ data, error, retry, hasMore, loadMore }`.
+ * `limit` is the page size. With `keepPreviousData`, the last filter's rows stay until the new
+ * filter's arrive.
+ */
+export function useTransactions(filter = {}, { limit: pageSize, keepPreviousData = false } = {}) {
+  const filterKey = JSON.stringify(filter);
+  const [extension, setExtension] = useState(null);
+  const limit = extension?.filterKey === filterKey ? extension.limit : pageSize;
+
+  const { data, error, retry } = useQuery(['transactions', filter, limit], {
+    fromDate: filter.fromDate,
+    toDate: filter.toDate,
+    isUrgent: Boolean(limit),
+    selectInputs: (state) => [
+      selectIsRangeLoaded(state, filter.fromDate) || selectLoadedFromDate(state),
+      ...listFilterCollections(filter).map((name) => state.collections[name]),
+    ],
+    load: (replica) => loadPage(replica, localizeFilter(filter), limit),
+    reconcile: reuseRows,
+  });
+
+  const [previous, setPrevious] = useState(null);
+  if (data && data !== previous?.data) setPrevious({ filterKey, data });
+  const usesPreviousData = !error && (keepPreviousData || previous?.filterKey === filterKey);
+  const page = data ?? (usesPreviousData && pageSize ? previous?.data : undefined);
+
+  const canLoadMore = Boolean(data?.hasMore) && data.rows.length === limit;
+  const loadMore = useCallback(() => {
+    if (canLoadMore) setExtension({ filterKey, limit: limit + pageSize });
+  }, [canLoadMore, filterKey, limit, pageSize]);
+
+  return { data: page?.rows, error, retry, hasMore: page?.hasMore ?? false, loadMore };
+}
+
+/** Reads the rows once. Throws 'sync.downloading' if their range is not fully downloaded. */
+export async function queryTransactions(filter = {}, { limit, allowPartial = false } = {}) {
+  const replica = getReplica();
+  if (!allowPartial && !selectIsRangeLoaded(replica.getState(), filter.fromDate)) {
+    throw createAppError('sync.downloading');
+  }
+  return readTransactions(replica, localizeFilter(filter), { limit });
+}
