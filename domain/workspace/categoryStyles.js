@@ -50,3 +50,11 @@ export const CATEGORY_ICONS = [
   'coins',
   'tag',
 ];
+
+/** Returns the first of the colours that the fewest `items` have. */
+export function findLeastUsedColor(items) {
+  const useCounts = CATEGORY_COLORS.map(
+    (color) => items.filter((item) => item.color === color).length,
+  );
+  return CATEGORY_COLORS[useCounts.indexOf(Math.min(...useCounts))];
+}

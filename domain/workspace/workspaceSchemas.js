@@ -1,4 +1,5 @@
 import * as v from 'valibot';
+import { parseRate } from '../money/index.js';
 import {
   checkFields,
   currencySchema,
@@ -64,3 +65,13 @@ export const exchangeRateInputSchema = v.pipe(
     toCurrency: fromCurrency === toCurrency && 'rates.sameCurrency',
   })),
 );
+
+/** Returns `exchangeRateInputSchema` for a form whose `rate` is text typed in `locale`. */
+export function createExchangeRateFormSchema(locale) {
+  return v.pipe(
+    v.object({ ...exchangeRateInputSchema.entries, rate: v.string() }),
+    checkFields(({ rate }) => ({ rate: parseRate(rate, { locale }).errorCode })),
+    v.transform((values) => ({ ...values, ...parseRate(values.rate, { locale }) })),
+    exchangeRateInputSchema,
+  );
+}

@@ -1,1 +1,2 @@
 export { createSocialProviders } from './services/createSocialProviders';
+export { SignInScreen } from './screens/SignInScreen';

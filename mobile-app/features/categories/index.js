@@ -1,1 +1,1 @@
-export {};
+export { CategoriesScreen } from './screens/CategoriesScreen';

@@ -1,1 +1,1 @@
-export {};
+export { RatesScreen } from './screens/RatesScreen';

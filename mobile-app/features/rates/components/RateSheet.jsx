@@ -1,0 +1,116 @@
+import { valibotResolver } from '@hookform/resolvers/valibot';
+import { createExchangeRateFormSchema, formatDecimal, getAllowedDateRange } from '@kinpurse/domain';
+import { useState } from 'react';
+import { useForm, useWatch } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+
+import {
+  AppText,
+  Button,
+  CurrencyField,
+  DateField,
+  FormField,
+  Notice,
+  Sheet,
+} from '../../../components';
+import { requestConfirmation, showErrorToast, showToast, useLocale } from '../../../hooks';
+import { useIsOnline, useOperation, useToday } from '../../../services';
+
+/** Adds a rate, or edits the stored one with `id`, whose pair and date are fixed. It opens when it mounts. */
+export function RateSheet({ initialValues: { id: rateId, rate = '', ...initialValues } }) {
+  const { t } = useTranslation('rates');
+  const locale = useLocale();
+  const today = useToday();
+  const isOnline = useIsOnline();
+  const [isOpen, setIsOpen] = useState(true);
+  const saving = useOperation('saveExchangeRate');
+  const deletion = useOperation('deleteExchangeRate');
+  const { control, handleSubmit, formState } = useForm({
+    resolver: valibotResolver(createExchangeRateFormSchema(locale)),
+    defaultValues: { ...initialValues, rate: formatDecimal(rate, { locale }) },
+  });
+  const [fromCurrency, toCurrency] = useWatch({ control, name: ['fromCurrency', 'toCurrency'] });
+  const identityFieldProps = { control, disabled: Boolean(rateId) };
+
+  async function runAndClose(operation, input, message) {
+    try {
+      await operation.run(input);
+      setIsOpen(false);
+      showToast({ message });
+    } catch (error) {
+      showErrorToast(error);
+    }
+  }
+
+  const saveRate = handleSubmit((input) => runAndClose(saving, input, t('saved')));
+
+  async function deleteRate() {
+    const texts = {
+      title: t('deleteTitle'),
+      message: t('deleteMessage'),
+      confirmLabel: t('common:actions.delete'),
+    };
+    if (await requestConfirmation({ ...texts, isDestructive: true })) {
+      await runAndClose(deletion, { rateId }, t('deleted'));
+    }
+  }
+
+  return (
+    <Sheet
+      title={rateId ? t('edit') : t('add')}
+      isOpen={isOpen}
+      isDirty={formState.isDirty}
+      onClose={() => setIsOpen(false)}
+      footer={
+        <Button
+          label={t('common:actions.save')}
+          isLoading={saving.isPending}
+          disabled={!isOnline}
+          onPress={saveRate}
+        />
+      }
+    >
+      {!isOnline && <Notice tone="warning" message={t('offline')} />}
+      <FormField
+        {...identityFieldProps}
+        name="fromCurrency"
+        component={CurrencyField}
+        label={t('fields.fromCurrency')}
+      />
+      <FormField
+        {...identityFieldProps}
+        name="toCurrency"
+        component={CurrencyField}
+        label={t('fields.toCurrency')}
+      />
+      <FormField
+        control={control}
+        name="rate"
+        label={t('fields.rate')}
+        inputMode="decimal"
+        autoFocus={!rateId && Boolean(initialValues.fromCurrency)}
+        leading={fromCurrency && <AppText tone="secondary">{`1 ${fromCurrency} =`}</AppText>}
+        trailing={<AppText tone="secondary">{toCurrency}</AppText>}
+        onSubmitEditing={saveRate}
+      />
+      <FormField
+        {...identityFieldProps}
+        name="date"
+        component={DateField}
+        label={t('fields.date')}
+        hint={t('fields.dateHint')}
+        maxDate={getAllowedDateRange(today).toDate}
+      />
+      {rateId && (
+        <Button
+          variant="dangerText"
+          size="small"
+          label={t('delete')}
+          isLoading={deletion.isPending}
+          disabled={!isOnline}
+          onPress={deleteRate}
+        />
+      )}
+    </Sheet>
+  );
+}
