@@ -56,8 +56,12 @@ export default defineConfig([
       '{backend,benchmarks,e2e,rules,dev/functions}/**',
     ],
     languageOptions: { globals: globals.node },
-    // Playwright names its fixture callback `use`.
-    rules: { 'react-hooks/rules-of-hooks': 'off', 'expo/no-dynamic-env-var': 'off' },
+    // A Playwright fixture destructures its first parameter and names its second `use`.
+    rules: {
+      'no-empty-pattern': 'off',
+      'react-hooks/rules-of-hooks': 'off',
+      'expo/no-dynamic-env-var': 'off',
+    },
   },
   {
     files: ['**/*.test.{js,jsx}', '**/testing/**', '**/__mocks__/**'],

@@ -1,0 +1,15 @@
+import { registerApp } from '@kinpurse/mobile-app/registerApp';
+
+import { exposeTestInterface } from './exposeTestInterface';
+import { emulatedFirebase } from './standIns/emulatedFirebase';
+import { socialProviders } from './standIns/socialProviders';
+import { TestLogins } from './standIns/TestLogins';
+
+exposeTestInterface();
+
+registerApp({
+  firebase: emulatedFirebase,
+  socialProviders,
+  billing: null,
+  SignInFooter: TestLogins,
+});

@@ -1,0 +1,115 @@
+import { randomUUID } from 'node:crypto';
+
+import {
+  buildTransactionRows,
+  findAccount,
+  getAccountPath,
+  getWorkspaceCollectionPath,
+  getWorkspaceDocumentPath,
+  getWorkspacePath,
+} from '@kinpurse/domain';
+
+import {
+  createDocumentReader,
+  runStoreTransaction,
+  writeTransactionRows,
+} from '../../backend/shared/index.js';
+import { callOperation, getAdminAuth, getAdminFirestore, getToday } from './emulatorClient.mjs';
+
+const ROWS_PER_COMMIT = 500;
+const YEAR_MS = 365 * 24 * 60 * 60 * 1000;
+
+const runTransaction = (work) => runStoreTransaction(getAdminFirestore(), work);
+
+/** Creates a user who belongs to no household. */
+export async function createUser({
+  userId = randomUUID(),
+  displayName = 'Ana',
+  email = `${userId}@kinpurse.test`,
+} = {}) {
+  await getAdminAuth().createUser({ uid: userId, email, emailVerified: true });
+  return { userId, displayName, email };
+}
+
+function createHouseholdClient({ workspaceId, users, baseCurrency }) {
+  const [owner] = users;
+  const reader = createDocumentReader(getAdminFirestore());
+  /** `relativePath` is under the workspace, such as 'goals' or 'accounts/a/transactions'. */
+  const listDocuments = (relativePath) =>
+    reader.listDocuments(getWorkspaceCollectionPath(workspaceId, relativePath));
+
+  async function addAccount({ user = owner, id = randomUUID(), ...fields } = {}) {
+    const defaults = { name: 'Checking', type: 'bank', visibility: 'household', archived: false };
+    const input = { ...defaults, currency: baseCurrency, openingBalanceMinor: 0, ...fields };
+    await callOperation(user, 'saveAccount', { ...input, accountId: id });
+    return reader.getDocument(getAccountPath(workspaceId, id));
+  }
+
+  /**
+   * Stores transaction inputs and returns their rows. Only `accountId` and `amountMinor` are
+   * required. An input may also hold `user` and the options of `buildTransactionRows`.
+   */
+  async function addTransactions(inputs) {
+    const accounts = await listDocuments('accounts');
+    const rows = inputs.flatMap(({ user, ...fields }) => {
+      const { currency, ownerUserId } = findAccount(accounts, fields.accountId);
+      const userId = user?.userId ?? ownerUserId;
+      return buildTransactionRows(
+        { type: 'expense', currency, date: getToday(), ...fields },
+        { id: randomUUID(), accounts, userId, now: Date.now(), ...fields },
+      );
+    });
+    for (let index = 0; index < rows.length; index += ROWS_PER_COMMIT) {
+      const commitRows = rows.slice(index, index + ROWS_PER_COMMIT);
+      await runTransaction((store) =>
+        writeTransactionRows({ store, workspaceId }, commitRows, accounts),
+      );
+    }
+    return rows;
+  }
+
+  return {
+    workspaceId,
+    users,
+    owner,
+    call: callOperation,
+    addAccount,
+    addTransactions,
+    listDocuments,
+    getWorkspace: () => reader.getDocument(getWorkspacePath(workspaceId)),
+    updateWorkspace: (changes) =>
+      runTransaction((store) => store.updateDocument(getWorkspacePath(workspaceId), changes)),
+    /** Stores each of `documents` (`{ id, ...fields }`) directly, without rules or validation. */
+    setDocuments: (relativePath, documents) =>
+      runTransaction((store) => {
+        for (const document of documents) {
+          store.setDocument(
+            getWorkspaceDocumentPath(workspaceId, relativePath, document.id),
+            document,
+          );
+        }
+      }),
+  };
+}
+
+/** Creates a household on the emulators. `members` are `createUser` options; the first owns it. */
+export async function createHousehold({
+  name = 'Our home',
+  baseCurrency = 'EUR',
+  plan = 'free',
+  members = [{}],
+} = {}) {
+  const users = await Promise.all(members.map(createUser));
+  const [owner, ...invitedUsers] = users;
+  const workspaceInput = { name, baseCurrency, displayName: owner.displayName };
+  const { workspaceId } = await callOperation(owner, 'createWorkspace', workspaceInput);
+  const household = createHouseholdClient({ workspaceId, users, baseCurrency });
+  if (plan === 'premium') {
+    await household.updateWorkspace({ plan, planRenewsAt: Date.now() + YEAR_MS });
+  }
+  for (const user of invitedUsers) {
+    const { code } = await callOperation(owner, 'createInvite', {});
+    await callOperation(user, 'joinWorkspace', { code, displayName: user.displayName });
+  }
+  return household;
+}
