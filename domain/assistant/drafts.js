@@ -1,9 +1,8 @@
 import { findAccount, normalizeTransactionInput } from '../ledger/index.js';
+import { MAX_QUANTITY } from '../shopping/index.js';
 import { getDateRangeError, LIMITS } from '../validation/index.js';
 
 export const DRAFT_LIFETIME_MS = 7 * 24 * 60 * 60 * 1000;
-
-const MAX_ITEM_QUANTITY = 9999;
 
 /** Tells whether `draft` can be confirmed at `now`. Expiry does not wait for the daily job. */
 export function isDraftPending(draft, now) {
@@ -43,7 +42,7 @@ export function buildTransactionDraft(fields, { accounts, today }) {
 
 /** Builds a shopping item draft. With a null `listId`, Confirm chooses or creates the list. */
 export function buildShoppingItemDraft({ listId = null, name, qty, estPrice = null }) {
-  const isQuantityValid = qty > 0 && qty <= MAX_ITEM_QUANTITY;
+  const isQuantityValid = qty > 0 && qty <= MAX_QUANTITY;
   return {
     kind: 'shopping_item',
     payload: {

@@ -1,5 +1,5 @@
 import { LIMITS } from '@kinpurse/domain';
-import { AMOUNT_RANK, containsAmount } from './entries/amounts.js';
+import { AMOUNT_RANK, containsAmount, readAmountMinor } from './entries/amounts.js';
 import { createCategoryMatcher } from './entries/categories.js';
 import { parseEntries } from './entries/parseEntries.js';
 import { isPhrasedAsQuestion, parseQuestion } from './parseQuestion.js';
@@ -66,4 +66,17 @@ export async function parseUtterance(text, options) {
     drafts: reportQuery ? [] : parseDrafts(readTerms(tokens, context), context),
     reportQuery,
   };
+}
+
+/** Lists every amount that `text` states, in minor units of `currency`. */
+export function listStatedAmounts(text, { currency, ...options }) {
+  const tokens = tokenize(text);
+  const context = createContext(text, tokens, options);
+  const terms = readTerms(tokens, context, []);
+  return terms
+    .filter((term) => hasTag(term, 'number'))
+    .flatMap((term) =>
+      [[term], terms].map((scope) => readAmountMinor(scope, term, { ...context, currency })),
+    )
+    .filter(Boolean);
 }

@@ -22,7 +22,7 @@ export function resolveEntryAccount(mention, currencies, context) {
   const accountsInCurrency = context.accounts.filter(({ currency }) =>
     currencies?.includes(currency),
   );
-  return chooseAccount(accountsInCurrency, currencies, context) ?? getDefaultAccount(context);
+  return getDefaultAccount(context) ?? chooseAccount(accountsInCurrency, currencies, context);
 }
 
 /** Assigns the mentions that have no "from" or "to", from their order and the verb. */

@@ -84,7 +84,7 @@ function compileLanguage(code) {
   const vocabulary = VOCABULARIES[code];
   const language = {
     code,
-    isHeadFinal: Boolean(vocabulary.isHeadFinal),
+    ...vocabulary.traits,
     lexicon: buildLexicon(vocabulary),
     cardinals: new Map([
       ...foldKeys(vocabulary.numerals?.CardinalNumberMap),
@@ -99,11 +99,11 @@ function compileLanguage(code) {
     periodPatterns: compilePatterns(vocabulary.periods),
   };
   const { cardinals, months, weekdays, timeUnits, datePatterns } = language;
-  const reservedWords = [
-    ...[cardinals, months, weekdays, timeUnits].flatMap((table) => [...table.keys()]),
+  const dateWords = [
+    ...[months, weekdays, timeUnits].flatMap((table) => [...table.keys()]),
     ...datePatterns.flatMap(({ elements }) => elements.flatMap(({ keys }) => keys)),
   ];
-  return { ...language, reservedWords: new Set(reservedWords) };
+  return { ...language, dateWords, reservedWords: new Set([...dateWords, ...cardinals.keys()]) };
 }
 
 /** Returns every compiled vocabulary, that of `locale` first. */

@@ -6,6 +6,9 @@ import { hasTag, mergeTerms } from './termList.js';
 
 const MULTIPLIERS = [100, 1000, 100_000, 1_000_000, 10_000_000, 1_000_000_000];
 
+// The likelier a space is to separate two numbers ("dinner for 4 120"), the rounder a group must be.
+const DIGIT_GROUP_PATTERNS = [/^ \d{3}(,\d\d?)?$/, /^ \d00$/, /^ 000$/];
+
 export function createNumber(text, fields) {
   return { ...fields, text, integer: /^\d+$/.test(text) ? Number(text) : null };
 }
@@ -13,8 +16,8 @@ export function createNumber(text, fields) {
 /** Returns the exclusive bound of what may follow `value` by addition: 10 after 40, 100 after 300. */
 function getAdditionBound(value, language) {
   // French counts 70 and 90 as sixty-ten and eighty-ten.
-  if (language.code === 'fr' && [60, 80].includes(value % 100)) return 20;
-  if (value % 100 === 10 && language.code !== 'fr') return 0;
+  if (language.isVigesimal && [60, 80].includes(value % 100)) return 20;
+  if (value % 100 === 10 && !language.isVigesimal) return 0;
   return [1000, 100, 10].find((power) => value > 0 && value % power === 0) ?? 0;
 }
 
@@ -37,8 +40,8 @@ function readWord(terms, index, { cardinals }) {
 }
 
 /** Tells whether a joiner continues the number: "a hundred and five", but not "five and six". */
-const acceptsJoiner = ({ total, group }, { isHeadFinal }) =>
-  (total + group) % (isHeadFinal ? 100 : 10) === 0;
+const acceptsJoiner = ({ total, group }, { joinedMultiple }) =>
+  (total + group) % joinedMultiple === 0;
 
 function readSpelledNumber(terms, startIndex, language) {
   const firstWord = readWord(terms, startIndex, language);
@@ -53,7 +56,7 @@ function readSpelledNumber(terms, startIndex, language) {
     const isNextArticle =
       index > startIndex &&
       hasTag(terms[wordIndex], 'article') &&
-      (language.isHeadFinal || hasTag(terms[wordIndex + 1], 'concept'));
+      (!language.isArticleNumeral || hasTag(terms[wordIndex + 1], 'concept'));
     const word = isNextArticle ? null : readWord(terms, wordIndex, language);
     const nextState = word && appendWord(state, word.value, language);
     if (!nextState) return { value: state.total + state.group, length: index - startIndex };
@@ -85,19 +88,22 @@ function matchSpelledNumber(terms, index, language) {
 }
 
 /** Returns the numeral at `index` with its space-separated thousands, as in "1 250,50". */
-function readGroupedDigits(terms, index) {
+function readGroupedDigits(terms, index, { language, text: sourceText }) {
+  const doubts = [!language.groupsDigitsWithSpace, hasTag(terms[index - 1], 'preposition')];
+  const groupPattern = DIGIT_GROUP_PATTERNS[doubts.filter(Boolean).length];
   let { text } = terms[index];
   let length = 1;
-  const isNextGroup = (term) =>
-    /^\d{3}([.,]\d\d?)?$/.test(term?.key) && term.start === terms[index].start + text.length + 1;
-  while (/^[1-9]\d{0,2}( \d{3})*$/.test(text) && isNextGroup(terms[index + length])) {
-    text += ` ${terms[index + length].text}`;
+  while (terms[index + length] && /^[1-9]\d{0,2}( \d{3})*$/.test(text)) {
+    const group = sourceText.slice(terms[index + length - 1].end, terms[index + length].end);
+    if (!groupPattern.test(group)) break;
+    text += group;
     length += 1;
   }
   return { text, length };
 }
 
-function matchDigits(terms, index, { language, text: sourceText }) {
+function matchDigits(terms, index, context) {
+  const { language } = context;
   const [term, nextTerm] = terms.slice(index, index + 2);
   if (nextTerm?.start === term.end && language.ordinalSuffixes.includes(nextTerm.key)) {
     return { length: 2, tags: { ordinal: Number(term.text) } };
@@ -110,11 +116,7 @@ function matchDigits(terms, index, { language, text: sourceText }) {
     const product = new Big(term.text.replace(',', '.')).times(nextValue);
     return { length: 2, tags: { number: createNumber(product.toFixed()) } };
   }
-  const isAfterMonth = language.months.has(terms[index - 1]?.key) && language.isHeadFinal;
-  const { text, length } =
-    isAfterMonth || sourceText[term.end] !== ' '
-      ? { text: term.text, length: 1 }
-      : readGroupedDigits(terms, index);
+  const { text, length } = readGroupedDigits(terms, index, context);
   return { length, tags: { number: createNumber(text) } };
 }
 

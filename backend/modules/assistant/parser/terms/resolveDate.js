@@ -28,7 +28,9 @@ export function resolveDate(phrase, { today, locale, language }) {
   if (firstWord === 'day') return resolveDayOfMonth(otherWords[0], today);
   if (firstWord === 'this') return today;
 
-  const parser = language.code === 'en' && isMonthFirstLocale(locale) ? chrono.casual : chrono.GB;
+  const isDayFirst =
+    /^\d+[-/.]/.test(phrase) && !(language.code === 'en' && isMonthFirstLocale(locale));
+  const parser = isDayFirst ? chrono.GB : chrono.casual;
   const [result] = parser.parse(phrase, fromLocalDate(today));
   // chrono reads the impossible "february 30" as a bare month.
   if (!result || (/\d/.test(phrase) && result.text !== phrase)) return null;

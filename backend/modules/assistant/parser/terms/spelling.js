@@ -5,8 +5,12 @@ import { isUnknownWord } from './termList.js';
 
 // Shorter words are too often one letter from another word: "card" and "car", "beer" and "beef".
 const MIN_WORD_LENGTH = 5;
+const MIN_DATE_WORD_LENGTH = 8;
 const MAX_ERROR_RATIO = 0.21;
-const CORRECTED_TAGS = ['concept', 'categoryId', 'namesakeAccounts'];
+const CORRECTED_TAGS = ['concept', 'categoryId', 'namesakeAccounts', 'accountTypes'];
+
+const listSimilarWords = (word, words) =>
+  new Fuse(words, { threshold: MAX_ERROR_RATIO }).search(word).map(({ item }) => item);
 
 function findClosestKey(word, keys) {
   const candidates = keys.filter(
@@ -15,7 +19,11 @@ function findClosestKey(word, keys) {
       Math.abs(key.length - word.length) <= 1 &&
       key.length > MIN_WORD_LENGTH,
   );
-  return new Fuse(candidates, { threshold: MAX_ERROR_RATIO }).search(word)[0]?.item;
+  candidates.sort(
+    (left, right) => Math.abs(left.length - word.length) - Math.abs(right.length - word.length),
+  );
+  // Fuse matches substrings, so a whole word must match in both directions.
+  return listSimilarWords(word, candidates).find((key) => listSimilarWords(key, [word]).length > 0);
 }
 
 function guessTags(word, { lexicons, locale }) {
@@ -33,9 +41,12 @@ function guessTags(word, { lexicons, locale }) {
   return Object.fromEntries(entries.filter(([name]) => CORRECTED_TAGS.includes(name)));
 }
 
-/** Tags each unknown word that is foreign, or that misspells a name or a keyword. */
+/** Tags each unknown word that is foreign, or that misspells a name, a keyword or a date word. */
 export function tagUnknownWords(terms, context) {
-  return terms.map((term) =>
-    isUnknownWord(term, context.language) ? { ...term, tags: guessTags(term.key, context) } : term,
-  );
+  return terms.map((term) => {
+    if (!isUnknownWord(term, context.language)) return term;
+    const tags = guessTags(term.key, context);
+    const dateWord = findClosestKey(term.key, context.language.dateWords);
+    return { ...term, tags, key: dateWord?.length >= MIN_DATE_WORD_LENGTH ? dateWord : term.key };
+  });
 }

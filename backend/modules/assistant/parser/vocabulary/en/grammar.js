@@ -1,5 +1,5 @@
 export const grammar = {
-  isHeadFinal: true,
+  traits: { isHeadFinal: true, joinedMultiple: 100 },
   currencies: {
     'USD CAD AUD NZD SGD HKD': 'dollar, dollars, buck, bucks',
     USD: 'us dollars, american dollars',

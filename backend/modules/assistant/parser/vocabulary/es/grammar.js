@@ -1,4 +1,5 @@
 export const grammar = {
+  traits: { joinedMultiple: 10, isArticleNumeral: true, groupsDigitsWithSpace: true },
   currencies: { 'USD CAD AUD': 'dólar, dólares', GBP: 'libra, libras', EUR: 'pavos' },
   accountTypes: {
     cash: 'efectivo, metálico, cash, cartera',

@@ -1,4 +1,10 @@
 export const grammar = {
+  traits: {
+    joinedMultiple: 10,
+    isArticleNumeral: true,
+    groupsDigitsWithSpace: true,
+    isVigesimal: true,
+  },
   currencies: {
     'USD CAD AUD': 'dollar, dollars',
     GBP: 'livres sterling, livre sterling',

@@ -1,0 +1,41 @@
+import {
+  canReadAccount,
+  getWorkspaceCollectionPath,
+  selectActiveMemberships,
+} from '@kinpurse/domain';
+
+const compareCreationTimes = (left, right) => left.createdAt - right.createdAt;
+
+export function listWorkspaceDocuments({ store, workspaceId }, collectionName, refineQuery) {
+  return store.listDocuments(getWorkspaceCollectionPath(workspaceId, collectionName), refineQuery);
+}
+
+/** Lists the shopping lists, the oldest first. */
+export async function listShoppingLists(context) {
+  return (await listWorkspaceDocuments(context, 'shoppingLists')).sort(compareCreationTimes);
+}
+
+/** Loads everything that a request can name. `usableAccounts` are those the caller can post to. */
+export async function loadHousehold(context) {
+  const [shoppingLists, accounts, categories, memberships, goals] = await Promise.all([
+    listShoppingLists(context),
+    ...['accounts', 'categories', 'memberships', 'goals'].map((name) =>
+      listWorkspaceDocuments(context, name),
+    ),
+  ]);
+  return {
+    today: context.today,
+    baseCurrency: context.workspace.baseCurrency,
+    accounts,
+    usableAccounts: accounts
+      .filter((account) => !account.archived && canReadAccount(account, context.userId))
+      .sort(compareCreationTimes),
+    categories,
+    members: selectActiveMemberships(memberships).map(({ userId, displayName }) => ({
+      id: userId,
+      name: displayName,
+    })),
+    goals: goals.filter((goal) => !goal.archived),
+    shoppingLists,
+  };
+}
