@@ -10,12 +10,14 @@ export function getSubscriptionStatus(subscription, now) {
   return subscription.periodEnd > now ? subscription.status : 'expired';
 }
 
+/** Tells whether `subscription`, which may be missing, grants Premium at `now`. */
+export function isLiveSubscription(subscription, now) {
+  return Boolean(subscription) && getSubscriptionStatus(subscription, now) !== 'expired';
+}
+
 /** Tells whether the provider will charge again unless the subscription is cancelled. */
 export function isRenewingSubscription(subscription, now) {
-  return (
-    Boolean(subscription) &&
-    !['canceled', 'expired'].includes(getSubscriptionStatus(subscription, now))
-  );
+  return isLiveSubscription(subscription, now) && subscription.status !== 'canceled';
 }
 
 /** Returns the workspace's `plan` and `planRenewsAt` for its current `subscription`. */

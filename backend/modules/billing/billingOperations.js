@@ -1,4 +1,4 @@
-import { billingPlanSchema, getSubscriptionStatus } from '@kinpurse/domain';
+import { billingPlanSchema, isLiveSubscription } from '@kinpurse/domain';
 import * as v from 'valibot';
 import { createOperationError, defineOperation } from '../../shared/index.js';
 import {
@@ -33,8 +33,8 @@ export const createBillingUrl = defineOperation({
   async handle(context, { plan, returnUrl }) {
     const { store, workspaceId, services, locale, now } = context;
     const account = await readBillingAccount(context);
-    const isSubscribed = account.subscriptions.some(
-      (subscription) => getSubscriptionStatus(subscription, now) !== 'expired',
+    const isSubscribed = account.subscriptions.some((subscription) =>
+      isLiveSubscription(subscription, now),
     );
     const offer = listEligibleOffers(services.billing, account).find(
       (entry) => entry.plan === plan,

@@ -1,5 +1,4 @@
 import { getUserPath, idSchema } from '@kinpurse/domain';
-import { FieldValue } from 'firebase-admin/firestore';
 import * as v from 'valibot';
 import { createOperationError, defineOperation } from '../../shared/index.js';
 import { enqueueCleanupJob, finishCleanupJobs } from './cleanup/cleanupJobs.js';
@@ -8,12 +7,10 @@ import { assertIsCurrentWorkspace, assertIsOwner } from './memberships.js';
 import { startDeparture } from './startDeparture.js';
 import { startWorkspaceDeletion } from './startWorkspaceDeletion.js';
 
-const workspaceInputSchema = v.object({ workspaceId: idSchema });
-
 // Open to any user, because the caller who repeats it is no longer a member.
 export const deleteWorkspace = defineCleanupOperation({
   access: 'user',
-  inputSchema: workspaceInputSchema,
+  inputSchema: v.object({ workspaceId: idSchema }),
   getJob: ({ userId }, { workspaceId }) => ({ kind: 'workspace', workspaceId, userId }),
   async start(context, { workspaceId }) {
     assertIsCurrentWorkspace(context, workspaceId);
@@ -22,19 +19,20 @@ export const deleteWorkspace = defineCleanupOperation({
   },
 });
 
-/** Erases the private accounts that the caller left in a former workspace. */
-export const eraseFormerAccounts = defineCleanupOperation({
+/** Erases the private accounts that the caller left in former workspaces. */
+export const eraseFormerAccounts = defineOperation({
   access: 'user',
-  inputSchema: workspaceInputSchema,
-  getJob: ({ userId }, { workspaceId }) => ({ kind: 'privateAccounts', workspaceId, userId }),
-  start({ store, user, userId }, { workspaceId }) {
-    if (!user?.formerWorkspaceIds.includes(workspaceId)) {
-      throw createOperationError('not-found', 'operation.notFound');
-    }
-    store.updateDocument(getUserPath(userId), {
-      formerWorkspaceIds: FieldValue.arrayRemove(workspaceId),
+  isAtomic: false,
+  async handle(context) {
+    await context.runTransaction(({ store, user, userId }) => {
+      if (!user) return;
+      store.updateDocument(getUserPath(userId), { formerWorkspaceIds: [] });
+      for (const workspaceId of user.formerWorkspaceIds) {
+        enqueueCleanupJob(store, { kind: 'privateAccounts', workspaceId, userId });
+      }
     });
-    enqueueCleanupJob(store, { kind: 'privateAccounts', workspaceId, userId });
+    await finishCleanupJobs(context, context.userId);
+    return context.commit(() => null);
   },
 });
 

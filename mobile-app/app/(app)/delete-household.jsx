@@ -1,0 +1,1 @@
+export { DeleteHouseholdScreen as default } from '../../features/members';

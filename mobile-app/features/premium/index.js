@@ -1,0 +1,2 @@
+export { PremiumScreen } from './screens/PremiumScreen';
+export { createHostedBilling } from './services/createHostedBilling';
