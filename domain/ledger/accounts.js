@@ -47,3 +47,24 @@ export function canReadAccount(account, userId) {
 export function findAccount(accounts, accountId) {
   return accounts.find((account) => account.id === accountId && !account.deleted);
 }
+
+/** Tells whether the member `userId` may add transactions to `account`. */
+export function canRecordInAccount(account, userId) {
+  return !account.archived && canReadAccount(account, userId);
+}
+
+/**
+ * Picks the account of a new transaction: the last used one, else one of the user's own, else any
+ * that they can record in. The optional `currency` restricts the choice.
+ */
+export function findDefaultAccount(accounts, { userId, lastAccountId, currency }) {
+  const candidates = accounts.filter(
+    (account) =>
+      canRecordInAccount(account, userId) && (!currency || account.currency === currency),
+  );
+  return (
+    findAccount(candidates, lastAccountId) ??
+    candidates.find((account) => account.ownerUserId === userId) ??
+    candidates[0]
+  );
+}

@@ -1,3 +1,5 @@
+import { convertAmount } from '../money/index.js';
+
 /** Returns the change that `transaction` makes to its account's balance. */
 export function getSignedAmountMinor({ type, amountMinor, isRefund, fromAccountId }) {
   const isOutflow = (type === 'expense' && !isRefund) || (type === 'transfer' && !fromAccountId);
@@ -14,4 +16,21 @@ export function computeBalance(transactions, { accountId, today }) {
     }
   }
   return balanceMinor;
+}
+
+/**
+ * Adds the balances of `accounts` in `baseCurrency` at the rates of `today`. `balances` maps account
+ * ids to minor units. Returns `{ totalMinor, missingCurrencies }`: those have no rate, and are left out.
+ */
+export function sumBalances(accounts, { balances, baseCurrency, rates, today }) {
+  const missingCurrencies = new Set();
+  let totalMinor = 0;
+  for (const { id, currency } of accounts) {
+    if (!balances.get(id)) continue;
+    const options = { fromCurrency: currency, toCurrency: baseCurrency, date: today, rates };
+    const balanceBaseMinor = convertAmount(balances.get(id), options);
+    if (balanceBaseMinor === null) missingCurrencies.add(currency);
+    else totalMinor += balanceBaseMinor;
+  }
+  return { totalMinor, missingCurrencies: [...missingCurrencies] };
 }

@@ -1,3 +1,4 @@
+import { listDefaultCategories } from '../workspace/index.js';
 import { foldText } from './foldText.js';
 
 const MAX_PHRASE_WORD_COUNT = 3;
@@ -60,4 +61,17 @@ export function suggestCategoryId(note, { noteIndex, type, categoryIds }) {
     if (usages?.length) return usages.sort(compareUsages)[0].categoryId;
   }
   return null;
+}
+
+/**
+ * Sorts `categories` by `useCounts[id]`, descending. Among equals, the household's own categories
+ * come first, and then the default ones in their seeded order.
+ */
+export function rankCategories(categories, useCounts = {}) {
+  const defaultKeys = listDefaultCategories('en').map(({ defaultKey }) => defaultKey);
+  return [...categories].sort(
+    (left, right) =>
+      (useCounts[right.id] ?? 0) - (useCounts[left.id] ?? 0) ||
+      defaultKeys.indexOf(left.defaultKey) - defaultKeys.indexOf(right.defaultKey),
+  );
 }

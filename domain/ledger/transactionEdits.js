@@ -1,5 +1,24 @@
-import { buildTransactionRows, getTransferRowIds, toTransactionInput } from './transactionRows.js';
+import { sumAmounts } from '../money/index.js';
+import {
+  buildTransactionRows,
+  getTransactionId,
+  getTransferRowIds,
+  toTransactionInput,
+} from './transactionRows.js';
 import { hasSameAccounts } from './transactionInput.js';
+
+/**
+ * Tells whether `userId` may edit the transaction whose readable rows are `rows`. An adjustment, or
+ * a transfer with one unreadable row, can only be deleted.
+ */
+export function canEditTransaction(rows, userId) {
+  const [{ type }] = rows;
+  return (
+    type !== 'adjustment' &&
+    rows.length === (type === 'transfer' ? 2 : 1) &&
+    rows.every((row) => row.ownerUserId === userId)
+  );
+}
 
 /** Tombstones stay readable to the account's readers, so they keep no note or tags. */
 export function buildTombstoneRows(rows) {
@@ -11,11 +30,11 @@ export function buildTombstoneRows(rows) {
  * `input` with other accounts gives tombstones, and new rows under `newId`.
  */
 export function buildEditedRows(previousRows, input, { newId, ...rowOptions }) {
-  const { id, transferId, createdBy, createdAt } = previousRows[0];
-  const { source, scheduleId, checkoutId, importId } = previousRows[0];
+  const [row] = previousRows;
+  const { source, scheduleId, checkoutId, importId, createdBy, createdAt } = row;
   const options = { ...rowOptions, source, scheduleId, checkoutId, importId, createdAt };
   if (hasSameAccounts(input, toTransactionInput(previousRows))) {
-    return buildTransactionRows(input, { ...options, id: transferId ?? id, createdBy });
+    return buildTransactionRows(input, { ...options, id: getTransactionId(row), createdBy });
   }
   return [
     ...buildTombstoneRows(previousRows),
@@ -33,4 +52,22 @@ export function buildRestoredRows(rows, { newId, userId }) {
     createdBy: userId,
     deleted: false,
   }));
+}
+
+/**
+ * Returns the splits of `input` with `amountMinor` in the part at `index`. The last part takes what
+ * remains of the total, unless it is the edited one.
+ */
+export function setSplitAmount(input, { index, amountMinor }) {
+  const splits = input.splits.map((split, splitIndex) =>
+    splitIndex === index ? { ...split, amountMinor } : split,
+  );
+  const lastIndex = splits.length - 1;
+  if (index === lastIndex || !input.amountMinor) return splits;
+  const leadingSplits = splits.slice(0, lastIndex);
+  const remainingMinor = input.amountMinor - sumAmounts(leadingSplits);
+  return [
+    ...leadingSplits,
+    { ...splits[lastIndex], amountMinor: remainingMinor > 0 ? remainingMinor : null },
+  ];
 }

@@ -10,6 +10,11 @@ export function getTransferRowIds(transferId) {
   return [transferId, `${transferId}_in`];
 }
 
+/** Returns the id that the app knows a row by, which the two rows of a transfer share. */
+export function getTransactionId(row) {
+  return row.transferId ?? row.id;
+}
+
 /** Picks the fields that a transaction input and a stored row have in common. */
 function pickSharedFields(source) {
   const { type, accountId, amountMinor, currency, date } = source;
