@@ -38,6 +38,7 @@ const brandColors = {
 
 const lightColors = {
   ...brandColors,
+  window: '#F3EFFA',
   page: '#FDFBFD',
   card: '#FFFFFF',
   input: '#F5F5F5',
@@ -65,6 +66,7 @@ const lightColors = {
 
 const darkColors = {
   ...brandColors,
+  window: '#08030F',
   page: '#0F071A',
   card: '#1A1A2E',
   input: '#16213E',

@@ -1,4 +1,4 @@
 import { createContext } from 'react';
 
-/** True inside the screens that the floating tab bar overlaps. */
-export const TabScreenContext = createContext(false);
+/** `{ dueCount }` inside the screens that the floating tab bar overlaps, and null elsewhere. */
+export const TabScreenContext = createContext(null);

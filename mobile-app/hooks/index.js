@@ -13,3 +13,5 @@ export { AMOUNT_MASK, useFormatAmount } from './useFormatAmount';
 export { useFormatDate } from './useFormatDate';
 export { useFormatPercent } from './useFormatPercent';
 export { useLayoutWidth } from './useLayoutWidth';
+export { useSelectedMonth } from './useSelectedMonth';
+export { useStableCallback } from './useStableCallback';

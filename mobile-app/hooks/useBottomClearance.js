@@ -6,7 +6,7 @@ import { TabScreenContext } from '../context/TabScreenContext';
 
 /** Returns the bottom padding that keeps scrolled content clear of the tab bar and the home bar. */
 export function useBottomClearance() {
-  const isTabScreen = useContext(TabScreenContext);
+  const isTabScreen = useContext(TabScreenContext) !== null;
   const { bottom } = useSafeAreaInsets();
   return bottom + spacing.lg + (isTabScreen ? sizes.tabBar + spacing.md : 0);
 }

@@ -21,3 +21,7 @@ export function getCurrencyName(currency, locale) {
   }
   return names.get(cacheKey);
 }
+
+/** Returns the code with its name, such as "EUR · Euro". */
+export const getCurrencyLabel = (currency, locale) =>
+  [currency, getCurrencyName(currency, locale)].filter(Boolean).join(' · ');

@@ -1,5 +1,5 @@
 export { capitalizeText } from './capitalizeText';
 export { formatDate } from './formatDate';
-export { getCurrencyName } from './getCurrencyName';
+export { getCurrencyLabel, getCurrencyName } from './getCurrencyName';
 export { getErrorMessage } from './getErrorMessage';
 export { getLanguage, getLocale, i18n, initializeI18n, useLanguage, useLocale } from './instance';

@@ -1,2 +1,2 @@
-// Browsers implement Intl.Locale and Intl.PluralRules, so the web bundle omits the polyfills.
+// Browsers implement Intl.PluralRules, so the web bundle omits the polyfill.
 export {};

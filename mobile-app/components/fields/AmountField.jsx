@@ -1,10 +1,10 @@
 import { formatAmountInput, parseAmount } from '@kinpurse/domain';
 import Diff from 'lucide-react-native/icons/diff';
-import { useEffect, useEffectEvent, useState } from 'react';
+import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
-import { getErrorMessage, useLocale } from '../../hooks';
+import { getErrorMessage, useLocale, useStableCallback } from '../../hooks';
 import { IconButton } from '../controls/IconButton';
 import { AppText } from '../display/AppText';
 import { TextField } from './TextField';
@@ -48,10 +48,10 @@ export function AmountField({
     if (value !== parsedValue) setText(formatValue(value));
   }
 
-  const reportParsedValue = useEffectEvent(() => {
+  const reportParsedValue = useStableCallback(() => {
     if (parsedValue !== value) onChange(parsedValue);
   });
-  useEffect(() => reportParsedValue(), [currency]);
+  useEffect(() => reportParsedValue(), [currency, reportParsedValue]);
 
   function handleChange(nextText) {
     setText(nextText);

@@ -3,7 +3,7 @@ import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useLocale } from '../../hooks';
-import { getCurrencyName } from '../../i18n';
+import { getCurrencyLabel, getCurrencyName } from '../../i18n';
 import { useOpenValue } from '../overlays/useOpenValue';
 import { FieldFrame } from './FieldFrame';
 import { OptionSheet } from './OptionSheet';
@@ -42,7 +42,7 @@ export function CurrencyField({ label, value, onChange, error, hint, disabled, s
     <FieldFrame label={label} error={error} hint={hint} style={style}>
       <PickerTrigger
         label={label}
-        text={value ? [value, getCurrencyName(value, locale)].filter(Boolean).join(' · ') : null}
+        text={value ? getCurrencyLabel(value, locale) : null}
         placeholder={t('fields.choose')}
         isInvalid={Boolean(error)}
         disabled={disabled}

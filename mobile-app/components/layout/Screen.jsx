@@ -35,7 +35,7 @@ export function Screen({
 }) {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
-  const isTabScreen = useContext(TabScreenContext);
+  const isTabScreen = useContext(TabScreenContext) !== null;
   const bottomClearance = useBottomClearance();
   const obscuredHeight = bottomClearance - spacing.lg;
 

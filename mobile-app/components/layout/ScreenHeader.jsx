@@ -2,13 +2,16 @@ import { DrawerActions, useNavigation } from '@react-navigation/native';
 import ArrowLeft from 'lucide-react-native/icons/arrow-left';
 import Menu from 'lucide-react-native/icons/menu';
 import X from 'lucide-react-native/icons/x';
+import { useContext } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { spacing } from '../../constants/theme';
+import { TabScreenContext } from '../../context/TabScreenContext';
 import { navigateBack } from '../../hooks';
 import { IconButton } from '../controls/IconButton';
 import { AppText } from '../display/AppText';
+import { CountBadge } from '../display/CountBadge';
 
 const LONG_TITLE_LENGTH = 16;
 
@@ -16,7 +19,7 @@ export function ScreenHeader({ title, subtitle, leading, onBack = navigateBack, 
   const { t } = useTranslation('common');
   return (
     <View style={styles.header}>
-      {leading === 'menu' && <MenuButton label={t('actions.openMenu')} />}
+      {leading === 'menu' && <MenuButton />}
       {leading === 'back' && (
         <IconButton icon={ArrowLeft} label={t('actions.back')} onPress={onBack} />
       )}
@@ -40,10 +43,17 @@ export function ScreenHeader({ title, subtitle, leading, onBack = navigateBack, 
   );
 }
 
-function MenuButton({ label }) {
+function MenuButton() {
+  const { t } = useTranslation('common');
+  const dueCount = useContext(TabScreenContext)?.dueCount ?? 0;
   const navigation = useNavigation();
   const openDrawer = () => navigation.dispatch(DrawerActions.openDrawer());
-  return <IconButton icon={Menu} label={label} onPress={openDrawer} />;
+  const dueSuffix = dueCount > 0 ? `, ${t('dueCount', { count: dueCount })}` : '';
+  return (
+    <IconButton icon={Menu} label={t('actions.openMenu') + dueSuffix} onPress={openDrawer}>
+      <CountBadge count={dueCount} style={styles.badge} />
+    </IconButton>
+  );
 }
 
 const styles = StyleSheet.create({
@@ -54,5 +64,6 @@ const styles = StyleSheet.create({
     paddingHorizontal: spacing.sm,
   },
   titles: { flex: 1, paddingHorizontal: spacing.xs },
+  badge: { position: 'absolute', top: 2, right: 0 },
   titlesAtEdge: { paddingLeft: 12 },
 });

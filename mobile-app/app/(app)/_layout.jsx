@@ -1,0 +1,1 @@
+export { HouseholdLayout as default } from '../../features/navigation';

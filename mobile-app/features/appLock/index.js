@@ -1,0 +1,2 @@
+export { AppLockGate } from './components/AppLockGate';
+export { AppLockSettingsRow } from './components/AppLockSettingsRow';

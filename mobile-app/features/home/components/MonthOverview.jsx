@@ -1,0 +1,45 @@
+import { memo, useDeferredValue } from 'react';
+
+import { Deferred, MonthSwitcher, Stack } from '../../../components';
+import { useSelectedMonth } from '../../../hooks';
+import { AccountsCard } from '../../accounts';
+import { AssistantBar, PendingDraftsCard } from '../../assistant';
+import { BudgetsCard } from '../../budgets';
+import { LowBalanceCard, OutlookCard } from '../../forecast';
+import { GoalsCard } from '../../goals';
+import { UpcomingCard } from '../../schedules';
+import { RecentTransactionsCard } from '../../transactions';
+import { MonthTotals } from './MonthTotals';
+
+export function MonthOverview() {
+  const [month, setMonth] = useSelectedMonth();
+  const deferredMonth = useDeferredValue(month);
+  return (
+    <>
+      <Stack gap="xs">
+        <MonthSwitcher month={month} onChange={setMonth} />
+        <OutlookCard month={month} />
+      </Stack>
+      <MonthTotals month={month} />
+      <Deferred>
+        <SecondaryCards month={deferredMonth} />
+      </Deferred>
+    </>
+  );
+}
+
+/** In order of urgency. Each card renders null when it has nothing to show. */
+const SecondaryCards = memo(function SecondaryCards({ month }) {
+  return (
+    <>
+      <LowBalanceCard />
+      <AssistantBar />
+      <PendingDraftsCard />
+      <UpcomingCard />
+      <BudgetsCard month={month} />
+      <RecentTransactionsCard month={month} />
+      <AccountsCard />
+      <GoalsCard />
+    </>
+  );
+});

@@ -1,0 +1,59 @@
+import { Stack } from 'expo-router';
+import { hide as hideSplashScreen } from 'expo-splash-screen';
+import { useEffect } from 'react';
+
+import { OverlayHost } from '../../../components';
+import { useServices } from '../../../hooks';
+import { useSession } from '../../../services';
+import { AppLockGate } from '../../appLock';
+import { PendingInviteRedirect } from '../../members';
+import { RecoveryScreen } from '../../sync';
+import { AppFrame } from '../components/AppFrame';
+import { renderScreenLayout } from '../components/renderScreenLayout';
+import { LaunchScreen } from '../screens/LaunchScreen';
+
+const NAVIGABLE_STATUSES = ['signedOut', 'noWorkspace', 'ready'];
+
+export function RootLayout() {
+  const { RootOverlay } = useServices();
+  const { status } = useSession();
+  const isLoading = status === 'loading';
+
+  useEffect(() => {
+    if (!isLoading) hideSplashScreen();
+  }, [isLoading]);
+
+  return (
+    <AppFrame>
+      <AppLockGate>
+        {isLoading ? <LaunchScreen /> : <SessionStack status={status} />}
+        {RootOverlay && <RootOverlay />}
+        <OverlayHost />
+      </AppLockGate>
+    </AppFrame>
+  );
+}
+
+/** Mounts once the session is known, so the guards never discard a deep link on start-up. */
+function SessionStack({ status }) {
+  if (!NAVIGABLE_STATUSES.includes(status)) return <RecoveryScreen />;
+  return (
+    <>
+      <Stack screenOptions={{ headerShown: false }} screenLayout={renderScreenLayout}>
+        <Stack.Protected guard={status === 'ready'}>
+          <Stack.Screen name="(app)" />
+        </Stack.Protected>
+        <Stack.Protected guard={status === 'noWorkspace'}>
+          <Stack.Screen name="onboarding" />
+        </Stack.Protected>
+        <Stack.Protected guard={status === 'signedOut'}>
+          <Stack.Screen name="sign-in" />
+        </Stack.Protected>
+        <Stack.Protected guard={status !== 'signedOut'}>
+          <Stack.Screen name="delete-account" />
+        </Stack.Protected>
+      </Stack>
+      <PendingInviteRedirect />
+    </>
+  );
+}
