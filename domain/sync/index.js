@@ -1,2 +1,3 @@
+export * from './failedWrites.js';
 export * from './versions.js';
 export * from './writes.js';

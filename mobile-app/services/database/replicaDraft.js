@@ -1,4 +1,4 @@
-import { getMonth, getRecordKey } from '@kinpurse/domain';
+import { getMonth, getRecordKey, isTransactionRecord } from '@kinpurse/domain';
 import isDeepEqual from 'fast-deep-equal/es6';
 
 import {
@@ -7,7 +7,6 @@ import {
   selectTransactionVersions,
 } from './transactionTable';
 
-const isTransaction = (record) => record.collectionName === 'transactions';
 const toDocument = ({ id, data }) => ({ isPending: false, ...data, id });
 
 /**
@@ -81,7 +80,7 @@ export function createReplicaDraft(database, initialState) {
 
     /** Returns `records`, each with its `stored` version or null. Tombstones count as stored. */
     async attachStoredVersions(records) {
-      const rows = records.filter(isTransaction).map(toDocument);
+      const rows = records.filter(isTransactionRecord).map(toDocument);
       const storedRows = rows.length > 0 ? await selectTransactionVersions(database, rows) : [];
       const storedRowsByKey = new Map(
         storedRows.map((data) => [
@@ -90,7 +89,7 @@ export function createReplicaDraft(database, initialState) {
         ]),
       );
       return records.map((record) => {
-        const stored = isTransaction(record)
+        const stored = isTransactionRecord(record)
           ? storedRowsByKey.get(getRecordKey(record))
           : state.collections[record.collectionName]?.get(record.id);
         return { ...record, stored: stored ?? null };
@@ -99,8 +98,8 @@ export function createReplicaDraft(database, initialState) {
 
     /** Stores distinct `records` that went through `attachStoredVersions`. */
     async putRecords(records) {
-      const transactions = records.filter(isTransaction);
-      const documents = records.filter((record) => !isTransaction(record));
+      const transactions = records.filter(isTransactionRecord);
+      const documents = records.filter((record) => !isTransactionRecord(record));
       if (documents.length > 0) await putDocuments(documents);
       if (transactions.length > 0) await putTransactions(transactions);
     },

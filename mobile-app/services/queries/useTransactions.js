@@ -8,6 +8,8 @@ import { getReplica } from '../session/stores';
 import { listFilterCollections, localizeFilter } from './filterInputs';
 import { useQuery } from './useQuery';
 
+const isLookupById = (filter) => Boolean(filter.ids ?? filter.transferId);
+
 /** Keeps the identity of unchanged rows, so that memoized list rows do not render again. */
 function reuseRows(previous, next) {
   if (!previous || !next) return next;
@@ -25,7 +27,7 @@ async function loadPage(replica, filter, limit) {
     return { rows: rows.slice(0, limit), hasMore: rows.length > limit };
   }
   // History downloads newest first, so the start of a list, or a row found by id, is already final.
-  if (!limit && !filter.ids && !filter.transferId) return undefined;
+  if (!limit && !isLookupById(filter)) return undefined;
   const fromDate = selectLoadedFromDate(state);
   const rows = await readTransactions(replica, { ...filter, fromDate }, { limit });
   return rows.length > 0 ? { rows, hasMore: Boolean(limit) } : undefined;
@@ -66,8 +68,11 @@ export function useTransactions(filter = {}, { limit: pageSize, keepPreviousData
   return { data: page?.rows, error, retry, hasMore: page?.hasMore ?? false, loadMore };
 }
 
-/** Reads the rows once. Throws 'sync.downloading' if their range is not fully downloaded. */
-export async function queryTransactions(filter = {}, { limit, allowPartial = false } = {}) {
+/** Reads the rows once. Unless `allowPartial`, throws if their range is still downloading. */
+export async function queryTransactions(
+  filter = {},
+  { limit, allowPartial = isLookupById(filter) } = {},
+) {
   const replica = getReplica();
   if (!allowPartial && !selectIsRangeLoaded(replica.getState(), filter.fromDate)) {
     throw createAppError('sync.downloading');
