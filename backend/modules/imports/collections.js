@@ -26,3 +26,13 @@ export function memoize(computeValue) {
     return cache.get(key);
   };
 }
+
+export function splitIntoChunks(items, chunkSize) {
+  return Array.from({ length: Math.ceil(items.length / chunkSize) }, (_, index) =>
+    items.slice(index * chunkSize, (index + 1) * chunkSize),
+  );
+}
+
+export function sumSignedAmounts(rows) {
+  return rows.reduce((sumMinor, { signedAmountMinor }) => sumMinor + signedAmountMinor, 0);
+}

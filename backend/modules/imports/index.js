@@ -1,1 +1,5 @@
-export const operations = {};
+import { previewImport } from './previewImport.js';
+import { runImport } from './runImport.js';
+import { undoImport } from './undoImport.js';
+
+export const operations = { previewImport, runImport, undoImport };

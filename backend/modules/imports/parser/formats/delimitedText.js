@@ -7,7 +7,7 @@ import { cleanText } from '../values/text.js';
 
 const DELIMITERS = ['\t', ';', ',', '|'];
 const SAMPLE_LENGTH = 32_768;
-const FORMULA_STRING_PATTERN = /^=?"([^"]*)"$/;
+const FORMULA_STRING_PATTERN = /^(?:="([^"]*)"|"")$/;
 const ESCAPED_CELL_PATTERN = /^'(?='*[=+\-@]|\d[\d.,/-]*$)/;
 
 /** Removes the `="…"` wrapper and the apostrophe that keep a spreadsheet from evaluating a cell. */

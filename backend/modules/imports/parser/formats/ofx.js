@@ -77,7 +77,7 @@ export function readOfxStatement(text) {
       line,
       cells: Object.values(values),
       skipReason,
-      dateText: /^\d{8}/.exec(dateText)?.[0] ?? dateText,
+      dateText: dateText.replace(/^(\d{4})(\d{2})(\d{2}).*/, '$1-$2-$3'),
       amountText: values.TRNAMT,
       sign: !hasSigns && hasOutflowTypes ? getDirection(values.TRNTYPE) : undefined,
       currency: parseCurrencyText(statement.CURDEF ?? ''),

@@ -53,6 +53,7 @@ function listSplits({ fields }) {
 function buildRecord(entry, accountName) {
   const payee = getField(entry, 'P') ?? '';
   const category = parseCategoryField(getField(entry, 'L'));
+  const splits = listSplits(entry);
   const transferKind = /^opening balance$/i.test(payee) ? 'opening_balance' : 'transfer';
   return {
     line: entry.line,
@@ -63,8 +64,8 @@ function buildRecord(entry, accountName) {
     note: joinNoteParts([payee, getField(entry, 'M')]),
     accountName,
     ...category,
-    kind: category.otherAccountName ? transferKind : null,
-    splits: listSplits(entry),
+    kind: category.otherAccountName && splits.length < 2 ? transferKind : null,
+    splits,
   };
 }
 

@@ -24,9 +24,7 @@ export function parseAmountTerms(record, currency) {
 /** Banks write a debit column either unsigned or negative. The rarer sign marks a reversal. */
 function findUsualSign(terms, direction) {
   const balance = terms
-    .filter(
-      (term) => term.direction === direction && !term.isFee && /[1-9]/.test(term.amount.digits),
-    )
+    .filter((term) => term.direction === direction && /[1-9]/.test(term.amount.digits))
     .reduce((sum, { amount }) => sum + (amount.isNegative ? -1 : 1), 0);
   return balance < 0 ? -1 : 1;
 }
@@ -36,9 +34,11 @@ function findUsualSign(terms, direction) {
  * value. That function returns null where the file does not say which way the money went.
  */
 export function createSignResolver(terms) {
-  const usualSigns = { [-1]: findUsualSign(terms, -1), 1: findUsualSign(terms, 1) };
   const mainTerms = terms.filter(({ isFee }) => !isFee);
   const directions = new Set(mainTerms.map(({ direction }) => direction).filter(Boolean));
+  // Without debits beside it, a credit column with negative values is a signed amount column.
+  const creditSign = directions.has(-1) ? findUsualSign(mainTerms, 1) : 1;
+  const usualSigns = { [-1]: findUsualSign(mainTerms, -1), 1: creditSign };
   const isSigned = directions.size === 0 || mainTerms.some(({ amount }) => amount.isNegative);
 
   return (term, writtenMinor, directionText) => {

@@ -2,7 +2,7 @@ import { AMOUNT_SIGNS } from '@kinpurse/domain';
 
 import { createAmbiguity } from './ambiguity.js';
 
-const MIN_UNSIGNED_ROW_COUNT = 3;
+const MIN_UNSIGNED_ROW_COUNT = 2;
 const SUSPICIOUS_POSITIVE_SHARE = 0.8;
 
 /**

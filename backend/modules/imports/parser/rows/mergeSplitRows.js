@@ -1,4 +1,4 @@
-import { groupItems } from '../../collections.js';
+import { groupItems, sumSignedAmounts } from '../../collections.js';
 
 /** Joins the lines of one split transaction, which share a `splitKey`, into one row with `splits`. */
 export function mergeSplitRows(rows) {
@@ -6,7 +6,7 @@ export function mergeSplitRows(rows) {
     row.splitKey ? [row.splitKey, row.accountName, row.currency, row.date].join('\n') : row,
   );
   return [...groups.values()].flatMap((parts) => {
-    const signedAmountMinor = parts.reduce((sum, part) => sum + part.signedAmountMinor, 0);
+    const signedAmountMinor = sumSignedAmounts(parts);
     const hasOneSign = parts.every((part) => part.signedAmountMinor * signedAmountMinor > 0);
     if (parts.length === 1 || !hasOneSign) return parts;
     const splits = parts.map((part) => ({

@@ -1,10 +1,10 @@
 import { countMatches } from '../../collections.js';
-import { PARTIAL_MATCH_RANK } from './headerRoles.js';
-import { listColumnsByRole } from './profileColumns.js';
+import { EXCLUDING_ROLES, PARTIAL_MATCH_RANK } from './headerRoles.js';
+import { findExactColumn, listColumnsByRole } from './profileColumns.js';
 import { isRunningBalance } from './runningBalance.js';
 
 const MAX_CANDIDATE_COUNT = 12;
-const NON_AMOUNT_ROLES = ['balance', 'otherAmount', 'identifier', 'reference', 'account'];
+const NON_AMOUNT_ROLES = [...EXCLUDING_ROLES, 'reference', 'account'];
 
 const isNonZero = (cell) => /[1-9]/.test(cell);
 const hasFigures = ({ cells }) => cells.some(isNonZero);
@@ -13,26 +13,34 @@ function findNamedColumns(profiles) {
   const numericProfiles = profiles.filter(
     ({ amountShare, values }) => amountShare >= 0.5 || values.length === 0,
   );
-  const findOneSided = (role, oppositeRole) =>
-    listColumnsByRole(numericProfiles, role).find(({ roles }) => !(oppositeRole in roles));
+  const findOneSided = (role, oppositeRole) => {
+    const matches = listColumnsByRole(numericProfiles, role).filter(
+      ({ roles }) => !(oppositeRole in roles),
+    );
+    return matches.find(hasFigures) ?? matches[0];
+  };
   const debit = findOneSided('debit', 'credit');
   // A card statement pairs `Charges` with `Payments and credits`.
   const credit =
     findOneSided('credit', 'debit') ?? (debit && listColumnsByRole(numericProfiles, 'credit')[0]);
   const amountProfiles = listColumnsByRole(numericProfiles, 'amount').filter(hasFigures);
-  const amount = amountProfiles.find(({ fillShare }) => fillShare >= 0.9) ?? amountProfiles[0];
+  const filledProfiles = amountProfiles.filter(({ fillShare }) => fillShare >= 0.9);
+  const amount = filledProfiles[0] ?? amountProfiles[0];
+  const isExactAmount = amount?.roles.amount < PARTIAL_MATCH_RANK;
 
-  const isSignedAmount = amount?.roles.amount < PARTIAL_MATCH_RANK && amount.negativeShare > 0;
-  if (debit && credit && [debit, credit].some(hasFigures) && !isSignedAmount) {
-    return { debit: debit.index, credit: credit.index };
+  const sides = debit && credit ? [debit, credit] : [];
+  const prefersAmount = isExactAmount && (amount.negativeShare > 0 || !sides.every(hasFigures));
+  if (sides.some(hasFigures) && !prefersAmount) {
+    return { columns: { debit: debit.index, credit: credit.index } };
   }
-  if (amount && amount !== debit) return { amount: amount.index };
-  if (debit && hasFigures(debit)) return { debit: debit.index };
-  if (credit && hasFigures(credit)) return { credit: credit.index };
-  const [unreadableAmount] = listColumnsByRole(profiles, 'amount');
-  return unreadableAmount?.roles.amount < PARTIAL_MATCH_RANK
-    ? { amount: unreadableAmount.index }
-    : null;
+  if (amount && amount !== debit) {
+    const amountOptions = isExactAmount ? [] : filledProfiles.map(({ index }) => index);
+    return { columns: { amount: amount.index }, amountOptions };
+  }
+  if (debit && hasFigures(debit)) return { columns: { debit: debit.index } };
+  if (credit && hasFigures(credit)) return { columns: { credit: credit.index } };
+  const unreadableAmount = findExactColumn(profiles, 'amount');
+  return unreadableAmount && { columns: { amount: unreadableAmount.index } };
 }
 
 function listUnnamedCandidates(profiles, rows) {
@@ -76,11 +84,14 @@ function findUnnamedColumns(profiles, rows) {
   const getScore = ({ cells, negativeShare }) =>
     countMatches(cells, isNonZero) / cells.length + (negativeShare > 0 ? 0.25 : 0);
   const rankedCandidates = candidates.sort((first, second) => getScore(second) - getScore(first));
+  const [best] = rankedCandidates;
+  const hasBothSigns = ({ negativeShare }) => negativeShare > 0 && negativeShare < 1;
+  const isRival = (candidate) =>
+    candidate.fillShare > 0.5 && (hasBothSigns(candidate) || !hasBothSigns(best));
   return {
-    columns: { amount: rankedCandidates[0]?.index ?? null },
-    amountOptions: rankedCandidates
-      .filter(({ fillShare }) => fillShare > 0.5)
-      .map(({ index }) => index),
+    columns: { amount: best?.index ?? null },
+    amountOptions: rankedCandidates.filter(isRival).map(({ index }) => index),
+    isSignUncertain: best?.negativeShare === 0,
   };
 }
 
@@ -89,6 +100,5 @@ function findUnnamedColumns(profiles, rows) {
  * `amountOptions` and `isSignUncertain` report what the values left undecided.
  */
 export function detectAmountColumns(profiles, rows) {
-  const columns = findNamedColumns(profiles);
-  return columns ? { columns } : findUnnamedColumns(profiles, rows);
+  return findNamedColumns(profiles) ?? findUnnamedColumns(profiles, rows);
 }

@@ -1,7 +1,7 @@
-import { parseDirectionText, isKeyword } from '../values/keywordText.js';
+import { memoize } from '../../collections.js';
+import { isKeyword, parseDirectionText } from '../values/keywordText.js';
 import { detectAmountColumns } from './detectAmountColumns.js';
-import { PARTIAL_MATCH_RANK } from './headerRoles.js';
-import { listColumnsByRole } from './profileColumns.js';
+import { findExactColumn, listColumnsByRole } from './profileColumns.js';
 
 const MAX_NOTE_COLUMN_COUNT = 5;
 const MAX_UNNAMED_NOTE_COLUMN_COUNT = 2;
@@ -36,10 +36,10 @@ function findDirectionColumn(profiles, amountProfile) {
 /** Of several currency columns, the account's is the one nearest to the amount. */
 function findCurrencyColumn(profiles, amountIndex) {
   const getDistance = ({ index }) => Math.abs(index - amountIndex - 0.25);
-  const describesOtherAmount = (profile) =>
+  const describesForeignAmount = (profile) =>
     getDistance(profile) > 1.5 &&
     [profiles[profile.index - 1], profiles[profile.index + 1]].some(
-      (neighbor) => neighbor && 'otherAmount' in neighbor.roles && neighbor.fillShare > 0,
+      (neighbor) => neighbor && 'foreignAmount' in neighbor.roles && neighbor.fillShare > 0,
     );
   return profiles
     .filter(
@@ -47,16 +47,14 @@ function findCurrencyColumn(profiles, amountIndex) {
         'currency' in profile.roles || (isUnnamed(profile) && countDistinctValues(profile) === 1),
     )
     .filter(({ currencyShare, fillShare }) => currencyShare >= 0.5 && fillShare >= 0.9)
-    .filter((profile) => !describesOtherAmount(profile))
+    .filter((profile) => !describesForeignAmount(profile))
     .sort((first, second) => getDistance(first) - getDistance(second))[0];
 }
 
-function findExactColumn(profiles, role) {
-  return listColumnsByRole(profiles, role).find(({ roles }) => roles[role] < PARTIAL_MATCH_RANK);
-}
-
 function listNoteColumns(profiles) {
-  const filledProfiles = profiles.filter(({ values }) => values.length > 0);
+  const filledProfiles = profiles.filter(
+    ({ values, roles }) => values.length > 0 && !('status' in roles),
+  );
   const namedProfiles = new Set([
     ...filledProfiles.filter(
       ({ roles, amountShare }) => 'payee' in roles && !('account' in roles) && amountShare < 1,
@@ -89,7 +87,10 @@ export function detectColumns(profiles, rows) {
   const amount = claimColumn(profiles[amountColumns.amount]);
   const debit = claimColumn(profiles[amountColumns.debit]);
   const credit = claimColumn(profiles[amountColumns.credit]);
-  const hasStatusValue = ({ values }) => values.some((value) => isKeyword('notCompleted', value));
+  const isNotCompleted = memoize((status) => isKeyword('notCompleted', status));
+  const mayNameStatus = (profile) =>
+    ('status' in profile.roles || (isUnnamed(profile) && countDistinctValues(profile) <= 2)) &&
+    rows.some(({ cells }) => isNotCompleted(cells[profile.index] ?? ''));
   const mayNameAccounts = (profile) =>
     profile.fillShare >= 0.9 && countDistinctValues(profile) <= MAX_ACCOUNT_NAME_COUNT;
 
@@ -102,7 +103,7 @@ export function detectColumns(profiles, rows) {
     direction:
       amount === null ? null : claimColumn(findDirectionColumn(freeProfiles, profiles[amount])),
     currency: claimColumn(findCurrencyColumn(profiles, amount ?? debit ?? credit)),
-    status: claimColumn(listColumnsByRole(freeProfiles, 'status').find(hasStatusValue)),
+    status: claimColumn(freeProfiles.find(mayNameStatus)),
     account: claimColumn(findExactColumn(freeProfiles.filter(mayNameAccounts), 'account')),
     category: claimColumn(
       listColumnsByRole(freeProfiles, 'category').find(({ amountShare }) => amountShare < 1),

@@ -5,8 +5,8 @@ import { normalizeLabel, parseLabelList } from '../values/text.js';
 const MAX_HEADER_LENGTH = 80;
 const MIN_WORD_LENGTH = 4;
 const MIN_COMPOUND_PART_LENGTH = 5;
-/** Roles whose short synonyms (`id`, `fee`, `bal`) also count as one word of a longer header. */
-const EXCLUDING_ROLES = ['balance', 'otherAmount', 'identifier'];
+/** A header that contains a synonym of one of these roles has no other role. */
+export const EXCLUDING_ROLES = ['balance', 'foreignAmount', 'otherAmount', 'identifier'];
 
 /** Added to the rank of a header that only contains a synonym. */
 export const PARTIAL_MATCH_RANK = 1000;
@@ -25,12 +25,14 @@ export function toHeaderKey(header) {
 }
 
 function containsSynonym(paddedLabel, { role, label }) {
-  if (EXCLUDING_ROLES.includes(role)) return paddedLabel.includes(` ${label} `);
-  if (label.length >= MIN_COMPOUND_PART_LENGTH || /\p{Ideographic}/u.test(label)) {
+  if (/\p{Ideographic}/u.test(label)) return paddedLabel.includes(label);
+  if (label.length >= MIN_COMPOUND_PART_LENGTH) {
     return paddedLabel.includes(` ${label}`) || paddedLabel.includes(`${label} `);
   }
-  const isDirection = role === 'debit' || role === 'credit';
-  return (label.length >= MIN_WORD_LENGTH || isDirection) && paddedLabel.includes(` ${label} `);
+  const acceptsShortWord = ['debit', 'credit', ...EXCLUDING_ROLES].includes(role);
+  return (
+    (label.length >= MIN_WORD_LENGTH || acceptsShortWord) && paddedLabel.includes(` ${label} `)
+  );
 }
 
 function collectRanks(synonyms, baseRank) {

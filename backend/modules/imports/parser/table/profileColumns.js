@@ -3,7 +3,7 @@ import { parseAmountText } from '../values/amountText.js';
 import { parseCurrencyText } from '../values/currencyText.js';
 import { parseDateText } from '../values/dateText.js';
 import { isDataRow, MAX_COLUMN_COUNT } from './classifyRows.js';
-import { findHeaderRoles } from './headerRoles.js';
+import { findHeaderRoles, PARTIAL_MATCH_RANK } from './headerRoles.js';
 
 const SAMPLE_ROW_COUNT = 400;
 
@@ -58,4 +58,8 @@ export function listColumnsByRole(profiles, role) {
   return profiles
     .filter(({ roles }) => role in roles)
     .sort((first, second) => first.roles[role] - second.roles[role]);
+}
+
+export function findExactColumn(profiles, role) {
+  return listColumnsByRole(profiles, role).find(({ roles }) => roles[role] < PARTIAL_MATCH_RANK);
 }

@@ -103,6 +103,6 @@ export function readTableStatement(sheets, importMapping) {
     layoutName: layout.name,
     table: tableDescription,
     ambiguities: isDetected ? listColumnAmbiguities(table, detection) : [],
-    isSignUncertain: isDetected && detection.isSignUncertain,
+    isSignUncertain: isDetected && detection.isSignUncertain && columns.direction === null,
   };
 }

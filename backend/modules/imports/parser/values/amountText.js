@@ -8,7 +8,7 @@ const PLAIN_AMOUNT_PATTERN = /^-?\d+([.,]\d+)?$/;
 const EXPONENT_PATTERN = /^[-+]?\d+([.,]\d+)?e[-+]?\d{1,2}$/i;
 const AMOUNT_PARTS_PATTERN = /^(\D*?)((?:(?<!\p{L})[.,])?\d(?:[\d.,' ]*\d)?)(\D*)$/u;
 const UNIT_PATTERN =
-  /^(\p{Lu}{0,3}\p{Sc}\p{Lu}{0,3}|[dns]?kr|s?fr|r[spm]?|lei|tl|лв|руб|р|грн|din|円|元|원|\?|\ufffd)$/iu;
+  /^(\p{Lu}{0,3}\p{Sc}\p{Lu}{0,3}|[dns]?kr|s?fr|r[spm]?|lei|tl|лв|руб|р|грн|din|\p{sc=Arabic}{1,2}|円|元|원|\?|\ufffd)$/iu;
 const DIRECTIONS_BY_MARKER = new Map([
   ...['dr', 'db', 'd', 's', 'debit', 'af'].map((marker) => [marker, -1]),
   ...['cr', 'c', 'h', 'credit', 'bij'].map((marker) => [marker, 1]),
@@ -18,8 +18,8 @@ const NUMBER_PATTERNS = {
   '.': /^(\d*|[1-9]\d{0,2}([,' ]\d{2,3})*[,' ]\d{3})(\.\d+)?$/,
   ',': /^(\d*|[1-9]\d{0,2}([.' ]\d{3})+)(,\d+)?$/,
 };
-/** A fraction this long is a spreadsheet's unrounded result, not a typing error. */
-const COMPUTED_FRACTION_LENGTH = 6;
+/** A fraction this long is an unrounded result. A shorter one suggests a wrong currency or separator. */
+const COMPUTED_FRACTION_LENGTH = 4;
 
 function createAmount(digits, { isNegative, direction = 0, currency = null }) {
   const fitsPoint = NUMBER_PATTERNS['.'].test(digits);
@@ -32,7 +32,7 @@ function createAmount(digits, { isNegative, direction = 0, currency = null }) {
 
 function parseAffixes(affixText) {
   const affixes = { isNegative: /-|\(.*\)/.test(affixText), direction: 0, currency: null };
-  for (const token of affixText.split(/[-+().,*\s]+/).filter(Boolean)) {
+  for (const token of affixText.split(/[-+().,*'\s]+/).filter(Boolean)) {
     const direction = DIRECTIONS_BY_MARKER.get(token.toLowerCase());
     const currency = parseCurrencyText(token);
     if (direction) affixes.direction = direction;

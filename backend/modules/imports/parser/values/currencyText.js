@@ -8,6 +8,7 @@ const CURRENCIES_BY_SYMBOL = new Map([
   ['£', 'GBP'],
   ['₹', 'INR'],
   ['₽', 'RUB'],
+  ['RUR', 'RUB'],
   ['₺', 'TRY'],
   ['₴', 'UAH'],
   ['R$', 'BRL'],

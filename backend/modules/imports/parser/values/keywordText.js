@@ -10,6 +10,11 @@ export function isKeyword(listName, text) {
   return text.length <= MAX_KEYWORD_LENGTH && getKeywordSet(listName).has(normalizeLabel(text));
 }
 
+export function containsKeyword(listName, text) {
+  const paddedText = ` ${normalizeLabel(text)} `;
+  return [...getKeywordSet(listName)].some((keyword) => paddedText.includes(` ${keyword} `));
+}
+
 /** -1 for a word that means money out, 1 for money in, and 0 for any other text. */
 export function parseDirectionText(text) {
   if (text === '-' || isKeyword('outflow', text)) return -1;

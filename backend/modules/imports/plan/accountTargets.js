@@ -1,0 +1,84 @@
+import { findAccount, foldText, LIMITS } from '@kinpurse/domain';
+
+import { createOperationError } from '../../../shared/index.js';
+import { groupItems } from '../collections.js';
+import { getCreatedDocumentId, hashParts } from './fingerprints.js';
+import { truncateText } from './truncateText.js';
+
+/** The accounts that the file holds: one for each account name and currency. */
+function listSources({ rows, layoutName, table, format }, fileName) {
+  const groups = groupItems(rows, (row) => `${foldText(row.accountName ?? '')}\n${row.currency}`);
+  if (groups.size > LIMITS.activeAccounts * 5) {
+    throw createOperationError('invalid-argument', 'operation.accountLimit', {
+      limit: LIMITS.activeAccounts,
+    });
+  }
+  // A file that names no account is recognized next time by its headers.
+  const fileSignature = table?.columns.map(({ header }) => header).join() ?? format;
+  const fallbackName = layoutName ?? (fileName.replace(/\.\w+$/, '').trim() || format);
+  const sources = [...groups].map(([groupKey, sourceRows]) => {
+    const [{ accountName, currency }] = sourceRows;
+    return {
+      key: hashParts(groupKey, accountName ? '' : fileSignature),
+      name: accountName,
+      currency,
+      rows: sourceRows,
+    };
+  });
+  return sources.map((source) => {
+    const hasNamesake = sources.some((other) => other !== source && other.name === source.name);
+    const name = `${source.name ?? fallbackName} ${hasNamesake ? source.currency : ''}`;
+    return { ...source, suggestedName: truncateText(name, LIMITS.nameLength) };
+  });
+}
+
+function isEligible(account, source) {
+  return !account.archived && account.currency === source.currency;
+}
+
+function suggestChoice(source, { accounts, jobs, userId }) {
+  const eligibleAccounts = accounts.filter((account) => isEligible(account, source));
+  const namesakes = eligibleAccounts.filter(
+    ({ name }) => foldText(name) === foldText(source.suggestedName),
+  );
+  const account =
+    jobs.map((job) => findAccount(eligibleAccounts, job.accountIds[source.key])).find(Boolean) ??
+    namesakes.find(({ ownerUserId }) => ownerUserId === userId) ??
+    namesakes[0] ??
+    (!source.name && eligibleAccounts.length === 1 ? eligibleAccounts[0] : null);
+  return account
+    ? { action: 'match', accountId: account.id }
+    : { action: 'create', name: source.suggestedName, type: 'bank', visibility: 'household' };
+}
+
+function resolveAccount(source, { action, accountId, name, type, visibility }, state) {
+  const { accounts, importId, userId, now } = state;
+  if (action === 'skip') return null;
+  if (action === 'match') {
+    const account = findAccount(accounts, accountId);
+    if (account && isEligible(account, source)) return account;
+    throw createOperationError('permission-denied', 'imports.accountUnavailable');
+  }
+  const id = getCreatedDocumentId(importId, source.key);
+  return (
+    findAccount(accounts, id) ?? {
+      id,
+      name,
+      type,
+      visibility,
+      currency: source.currency,
+      ownerUserId: userId,
+      archived: false,
+      reconciledDate: null,
+      createdAt: now,
+    }
+  );
+}
+
+/** Pairs each account of the file with the `account` that receives its rows, or null to skip it. */
+export function resolveAccountTargets(statement, { fileName, accountChoices }, state) {
+  return listSources(statement, fileName).map((source) => {
+    const choice = accountChoices[source.key] ?? suggestChoice(source, state);
+    return { ...source, choice, account: resolveAccount(source, choice, state) };
+  });
+}
