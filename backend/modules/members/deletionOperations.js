@@ -1,6 +1,6 @@
 import { getUserPath, idSchema } from '@kinpurse/domain';
 import * as v from 'valibot';
-import { createOperationError, defineOperation } from '../../shared/index.js';
+import { defineOperation } from '../../shared/index.js';
 import { enqueueCleanupJob, finishCleanupJobs } from './cleanup/cleanupJobs.js';
 import { defineCleanupOperation } from './defineCleanupOperation.js';
 import { assertIsCurrentWorkspace, assertIsOwner } from './memberships.js';

@@ -139,7 +139,7 @@ describe('a departure', () => {
 
   test('is reversed for private accounts by joining again', async () => {
     const household = await createSharedHousehold();
-    const { owner, member, workspaceId } = household;
+    const { owner, member } = household;
     await interruptRequest(() => DEPARTURES.leaveWorkspace(household));
     await member.call('joinWorkspace', {
       ...(await owner.call('createInvite')),

@@ -2,6 +2,8 @@ import { getSummaryRequestPath } from '@kinpurse/domain';
 import { onDocumentWritten } from 'firebase-functions/firestore';
 import { processSummaryRequest } from './processSummaryRequest.js';
 
+export { listRatesForRanges } from './rangeQueries.js';
+
 const TRIGGER_OPTIONS = {
   document: getSummaryRequestPath('{workspaceId}', '{accountId}'),
   retry: true,
