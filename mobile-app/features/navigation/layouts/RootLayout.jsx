@@ -1,6 +1,7 @@
 import { Stack } from 'expo-router';
 import { hide as hideSplashScreen } from 'expo-splash-screen';
-import { useEffect } from 'react';
+import { useEffect, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
 
 import { OverlayHost } from '../../../components';
 import { useServices } from '../../../hooks';
@@ -26,7 +27,7 @@ export function RootLayout() {
   return (
     <AppFrame>
       <AppLockGate>
-        {isLoading ? <LaunchScreen /> : <SessionStack status={status} />}
+        {isLoading ? <LaunchScreen /> : <SessionContent status={status} />}
         {RootOverlay && <RootOverlay />}
         <OverlayHost />
       </AppLockGate>
@@ -35,8 +36,22 @@ export function RootLayout() {
 }
 
 /** Mounts once the session is known, so the guards never discard a deep link on start-up. */
+function SessionContent({ status }) {
+  // After a failed write the screens stay mounted, so a form keeps its input for another attempt.
+  const [stackStatus, setStackStatus] = useState(status);
+  if (status !== stackStatus && status !== 'writeFailed') setStackStatus(status);
+  const needsRecovery = !NAVIGABLE_STATUSES.includes(status);
+  return (
+    <>
+      <View style={needsRecovery ? styles.hiddenStack : styles.stack}>
+        {NAVIGABLE_STATUSES.includes(stackStatus) && <SessionStack status={stackStatus} />}
+      </View>
+      {needsRecovery && <RecoveryScreen />}
+    </>
+  );
+}
+
 function SessionStack({ status }) {
-  if (!NAVIGABLE_STATUSES.includes(status)) return <RecoveryScreen />;
   return (
     <>
       <Stack screenOptions={{ headerShown: false }} screenLayout={renderScreenLayout}>
@@ -57,3 +72,5 @@ function SessionStack({ status }) {
     </>
   );
 }
+
+const styles = StyleSheet.create({ stack: { flex: 1 }, hiddenStack: { display: 'none' } });
