@@ -1,10 +1,12 @@
 import { getAiQuota, getWorkspacePath } from '@kinpurse/domain';
-import { logger } from 'firebase-functions/logger';
+import * as logger from 'firebase-functions/logger';
 import { AiServiceError } from '../../services/openAiCompatibleApi.js';
 import { createOperationError, defineOperation, enforceRateLimit } from '../../shared/index.js';
 
 // Failed requests are free, so this is what bounds their cost to the operator.
 const ATTEMPT_LIMIT = { maxCount: 200, windowMs: 60 * 60 * 1000 };
+
+const lastCommits = new Map();
 
 function requireQuota({ workspace, now }) {
   const quota = getAiQuota(workspace, now);
@@ -15,21 +17,38 @@ function requireQuota({ workspace, now }) {
   return quota;
 }
 
+function spendQuotaUnit(context) {
+  const { usedCount, resetAt } = requireQuota(context);
+  context.store.updateDocument(getWorkspacePath(context.workspaceId), {
+    aiQuotaUsed: usedCount + 1,
+    aiQuotaResetAt: resetAt,
+  });
+}
+
+/** Queues this instance's commits by workspace, because contending transactions back off for seconds. */
+async function enqueueCommit(workspaceId, runCommit) {
+  const commit = Promise.allSettled([lastCommits.get(workspaceId)]).then(runCommit);
+  lastCommits.set(workspaceId, commit);
+  try {
+    return await commit;
+  } finally {
+    if (lastCommits.get(workspaceId) === commit) lastCommits.delete(workspaceId);
+  }
+}
+
 /**
  * Commits `work(context)` together with one quota unit. Spending in the transaction that stores the
  * result leaves nothing to refund after a failure or a crash.
  */
-export function commitWithQuotaUnit(context, work) {
-  return context.commit((commitContext) => {
-    const { usedCount, resetAt } = requireQuota(commitContext);
-    if (commitContext.workspaceId !== context.workspaceId)
-      throw createOperationError('permission-denied', 'operation.notMember');
-    commitContext.store.updateDocument(getWorkspacePath(context.workspaceId), {
-      aiQuotaUsed: usedCount + 1,
-      aiQuotaResetAt: resetAt,
-    });
-    return work(commitContext);
-  });
+export function commitWithQuotaUnit({ workspaceId, commit }, work) {
+  return enqueueCommit(workspaceId, () =>
+    commit((context) => {
+      if (context.workspaceId !== workspaceId)
+        throw createOperationError('permission-denied', 'operation.notMember');
+      spendQuotaUnit(context);
+      return work(context);
+    }),
+  );
 }
 
 /** Declares an operation that needs a quota unit, and that may call the model or the transcriber. */
