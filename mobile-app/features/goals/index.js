@@ -1,0 +1,4 @@
+export { GoalsCard } from './components/GoalsCard';
+export { EditGoalScreen, GoalFormScreen } from './screens/GoalFormScreen';
+export { GoalScreen } from './screens/GoalScreen';
+export { GoalsScreen } from './screens/GoalsScreen';

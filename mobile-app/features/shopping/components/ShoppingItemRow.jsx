@@ -1,0 +1,121 @@
+import { computeItemTotalMinor, formatDecimal } from '@kinpurse/domain';
+import { Checkbox } from 'expo-checkbox';
+import isDeepEqual from 'fast-deep-equal';
+import EllipsisVertical from 'lucide-react-native/icons/ellipsis-vertical';
+import Trash from 'lucide-react-native/icons/trash';
+import { memo } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { AmountText, AppText, IconButton, SwipeRow, Touchable } from '../../../components';
+import {
+  createThemedStyles,
+  playSelectionHaptic,
+  showErrorToast,
+  useLocale,
+  useMemberName,
+  useTheme,
+} from '../../../hooks';
+import { removeItems, updateItems } from '../services/shoppingItems';
+
+export const ShoppingItemRow = memo(function ShoppingItemRow({ item, onEdit, ...touchableProps }) {
+  const { t } = useTranslation('shopping');
+  const styles = useStyles();
+  const { colors } = useTheme();
+  const locale = useLocale();
+  const getMemberName = useMemberName();
+  const { name, qty, checked, checkedBy, assigneeId, estPrice } = item;
+  const caption = checked
+    ? t('item.checkedBy', { name: getMemberName(checkedBy) })
+    : assigneeId && t('item.assignedTo', { name: getMemberName(assigneeId) });
+
+  function toggleItem() {
+    playSelectionHaptic();
+    updateItems([item], () => ({ checked: !checked })).catch(showErrorToast);
+  }
+
+  const deleteAction = {
+    label: t('common:actions.delete'),
+    icon: Trash,
+    tone: 'expense',
+    onPress: () => removeItems([item]).catch(showErrorToast),
+  };
+  return (
+    <SwipeRow itemId={item.id} actions={[deleteAction]} style={styles.card}>
+      <View style={styles.row}>
+        <Touchable
+          role="checkbox"
+          aria-checked={checked}
+          feedback="opacity"
+          style={styles.toggle}
+          onPress={toggleItem}
+          {...touchableProps}
+        >
+          {/* The whole row is the control, so the box itself takes no focus and no touch. */}
+          <View inert aria-hidden style={styles.indicator}>
+            <Checkbox
+              value={checked}
+              color={checked ? colors.primary : colors.textMuted}
+              style={styles.checkbox}
+            />
+          </View>
+          <View style={styles.text}>
+            <AppText tone={checked ? 'muted' : 'default'} style={checked && styles.checkedName}>
+              {name}
+              {qty !== 1 && (
+                <AppText variant="label" tone={checked ? 'muted' : 'primary'}>
+                  {` ×${formatDecimal(String(qty), { locale })}`}
+                </AppText>
+              )}
+            </AppText>
+            {caption && (
+              <AppText variant="caption" tone="muted" numberOfLines={1}>
+                {caption}
+              </AppText>
+            )}
+          </View>
+          {estPrice && (
+            <AmountText
+              amountMinor={computeItemTotalMinor(item)}
+              currency={estPrice.currency}
+              variant="bodySmall"
+              tone="secondary"
+            />
+          )}
+        </Touchable>
+        <IconButton
+          icon={EllipsisVertical}
+          iconSize={18}
+          tone="muted"
+          label={t('item.editNamed', { name })}
+          onPress={() => onEdit(item)}
+        />
+      </View>
+    </SwipeRow>
+  );
+}, isDeepEqual);
+
+const useStyles = createThemedStyles(({ colors, radii, spacing }) => ({
+  card: {
+    marginBottom: 6,
+    borderRadius: radii.control,
+    borderWidth: 1,
+    borderColor: colors.border,
+    backgroundColor: colors.card,
+  },
+  row: { flexDirection: 'row', alignItems: 'center' },
+  toggle: {
+    flex: 1,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 12,
+    // Tall enough for a caption, so that checking a one-line item does not change its height.
+    minHeight: 54,
+    paddingVertical: spacing.sm,
+    paddingLeft: 14,
+  },
+  indicator: { pointerEvents: 'none' },
+  checkbox: { width: 22, height: 22, borderRadius: 7, overflow: 'hidden' },
+  text: { flex: 1 },
+  checkedName: { textDecorationLine: 'line-through' },
+}));

@@ -1,0 +1,3 @@
+export { CheckoutConflicts } from './components/CheckoutConflicts';
+export { CheckoutScreen } from './screens/CheckoutScreen';
+export { ShoppingScreen } from './screens/ShoppingScreen';
