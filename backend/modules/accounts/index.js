@@ -2,4 +2,6 @@ import { deleteAccount } from './deleteAccount.js';
 import { reconcileAccount } from './reconcileAccount.js';
 import { saveAccount } from './saveAccount.js';
 
+export { queryBalance } from './queryBalance.js';
+
 export const operations = { saveAccount, deleteAccount, reconcileAccount };

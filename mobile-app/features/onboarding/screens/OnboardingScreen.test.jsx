@@ -1,0 +1,53 @@
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { useLocalSearchParams } from 'expo-router';
+
+import { renderWithProviders } from '../../../testing';
+import { OnboardingScreen } from './OnboardingScreen';
+
+const mockRun = jest.fn(async () => {});
+
+jest.mock('expo-router', () => ({ useLocalSearchParams: jest.fn() }));
+jest.mock('../../../services', () => ({
+  useSession: () => ({ email: 'ana@example.test', user: null }),
+  useOperation: () => ({ run: mockRun, isPending: false }),
+  useIsOnline: () => true,
+  useSyncStatus: () => ({ isOnline: true }),
+}));
+jest.mock('../../sync', () => ({}));
+jest.mock('../../members', () => {
+  const { Text } = jest.requireActual('react-native');
+  return {
+    FormerHouseholdCard: () => null,
+    JoinHouseholdForm: ({ initialCode }) => <Text>{`Join ${initialCode}`}</Text>,
+  };
+});
+
+function renderScreen(params = {}) {
+  useLocalSearchParams.mockReturnValue(params);
+  renderWithProviders(<OnboardingScreen />);
+}
+
+test("needs only a name, and proposes the device's currency", async () => {
+  renderScreen();
+  fireEvent.press(screen.getByRole('button', { name: 'Create household' }));
+  expect(await screen.findByRole('alert')).toBeOnTheScreen();
+  expect(mockRun).not.toHaveBeenCalled();
+
+  fireEvent.changeText(screen.getByLabelText('Your name'), 'Ana');
+  fireEvent.press(screen.getByRole('radio', { name: 'Join with a code' }));
+  fireEvent.press(screen.getByRole('radio', { name: 'Start new' }));
+  fireEvent.press(screen.getByRole('button', { name: 'Create household' }));
+  await waitFor(() =>
+    expect(mockRun).toHaveBeenCalledWith({
+      displayName: 'Ana',
+      name: 'Our home',
+      baseCurrency: 'USD',
+    }),
+  );
+});
+
+test('opens the join form for an inviteCode parameter', () => {
+  renderScreen({ inviteCode: 'ABCD2345' });
+  expect(screen.getByText('Join ABCD2345')).toBeVisible();
+  expect(screen.queryByRole('button', { name: 'Create household' })).toBeNull();
+});
