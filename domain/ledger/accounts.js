@@ -34,6 +34,11 @@ export const accountInputSchema = v.pipe(
   })),
 );
 
+/** Returns the `accountInputSchema` input that saves a stored account unchanged. */
+export function toAccountInput({ id, name, type, currency, visibility, archived }) {
+  return { accountId: id, name, type, currency, visibility, archived };
+}
+
 export function isPrivateAccount(account) {
   return account.visibility === 'private_amounts';
 }

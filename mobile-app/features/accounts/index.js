@@ -1,0 +1,5 @@
+export { AccountsCard } from './components/AccountsCard';
+export { AccountScreen } from './screens/AccountScreen';
+export { AccountsScreen } from './screens/AccountsScreen';
+export { EditAccountScreen } from './screens/EditAccountScreen';
+export { NewAccountScreen } from './screens/NewAccountScreen';

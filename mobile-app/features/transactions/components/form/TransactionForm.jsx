@@ -1,0 +1,83 @@
+import { useFormState, useWatch } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+
+import { AppText, Button, Screen } from '../../../../components';
+import { navigateBack, playSuccessHaptic, useDiscardGuard } from '../../../../hooks';
+import { useDocument } from '../../../../services';
+import { useSingleRun } from '../../hooks/useSingleRun';
+import { useTransactionForm } from '../../hooks/useTransactionForm';
+import { DeleteButton } from '../DeleteButton';
+import { RepeatField } from './RepeatField';
+import { TransactionFields } from './TransactionFields';
+
+/**
+ * A screen that edits a transaction input, and goes back once `onSubmit` or `onDelete` resolves to
+ * anything but `false`. It takes the options of `useTransactionForm` and the props of
+ * `TransactionFields`. `children` go above the fields.
+ */
+export function TransactionForm({
+  title,
+  submitLabel,
+  initialValues,
+  isEdit = false,
+  canRepeat = false,
+  onSubmit,
+  onDelete,
+  children,
+  ...fieldsProps
+}) {
+  const { t } = useTranslation('transactions');
+  const { form, submit, isDirty, isSubmitting } = useTransactionForm({
+    initialValues,
+    isEdit,
+    onSubmit: (input, options) => closeAfter(onSubmit(input, options)),
+  });
+  const releaseGuard = useDiscardGuard(isDirty);
+  const handleDelete = useSingleRun(() => closeAfter(onDelete()));
+  // The keyboard covers the account field, so the header names the account too.
+  const account = useDocument('accounts', useWatch({ control: form.control, name: 'accountId' }));
+
+  async function closeAfter(pendingResult) {
+    if ((await pendingResult) === false) return false;
+    playSuccessHaptic();
+    releaseGuard();
+    navigateBack();
+    return true;
+  }
+
+  return (
+    <Screen
+      title={title}
+      subtitle={account?.name}
+      leading="close"
+      actions={onDelete && <DeleteButton onPress={handleDelete} />}
+      footer={
+        <>
+          <InvalidFormAlert control={form.control} />
+          <Button
+            label={submitLabel ?? t('common:actions.save')}
+            isLoading={isSubmitting}
+            onPress={submit}
+          />
+        </>
+      }
+    >
+      {children}
+      <TransactionFields form={form} checksDuplicates={!isEdit} {...fieldsProps}>
+        {canRepeat && <RepeatField form={form} />}
+      </TransactionFields>
+    </Screen>
+  );
+}
+
+/** An invalid field may be scrolled out of view. The amount is not, because it receives focus. */
+function InvalidFormAlert({ control }) {
+  const { t } = useTranslation('transactions');
+  const { errors } = useFormState({ control });
+  if (Object.keys(errors).every((name) => name === 'amountMinor')) return null;
+  return (
+    <AppText variant="bodySmall" tone="expense" align="center">
+      {t('form.invalid')}
+    </AppText>
+  );
+}

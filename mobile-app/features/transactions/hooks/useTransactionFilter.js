@@ -1,0 +1,46 @@
+import { getMonthRange, monthSchema } from '@kinpurse/domain';
+import { router, useLocalSearchParams } from 'expo-router';
+import { useDeferredValue, useMemo, useState } from 'react';
+import * as v from 'valibot';
+
+const toList = (value) => (value ? [value] : undefined);
+
+/**
+ * Builds the list's `filter` from the search text and from `selection`, the route parameters. Those
+ * are the only filter state, so a link from another screen can set them.
+ */
+export function useTransactionFilter() {
+  const {
+    month: monthParam,
+    type,
+    accountId,
+    categoryId,
+    tagId,
+    memberId,
+  } = useLocalSearchParams();
+  const month = v.is(monthSchema, monthParam) ? monthParam : undefined;
+  const selection = { month, type, accountId, categoryId, tagId, memberId };
+  const [searchText, setSearchText] = useState('');
+  const query = useDeferredValue(searchText.trim());
+
+  const filter = useMemo(
+    () => ({
+      ...(month && getMonthRange(month)),
+      types: toList(type),
+      accountIds: toList(accountId),
+      categoryIds: toList(categoryId),
+      tagIds: toList(tagId),
+      memberIds: toList(memberId),
+      searchText: query || undefined,
+    }),
+    [accountId, categoryId, memberId, month, query, tagId, type],
+  );
+
+  function clearFilter() {
+    setSearchText('');
+    router.setParams(Object.fromEntries(Object.keys(selection).map((name) => [name, undefined])));
+  }
+
+  const isFiltered = Object.values(filter).some(Boolean);
+  return { filter, isFiltered, selection, searchText, setSearchText, clearFilter };
+}

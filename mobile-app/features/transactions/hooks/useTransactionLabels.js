@@ -1,0 +1,34 @@
+import { listTransactionParts } from '@kinpurse/domain';
+import { useTranslation } from 'react-i18next';
+
+import { useDocumentMap } from '../../../services';
+import { joinLabels } from '../services/joinLabels';
+
+/** Returns the `{ title, subtitle }` that describe a stored row. */
+export function useTransactionLabels(transaction) {
+  const { t } = useTranslation('transactions');
+  const accounts = useDocumentMap('accounts');
+  const categories = useDocumentMap('categories');
+  const { type, note, accountId, fromAccountId, toAccountId } = transaction;
+  const getAccountName = (id) => accounts.get(id ?? accountId)?.name ?? t('deletedAccount');
+
+  if (type === 'transfer') {
+    return {
+      title: note || t('types.transfer'),
+      subtitle: `${getAccountName(fromAccountId)} → ${getAccountName(toAccountId)}`,
+    };
+  }
+  if (type === 'adjustment') {
+    return {
+      title: t(transaction.isOpeningBalance ? 'openingBalance' : 'types.adjustment'),
+      subtitle: getAccountName(accountId),
+    };
+  }
+  const categoryNames = listTransactionParts(transaction)
+    .map(({ categoryId }) => categories.get(categoryId)?.name ?? t('common:uncategorized'))
+    .join(', ');
+  return {
+    title: note || categoryNames,
+    subtitle: joinLabels(note && categoryNames, getAccountName(accountId)),
+  };
+}

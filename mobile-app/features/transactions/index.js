@@ -1,0 +1,16 @@
+export { RepeatField } from './components/form/RepeatField';
+export { TransactionFields } from './components/form/TransactionFields';
+export { TransactionForm } from './components/form/TransactionForm';
+export { RecentTransactionsCard } from './components/RecentTransactionsCard';
+export { TransactionRow } from './components/TransactionRow';
+export { ACCOUNT_TYPE_ICONS } from './constants/accountTypeIcons';
+export { useMemberName } from './hooks/useMemberName';
+export { useSingleRun } from './hooks/useSingleRun';
+export { useTransactionForm } from './hooks/useTransactionForm';
+export { NewTransactionScreen } from './screens/NewTransactionScreen';
+export { TransactionScreen } from './screens/TransactionScreen';
+export { TransactionsScreen } from './screens/TransactionsScreen';
+export { deleteTransaction } from './services/deleteTransaction';
+export { joinLabels } from './services/joinLabels';
+export { openNewTransaction, openRateForm } from './services/navigation';
+export { buildTransactionWrites } from './services/transactionWrites';

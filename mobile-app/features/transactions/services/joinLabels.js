@@ -1,0 +1,2 @@
+/** Joins the truthy `labels` into one line of secondary text. */
+export const joinLabels = (...labels) => labels.filter(Boolean).join(' · ');
