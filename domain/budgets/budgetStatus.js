@@ -1,7 +1,6 @@
 import { countDaysBetween, getMonth, getMonthRange, listMonths } from '../dates/index.js';
-import { isPrivateAccount, summarizeTransactions } from '../ledger/index.js';
 import { convertAmount } from '../money/index.js';
-import { listUnresolvedOccurrences } from '../planning/index.js';
+import { summarizeSharedOccurrences } from '../planning/index.js';
 import { findBudget, findRolloverStart } from './budgetHistory.js';
 
 /** Converts a limit at the latest rate on or before the last day of `month`, or returns `null`. */
@@ -32,15 +31,6 @@ function computeRollover(categoryId, { month, budgets, totalsByMonth, baseCurren
   return rolloverMinor;
 }
 
-/** Totals the month's unposted occurrences, except private ones, which only their owner has. */
-function summarizeScheduled({ month, schedules = [], accounts = [], baseCurrency, rates }) {
-  const occurrences = listUnresolvedOccurrences(schedules, {
-    ...getMonthRange(month),
-    accounts: accounts.filter((account) => !isPrivateAccount(account)),
-  });
-  return summarizeTransactions(occurrences, { baseCurrency, rates });
-}
-
 function deriveStatus(amounts) {
   const availableMinor = amounts.limitMinor + amounts.rolloverMinor;
   const leftMinor = availableMinor - amounts.spentMinor - amounts.scheduledMinor;
@@ -65,7 +55,7 @@ const MISSING_RATE_STATUS = { availableMinor: null, leftMinor: null, state: 'rat
 export function listBudgetStatuses(options) {
   const { month, budgets, categories, monthlyTotals } = options;
   const totalsByMonth = new Map(monthlyTotals.map((totals) => [totals.month, totals]));
-  const scheduledTotals = summarizeScheduled(options);
+  const scheduledTotals = summarizeSharedOccurrences(options);
 
   return categories.flatMap((category) => {
     const budget = findBudget(budgets, { categoryId: category.id, month });

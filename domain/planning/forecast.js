@@ -115,6 +115,7 @@ export function computeMonthNet({ month, transactions = [], ...options }) {
     ...selectSummaries(options, 'month').filter((summary) => summary.month === month),
   ];
   return {
+    incomeMinor: sumField(totalsList, 'incomeMinor'),
     netMinor: sumField(totalsList, 'incomeMinor') - sumField(totalsList, 'expenseMinor'),
     missingRateCount: sumField(totalsList, 'missingRateCount'),
   };
@@ -163,6 +164,7 @@ export function computeForecast(options) {
     currentNetMinor: monthNet.netMinor,
     scheduledNetMinor,
     projectedSpendMinor,
+    currentIncomeMinor: monthNet.incomeMinor,
     scheduledIncomeMinor,
     scheduledExpenseMinor,
     discretionarySpendMinor,

@@ -1,6 +1,6 @@
 import { addDays } from '../dates/index.js';
-import { buildTransactionRows, getSignedAmountMinor } from '../ledger/index.js';
-import { listUnresolvedOccurrences } from './occurrences.js';
+import { getSignedAmountMinor } from '../ledger/index.js';
+import { listUpcomingRows } from './upcomingRows.js';
 
 const LOW_BALANCE_DAYS = 30;
 
@@ -41,14 +41,8 @@ function findShortfall(currentBalanceMinor, dailyChanges) {
  * first and the lowest negative day, in the account's currency.
  */
 export function listLowBalanceWarnings({ today, accounts, balances, transactions, schedules }) {
-  const { fromDate, toDate } = getLowBalanceRange(today);
-  const futureRows = transactions.filter(
-    (row) => !row.deleted && !row.isOpeningBalance && row.date >= fromDate && row.date <= toDate,
-  );
-  const scheduledRows = listUnresolvedOccurrences(schedules, { toDate, accounts }).flatMap(
-    (occurrence) => buildTransactionRows(occurrence, { id: occurrence.id, accounts }),
-  );
-  const rows = [...futureRows, ...scheduledRows];
+  const { toDate } = getLowBalanceRange(today);
+  const rows = listUpcomingRows({ today, transactions, schedules, accounts }, { toDate });
 
   return accounts
     .filter((account) => account.type !== 'card' && !account.archived && balances.has(account.id))

@@ -1,7 +1,9 @@
+import { getMonthRange } from '../dates/index.js';
+import { isPrivateAccount, summarizeTransactions } from '../ledger/index.js';
 import { isSchedulePaused } from './scheduleAccounts.js';
 import { getOccurrenceId, listUnresolvedDates } from './scheduleProgress.js';
 
-function compareOccurrences(left, right) {
+export function compareOccurrences(left, right) {
   if (left.date !== right.date) return left.date < right.date ? -1 : 1;
   return left.id < right.id ? -1 : 1;
 }
@@ -24,4 +26,22 @@ export function listUnresolvedOccurrences(schedules, { fromDate, toDate, account
 
 export function createOccurrence(schedule, date) {
   return { ...schedule.template, id: getOccurrenceId(schedule.id, date), date, schedule };
+}
+
+/**
+ * Totals the unresolved occurrences in `month` as `summarizeTransactions` does. Private schedules
+ * are left out, so that every member gets the same result.
+ */
+export function summarizeSharedOccurrences({
+  month,
+  schedules = [],
+  accounts = [],
+  baseCurrency,
+  rates,
+}) {
+  const occurrences = listUnresolvedOccurrences(schedules, {
+    ...getMonthRange(month),
+    accounts: accounts.filter((account) => !isPrivateAccount(account)),
+  });
+  return summarizeTransactions(occurrences, { baseCurrency, rates });
 }

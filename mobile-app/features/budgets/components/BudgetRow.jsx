@@ -1,0 +1,69 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+
+import { AppText, CategoryIcon, Row, Stack, Touchable } from '../../../components';
+import { spacing } from '../../../constants/theme';
+import { useFormatAmount } from '../../../hooks';
+import { useWorkspace } from '../../../services';
+import { useDescribeBudget } from '../hooks/useDescribeBudget';
+import { BudgetBar } from './BudgetBar';
+
+export function BudgetRow({ status, month, onPress }) {
+  const { t } = useTranslation('budgets');
+  const formatAmount = useFormatAmount();
+  const { baseCurrency } = useWorkspace();
+  const { tone, leftText } = useDescribeBudget()(status);
+  const { category, budget, state, availableMinor, scheduledMinor, rolloverMinor } = status;
+  const hasRate = state !== 'rateMissing';
+
+  const details = [
+    t('spentOfLimit', {
+      spent: formatAmount(status.spentMinor, baseCurrency),
+      limit: hasRate
+        ? formatAmount(availableMinor, baseCurrency)
+        : formatAmount(budget.limitMinor, budget.currency),
+    }),
+    scheduledMinor !== 0 &&
+      t('scheduledAmount', { amount: formatAmount(scheduledMinor, baseCurrency) }),
+    rolloverMinor !== 0 &&
+      t('rolloverAmount', {
+        amount: formatAmount(rolloverMinor, baseCurrency, { showSign: true }),
+      }),
+  ].filter(Boolean);
+
+  return (
+    <Touchable
+      feedback="opacity"
+      aria-label={[category.name, leftText, ...details].join(', ')}
+      style={styles.row}
+      onPress={onPress}
+    >
+      <CategoryIcon category={category} />
+      <Stack flex={1} gap={6}>
+        <Row wrap justify="space-between" style={styles.line}>
+          <AppText numberOfLines={2} style={styles.name}>
+            {category.name}
+          </AppText>
+          <AppText variant="label" tone={state === 'within' ? 'default' : tone} style={styles.text}>
+            {leftText}
+          </AppText>
+        </Row>
+        {hasRate && <BudgetBar label={category.name} status={status} month={month} tone={tone} />}
+        <Row wrap justify="space-between" style={styles.line}>
+          {details.map((detail) => (
+            <AppText key={detail} variant="caption" tone="muted" style={styles.text}>
+              {detail}
+            </AppText>
+          ))}
+        </Row>
+      </Stack>
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', gap: 12, paddingHorizontal: spacing.md, paddingVertical: 12 },
+  line: { rowGap: spacing.xxs },
+  name: { flexShrink: 1, fontWeight: '500' },
+  text: { flexShrink: 1 },
+});

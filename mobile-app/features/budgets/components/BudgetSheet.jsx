@@ -1,0 +1,148 @@
+import { valibotResolver } from '@hookform/resolvers/valibot';
+import { budgetInputSchema } from '@kinpurse/domain';
+import { router } from 'expo-router';
+import ReceiptText from 'lucide-react-native/icons/receipt-text';
+import { useForm } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+
+import {
+  AmountField,
+  AppText,
+  Button,
+  FormField,
+  ListRow,
+  Notice,
+  Sheet,
+  SwitchField,
+} from '../../../components';
+import {
+  confirmDiscard,
+  playSuccessHaptic,
+  requestConfirmation,
+  showErrorToast,
+  useFormatAmount,
+  useFormatDate,
+} from '../../../hooks';
+import { useIsOnline, useOperation, useWorkspace } from '../../../services';
+
+/**
+ * Sets, changes or ends the limit of `category` from `month` on.
+ * @param props.status The category's budget status, if it has a budget.
+ * @param props.proposal The category's proposed limit, if it has recent spending.
+ */
+export function BudgetSheet({ isOpen, onClose, month, category, status, proposal }) {
+  const { t } = useTranslation('budgets');
+  const formatAmount = useFormatAmount();
+  const monthName = useFormatDate()(month, 'monthYear');
+  const { baseCurrency } = useWorkspace();
+  const isOnline = useIsOnline();
+  const saveOperation = useOperation('saveBudgets');
+  const endOperation = useOperation('endBudget');
+  const isPending = saveOperation.isPending || endOperation.isPending;
+
+  const target = { categoryId: category.id, fromMonth: month };
+  const {
+    control,
+    handleSubmit,
+    formState: { isDirty },
+  } = useForm({
+    resolver: valibotResolver(budgetInputSchema),
+    defaultValues: {
+      ...target,
+      limitMinor: status?.limitMinor ?? proposal?.limitMinor ?? null,
+      currency: baseCurrency,
+      rollover: status?.budget.rollover ?? false,
+    },
+  });
+
+  function closeAfterSave() {
+    playSuccessHaptic();
+    onClose();
+  }
+
+  const saveBudget = handleSubmit((budget) =>
+    saveOperation.run({ budgets: [budget] }).then(closeAfterSave, showErrorToast),
+  );
+
+  async function endBudget() {
+    const isConfirmed = await requestConfirmation({
+      title: t('end.title'),
+      message: t('form.appliesFrom', { month: monthName }),
+      confirmLabel: t('common:actions.remove'),
+      isDestructive: true,
+    });
+    if (isConfirmed) await endOperation.run(target).then(closeAfterSave, showErrorToast);
+  }
+
+  async function openTransactions() {
+    if (isDirty && !(await confirmDiscard())) return;
+    onClose();
+    router.dismissTo({ pathname: '/transactions', params: { month, categoryId: category.id } });
+  }
+
+  return (
+    <Sheet
+      isOpen={isOpen}
+      onClose={onClose}
+      title={category.name}
+      isDirty={isDirty}
+      isDismissible={!isPending}
+      footer={
+        <>
+          <Button
+            label={t('common:actions.save')}
+            isLoading={saveOperation.isPending}
+            disabled={!isOnline || endOperation.isPending}
+            onPress={saveBudget}
+          />
+          {status && (
+            <Button
+              variant="dangerText"
+              size="small"
+              label={t('end.action')}
+              isLoading={endOperation.isPending}
+              disabled={!isOnline || saveOperation.isPending}
+              onPress={endBudget}
+            />
+          )}
+        </>
+      }
+    >
+      {!isOnline && <Notice message={t('offline')} />}
+      {status?.state === 'rateMissing' && (
+        <Notice
+          tone="warning"
+          message={t('form.rateMissing', { currency: status.budget.currency, baseCurrency })}
+        />
+      )}
+      <FormField
+        control={control}
+        name="limitMinor"
+        component={AmountField}
+        size="large"
+        label={t('form.limit')}
+        currency={baseCurrency}
+        hint={
+          proposal &&
+          t('proposals.average', { amount: formatAmount(proposal.averageMinor, baseCurrency) })
+        }
+      />
+      <FormField
+        control={control}
+        name="rollover"
+        component={SwitchField}
+        label={t('form.rollover')}
+        hint={t('form.rolloverHint')}
+      />
+      <ListRow
+        icon={ReceiptText}
+        title={t('form.transactions')}
+        isInset={false}
+        onPress={openTransactions}
+      />
+      <AppText variant="caption" tone="muted">
+        {t('form.appliesFrom', { month: monthName })}
+      </AppText>
+    </Sheet>
+  );
+}

@@ -1,0 +1,3 @@
+export { BudgetRemainingHint } from './components/BudgetRemainingHint';
+export { BudgetsCard } from './components/BudgetsCard';
+export { BudgetsScreen } from './screens/BudgetsScreen';

@@ -1,0 +1,89 @@
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { AmountText, AppText, Card, Notice, Row, Skeleton, Stack } from '../../../components';
+import { createThemedStyles, getErrorMessage, useTheme } from '../../../hooks';
+import { useWorkspace } from '../../../services';
+
+const CARD_HEIGHT = 192;
+
+/**
+ * One large amount in the base currency, with a sentence and a secondary figure below it.
+ * @param props.detail `{ icon, label, amountMinor }`
+ */
+export function HeadlineCard({ label, amountMinor, caption, detail, ...cardProps }) {
+  const styles = useStyles();
+  const { colors } = useTheme();
+  const { baseCurrency } = useWorkspace();
+  return (
+    <Card variant="gradient" style={styles.card} testID="outlook-card" {...cardProps}>
+      <Stack gap="xxs">
+        <Row>
+          <AppText variant="label" style={[styles.mutedText, styles.label]}>
+            {label}
+          </AppText>
+          {cardProps.onPress && <ChevronRight size={18} color={colors.onGradientMuted} />}
+        </Row>
+        <AmountText
+          amountMinor={amountMinor}
+          currency={baseCurrency}
+          variant="display"
+          tone="onGradient"
+          shrinkToFit
+        />
+        <AppText variant="bodySmall" style={styles.mutedText}>
+          {caption}
+        </AppText>
+      </Stack>
+      <Row wrap gap="xs" justify="space-between" style={styles.detail}>
+        <Row style={styles.detailLabel}>
+          <detail.icon size={18} color={colors.onGradientMuted} />
+          <AppText variant="bodySmall" style={[styles.mutedText, styles.label]}>
+            {detail.label}
+          </AppText>
+        </Row>
+        <AmountText
+          amountMinor={detail.amountMinor}
+          currency={baseCurrency}
+          tone="onGradient"
+          showSign
+        />
+      </Row>
+    </Card>
+  );
+}
+
+/** Replaces a HeadlineCard whose `query` has no data. */
+export function HeadlineFallback({ query: { error, retry } }) {
+  const { t } = useTranslation('common');
+  const { radii } = useTheme();
+  if (error) {
+    return (
+      <Notice
+        tone="expense"
+        title={t('states.errorTitle')}
+        message={getErrorMessage(error)}
+        action={{ label: t('actions.retry'), onPress: retry }}
+      />
+    );
+  }
+  return (
+    <View accessible role="progressbar" aria-label={t('states.loading')}>
+      <Skeleton height={CARD_HEIGHT} radius={radii.card} />
+    </View>
+  );
+}
+
+const useStyles = createThemedStyles(({ colors, radii }) => ({
+  card: { minHeight: CARD_HEIGHT, justifyContent: 'space-between' },
+  label: { flex: 1 },
+  mutedText: { color: colors.onGradientMuted },
+  detail: {
+    paddingHorizontal: 14,
+    paddingVertical: 12,
+    borderRadius: radii.control,
+    backgroundColor: colors.gradientOverlay,
+  },
+  detailLabel: { flexGrow: 1, flexBasis: 110 },
+}));

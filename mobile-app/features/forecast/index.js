@@ -1,0 +1,3 @@
+export { LowBalanceCard } from './components/LowBalanceCard';
+export { OutlookCard } from './components/OutlookCard';
+export { useForecastLine } from './hooks/useForecastLine';
