@@ -1,1 +1,2 @@
+export * from './householdExport.js';
 export * from './transactionTable.js';

@@ -1,5 +1,6 @@
+import { exportFormerHouseholds } from './exportFormerHouseholds.js';
 import { previewImport } from './previewImport.js';
 import { runImport } from './runImport.js';
 import { undoImport } from './undoImport.js';
 
-export const operations = { previewImport, runImport, undoImport };
+export const operations = { previewImport, runImport, undoImport, exportFormerHouseholds };

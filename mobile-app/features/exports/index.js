@@ -1,0 +1,3 @@
+export { exportHouseholdJson } from './services/exportHouseholdJson';
+export { exportTransactionsCsv } from './services/exportTransactionsCsv';
+export { ExportScreen } from './screens/ExportScreen';
