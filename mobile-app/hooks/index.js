@@ -15,3 +15,5 @@ export { useFormatPercent } from './useFormatPercent';
 export { useLayoutWidth } from './useLayoutWidth';
 export { useSelectedMonth } from './useSelectedMonth';
 export { useStableCallback } from './useStableCallback';
+export { useMemberName } from './useMemberName';
+export { useSingleRun } from './useSingleRun';

@@ -4,8 +4,6 @@ export { TransactionForm } from './components/form/TransactionForm';
 export { RecentTransactionsCard } from './components/RecentTransactionsCard';
 export { TransactionRow } from './components/TransactionRow';
 export { ACCOUNT_TYPE_ICONS } from './constants/accountTypeIcons';
-export { useMemberName } from './hooks/useMemberName';
-export { useSingleRun } from './hooks/useSingleRun';
 export { useTransactionForm } from './hooks/useTransactionForm';
 export { NewTransactionScreen } from './screens/NewTransactionScreen';
 export { TransactionScreen } from './screens/TransactionScreen';

@@ -12,9 +12,15 @@ import {
   Screen,
   SelectField,
 } from '../../../components';
-import { navigateBack, requestConfirmation, showToast, useDiscardGuard } from '../../../hooks';
+import {
+  navigateBack,
+  requestConfirmation,
+  showToast,
+  useDiscardGuard,
+  useSingleRun,
+} from '../../../hooks';
 import { useIsOnline, useOperation } from '../../../services';
-import { ACCOUNT_TYPE_ICONS, useSingleRun } from '../../transactions';
+import { ACCOUNT_TYPE_ICONS } from '../../transactions';
 import { VisibilityField } from './VisibilityField';
 
 /** The screen that creates or edits an account. `defaultValues` is an `accountInputSchema` input. */

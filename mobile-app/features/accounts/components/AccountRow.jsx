@@ -4,8 +4,9 @@ import Lock from 'lucide-react-native/icons/lock';
 import { useTranslation } from 'react-i18next';
 
 import { AmountText, AppText, Badge, ListRow, Skeleton, Stack } from '../../../components';
+import { useMemberName } from '../../../hooks';
 import { useSession } from '../../../services';
-import { ACCOUNT_TYPE_ICONS, joinLabels, useMemberName } from '../../transactions';
+import { ACCOUNT_TYPE_ICONS, joinLabels } from '../../transactions';
 
 /** @param props.balanceMinor Undefined while it loads, and for another member's private account. */
 export function AccountRow({ account, balanceMinor }) {

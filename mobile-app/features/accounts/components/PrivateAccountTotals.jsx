@@ -15,6 +15,7 @@ import {
   Section,
   SkeletonList,
 } from '../../../components';
+import { useMemberName } from '../../../hooks';
 import {
   useDocumentMap,
   useDocuments,
@@ -22,7 +23,6 @@ import {
   useToday,
   useWorkspace,
 } from '../../../services';
-import { useMemberName } from '../../transactions';
 
 /** All that the household sees of another member's private account: monthly totals by category. */
 export function PrivateAccountTotals({ account }) {

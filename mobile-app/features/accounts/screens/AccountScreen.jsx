@@ -5,8 +5,9 @@ import SearchX from 'lucide-react-native/icons/search-x';
 import { useTranslation } from 'react-i18next';
 
 import { EmptyState, IconButton, Screen } from '../../../components';
+import { useMemberName } from '../../../hooks';
 import { useDocument, useSession } from '../../../services';
-import { joinLabels, useMemberName } from '../../transactions';
+import { joinLabels } from '../../transactions';
 import { AccountOverview } from '../components/AccountOverview';
 import { AccountOwnerActions } from '../components/AccountOwnerActions';
 import { PrivateAccountTotals } from '../components/PrivateAccountTotals';

@@ -4,11 +4,16 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { AppText, Card, Notice, Row, Screen, Section, Stack } from '../../../components';
-import { navigateBack, useFormatAmount, useFormatDate, useLocale } from '../../../hooks';
+import {
+  navigateBack,
+  useFormatAmount,
+  useFormatDate,
+  useLocale,
+  useMemberName,
+  useSingleRun,
+} from '../../../hooks';
 import { useDocumentMap, useDocuments, useSession } from '../../../services';
 import { useBaseAmount } from '../hooks/useBaseAmount';
-import { useMemberName } from '../hooks/useMemberName';
-import { useSingleRun } from '../hooks/useSingleRun';
 import { useTransactionLabels } from '../hooks/useTransactionLabels';
 import { deleteTransaction } from '../services/deleteTransaction';
 import { openRateForm } from '../services/navigation';

@@ -6,10 +6,9 @@ import { StyleSheet } from 'react-native';
 
 import { AppText, Badge, ListRow, Row, Stack, Touchable } from '../../../components';
 import { sizes, spacing } from '../../../constants/theme';
-import { useFormatAmount, useFormatDate } from '../../../hooks';
+import { useFormatAmount, useFormatDate, useMemberName } from '../../../hooks';
 import { useDocuments } from '../../../services';
 import { useBaseAmount } from '../hooks/useBaseAmount';
-import { useMemberName } from '../hooks/useMemberName';
 import { useTransactionLabels } from '../hooks/useTransactionLabels';
 import { joinLabels } from '../services/joinLabels';
 import { openRateForm, openTransaction } from '../services/navigation';

@@ -11,9 +11,8 @@ import { useState } from 'react';
 import { useForm } from 'react-hook-form';
 import * as v from 'valibot';
 
-import { getSettings } from '../../../hooks';
+import { getSettings, useSingleRun } from '../../../hooks';
 import { useDocuments, useSession, useToday, useWorkspace } from '../../../services';
-import { useSingleRun } from './useSingleRun';
 
 const repeatSchema = v.pipe(
   v.object({ date: v.unknown(), repeat: v.nullable(v.object(recurrenceEntries)) }),

@@ -15,11 +15,7 @@ const getRowOptions = () => ({
   now: getCorrectedTime(),
 });
 
-const toWrite = ({ id, isPending, syncedAt, ...data }) => ({
-  collectionName: 'transactions',
-  id,
-  data,
-});
+const toWrite = (row) => ({ collectionName: 'transactions', id: row.id, data: row });
 
 export function commitRows(rows) {
   return commitWrites(rows.map(toWrite));

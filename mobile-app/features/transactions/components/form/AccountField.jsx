@@ -2,9 +2,9 @@ import { canRecordInAccount, isPrivateAccount } from '@kinpurse/domain';
 import { useTranslation } from 'react-i18next';
 
 import { SelectField } from '../../../../components';
+import { useMemberName } from '../../../../hooks';
 import { useDocuments, useSession } from '../../../../services';
 import { ACCOUNT_TYPE_ICONS } from '../../constants/accountTypeIcons';
-import { useMemberName } from '../../hooks/useMemberName';
 import { joinLabels } from '../../services/joinLabels';
 
 /** A SelectField of the accounts that the user can record in, and the selected one. */

@@ -3,9 +3,8 @@ import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { Notice } from '../../../../components';
-import { useFormatAmount, useFormatDate } from '../../../../hooks';
+import { useFormatAmount, useFormatDate, useMemberName } from '../../../../hooks';
 import { useDocuments, useSession, useTransactions } from '../../../../services';
-import { useMemberName } from '../../hooks/useMemberName';
 import { useTransactionLabels } from '../../hooks/useTransactionLabels';
 import { joinLabels } from '../../services/joinLabels';
 

@@ -1,9 +1,10 @@
 import { LIMITS } from '@kinpurse/domain';
-import { useEffect, useEffectEvent, useState } from 'react';
+import { useEffect, useState } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { AppText, FormField, Stack } from '../../../../components';
+import { useStableCallback } from '../../../../hooks';
 import { useCategorySuggestion } from '../../hooks/useCategorySuggestion';
 import { setFormValues } from './setFormValues';
 
@@ -38,12 +39,12 @@ function CategorySuggestion({ form }) {
   const category = useCategorySuggestion({ note, type });
   const [appliedId, setAppliedId] = useState(null);
 
-  const applySuggestion = useEffectEvent((suggestedId) => {
+  const applySuggestion = useStableCallback((suggestedId) => {
     if (splits || (categoryId && categoryId !== appliedId)) return;
     setAppliedId(suggestedId);
     setFormValues(form, { categoryId: suggestedId });
   });
-  useEffect(() => applySuggestion(category?.id ?? null), [category?.id]);
+  useEffect(() => applySuggestion(category?.id ?? null), [applySuggestion, category?.id]);
 
   if (splits || category?.id !== appliedId || categoryId !== appliedId) return null;
   return (

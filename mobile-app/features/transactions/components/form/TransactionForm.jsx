@@ -2,9 +2,8 @@ import { useFormState, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { AppText, Button, Screen } from '../../../../components';
-import { navigateBack, playSuccessHaptic, useDiscardGuard } from '../../../../hooks';
+import { navigateBack, playSuccessHaptic, useDiscardGuard, useSingleRun } from '../../../../hooks';
 import { useDocument } from '../../../../services';
-import { useSingleRun } from '../../hooks/useSingleRun';
 import { useTransactionForm } from '../../hooks/useTransactionForm';
 import { DeleteButton } from '../DeleteButton';
 import { RepeatField } from './RepeatField';

@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
-import { useDocumentMap } from '../../../services';
+import { useDocumentMap } from '../services';
 
 /** Returns `getMemberName(userId)`. A deleted user has no membership, and gets a generic name. */
 export function useMemberName() {

@@ -1,6 +1,6 @@
 import { useRef } from 'react';
 
-import { showErrorToast } from '../../../hooks';
+import { showErrorToast } from '../context/toastStore';
 
 /**
  * Wraps the async `action` that closes a form. Calls are ignored while it runs and after it
