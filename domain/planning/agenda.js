@@ -1,7 +1,7 @@
 import { addDays } from '../dates/index.js';
 import { compareOccurrences, createOccurrence, listUnresolvedOccurrences } from './occurrences.js';
-import { findOccurrenceAfter } from './recurrence.js';
 import { isSchedulePaused } from './scheduleAccounts.js';
+import { listNextDates } from './scheduleProgress.js';
 
 const UPCOMING_DAYS = 30;
 
@@ -14,7 +14,7 @@ function listNextOccurrencesAfter(schedules, date) {
 }
 
 /**
- * Groups unresolved occurrences as `overdue`, `due` (today) and `upcoming` (the next 30 days).
+ * Groups unresolved occurrences as `overdue`, `due` (today) and `upcoming` (through `toDate`).
  * `later` holds the next occurrence of each schedule that has none in those groups.
  */
 export function buildAgenda(schedules, { today, accounts }) {
@@ -22,6 +22,7 @@ export function buildAgenda(schedules, { today, accounts }) {
   const activeSchedules = schedules.filter((schedule) => !isSchedulePaused(schedule, accounts));
   const occurrences = listUnresolvedOccurrences(activeSchedules, { toDate });
   return {
+    toDate,
     overdue: occurrences.filter(({ date }) => date < today),
     due: occurrences.filter(({ date }) => date === today),
     upcoming: occurrences.filter(({ date }) => date > today),
@@ -33,16 +34,9 @@ export function buildAgenda(schedules, { today, accounts }) {
 export function listNextOccurrences(schedules, { count, accounts }) {
   return schedules
     .filter((schedule) => !isSchedulePaused(schedule, accounts))
-    .flatMap((schedule) => {
-      const occurrences = [];
-      let { nextDate } = schedule;
-      while (nextDate && occurrences.length < count) {
-        if (!schedule.resolvedDates?.includes(nextDate))
-          occurrences.push(createOccurrence(schedule, nextDate));
-        nextDate = findOccurrenceAfter(schedule, nextDate);
-      }
-      return occurrences;
-    })
+    .flatMap((schedule) =>
+      listNextDates(schedule, count).map((date) => createOccurrence(schedule, date)),
+    )
     .sort(compareOccurrences)
     .slice(0, count);
 }

@@ -3,7 +3,7 @@ import { summarizeTransactions } from '../ledger/index.js';
 import { scaleAmount } from '../money/index.js';
 import { computeForecast, computeMonthNet, listUnpostedOccurrences } from './forecast.js';
 
-function listMonthDates(month) {
+export function listMonthDates(month) {
   const { fromDate, toDate } = getMonthRange(month);
   const dayCount = countDaysBetween(fromDate, toDate) + 1;
   return Array.from({ length: dayCount }, (_, index) => addDays(fromDate, index));

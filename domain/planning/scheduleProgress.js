@@ -21,6 +21,17 @@ export function listUnresolvedDates(schedule, { fromDate = '', toDate }) {
   return listOccurrences(schedule, range).filter((date) => !resolvedDates?.includes(date));
 }
 
+/** Lists the first `count` unresolved occurrence dates. */
+export function listNextDates(schedule, count) {
+  const dates = [];
+  let date = schedule.nextDate;
+  while (date && dates.length < count) {
+    if (!schedule.resolvedDates?.includes(date)) dates.push(date);
+    date = findOccurrenceAfter(schedule, date);
+  }
+  return dates;
+}
+
 export function isOccurrenceUnresolved(schedule, date) {
   return listUnresolvedDates(schedule, { fromDate: date, toDate: date }).length > 0;
 }

@@ -3,7 +3,12 @@ import { postDueSchedules } from './postDueSchedules.js';
 import { postOccurrence, skipOccurrence } from './resolveOccurrence.js';
 import { saveSchedule } from './saveSchedule.js';
 
-export { listAccountSchedules, relocateSchedules, removeSchedule } from './scheduleStore.js';
+export {
+  listAccountSchedules,
+  listSchedules,
+  relocateSchedules,
+  removeSchedule,
+} from './scheduleStore.js';
 
 export const operations = {
   saveSchedule,

@@ -1,0 +1,1 @@
+export { EditOccurrenceScreen as default } from '../../../../features/schedules';
