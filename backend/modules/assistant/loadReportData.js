@@ -6,9 +6,9 @@ import {
   selectCountedSummaries,
 } from '@kinpurse/domain';
 import { listReadableTransactions } from '../../shared/index.js';
-import { queryBalance } from '../accounts/queryBalance.js';
-import { listSchedules } from '../schedules/scheduleStore.js';
-import { listRatesForRanges } from '../summaries/rangeQueries.js';
+import { queryBalance } from '../accounts/index.js';
+import { listSchedules } from '../schedules/index.js';
+import { listRatesForRanges } from '../summaries/index.js';
 import { listWorkspaceDocuments } from './loadHousehold.js';
 
 const SOURCE_LOADERS = {

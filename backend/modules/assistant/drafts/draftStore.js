@@ -31,6 +31,7 @@ export async function requireOwnDrafts(context, draftIds) {
   return drafts;
 }
 
-export function setDraftStatus(context, draft, status) {
-  context.store.updateDocument(getDraftPath(context, draft.id), { status });
+/** Also stores the payload, so that a confirmed draft shows what was saved. */
+export function setDraftStatus(context, { id, payload }, status) {
+  context.store.updateDocument(getDraftPath(context, id), { status, payload });
 }

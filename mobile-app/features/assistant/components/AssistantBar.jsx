@@ -1,0 +1,19 @@
+import { router } from 'expo-router';
+import { useState } from 'react';
+
+import { AppText, Stack } from '../../../components';
+import { useAvailability } from '../hooks/useAvailability';
+import { RequestField } from './chat/RequestField';
+
+export function AssistantBar() {
+  const [text, setText] = useState('');
+  const { statusText } = useAvailability();
+  return (
+    <Stack gap={6}>
+      <RequestField value={text} onChange={setText} onSent={() => router.navigate('/assistant')} />
+      <AppText variant="caption" tone="muted" align="center">
+        {statusText}
+      </AppText>
+    </Stack>
+  );
+}
