@@ -11,6 +11,10 @@ export function useTransactionLabels(transaction) {
   const categories = useDocumentMap('categories');
   const { type, note, accountId, fromAccountId, toAccountId } = transaction;
   const getAccountName = (id) => accounts.get(id ?? accountId)?.name ?? t('deletedAccount');
+  const buildLabels = (description) => ({
+    title: note || description,
+    subtitle: joinLabels(note && description, getAccountName(accountId)),
+  });
 
   if (type === 'transfer') {
     return {
@@ -19,16 +23,10 @@ export function useTransactionLabels(transaction) {
     };
   }
   if (type === 'adjustment') {
-    return {
-      title: t(transaction.isOpeningBalance ? 'openingBalance' : 'types.adjustment'),
-      subtitle: getAccountName(accountId),
-    };
+    return buildLabels(t(transaction.isOpeningBalance ? 'openingBalance' : 'types.adjustment'));
   }
   const categoryNames = listTransactionParts(transaction)
     .map(({ categoryId }) => categories.get(categoryId)?.name ?? t('common:uncategorized'))
     .join(', ');
-  return {
-    title: note || categoryNames,
-    subtitle: joinLabels(note && categoryNames, getAccountName(accountId)),
-  };
+  return buildLabels(categoryNames);
 }

@@ -1,22 +1,13 @@
 import { canRecordInAccount } from '@kinpurse/domain';
-import { router, useLocalSearchParams } from 'expo-router';
-import Plus from 'lucide-react-native/icons/plus';
-import Wallet from 'lucide-react-native/icons/wallet';
+import { useLocalSearchParams } from 'expo-router';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { EmptyState, Screen, SkeletonList } from '../../../components';
 import { showToast, updateSettings } from '../../../hooks';
-import {
-  commitWrites,
-  createId,
-  useDocuments,
-  useIsCollectionLoaded,
-  useOperation,
-  useSession,
-} from '../../../services';
+import { commitWrites, createId, useDocuments, useOperation, useSession } from '../../../services';
 import { TransactionForm } from '../components/form/TransactionForm';
 import { buildTransactionWrites } from '../services/transactionWrites';
+import { MissingAccountScreen } from './MissingAccountScreen';
 
 export function NewTransactionScreen() {
   const { t } = useTranslation('transactions');
@@ -45,7 +36,7 @@ export function NewTransactionScreen() {
     showToast({ message: t(repeat ? 'form.savedRepeating' : 'form.saved') });
   }
 
-  if (!hasAccount) return <MissingAccountScreen />;
+  if (!hasAccount) return <MissingAccountScreen title={t('form.newTitle')} />;
   return (
     <TransactionForm
       title={t('form.newTitle')}
@@ -54,28 +45,5 @@ export function NewTransactionScreen() {
       canRepeat
       onSubmit={saveTransaction}
     />
-  );
-}
-
-function MissingAccountScreen() {
-  const { t } = useTranslation('transactions');
-  const areAccountsLoaded = useIsCollectionLoaded('accounts');
-  return (
-    <Screen title={t('form.newTitle')} leading="close">
-      {areAccountsLoaded ? (
-        <EmptyState
-          icon={Wallet}
-          title={t('noAccount.title')}
-          message={t('noAccount.message')}
-          action={{
-            label: t('noAccount.action'),
-            icon: Plus,
-            onPress: () => router.navigate('/accounts/new'),
-          }}
-        />
-      ) : (
-        <SkeletonList />
-      )}
-    </Screen>
   );
 }

@@ -17,13 +17,14 @@ import { TransferFields } from './TransferFields';
  * The fields of a `useTransactionForm` form, as children for a Screen or a Sheet.
  * @param props.types The selectable types. With one, there is no type control.
  * @param props.flaggedFields Names of the fields that the user is asked to check.
+ * @param props.renderDateFields `(form) => element`, which replaces the date field.
  * @param props.children Further fields under "More options".
  */
 export function TransactionFields({
   form,
   types = TRANSACTION_INPUT_TYPES,
   flaggedFields = [],
-  dateLabel,
+  renderDateFields,
   autoFocus = false,
   checksDuplicates = true,
   children,
@@ -77,13 +78,15 @@ export function TransactionFields({
       />
       {isTransfer && <TransferFields form={form} hint={getHint('toAccountId')} />}
       <NoteField form={form} />
-      <FormField
-        control={control}
-        name="date"
-        component={DateShortcutField}
-        label={dateLabel ?? t('fields.date')}
-        hint={getHint('date')}
-      />
+      {renderDateFields?.(form) ?? (
+        <FormField
+          control={control}
+          name="date"
+          component={DateShortcutField}
+          label={t('fields.date')}
+          hint={getHint('date')}
+        />
+      )}
       <MoreOptions form={form}>{children}</MoreOptions>
     </>
   );
