@@ -1,1 +1,2 @@
+export { IconField } from './components/AppearanceFields';
 export { CategoriesScreen } from './screens/CategoriesScreen';
