@@ -1,9 +1,10 @@
+import { useSettings } from '../../../hooks';
 import { useAutoPost } from '../hooks/useAutoPost';
-import { useBillReminders } from '../hooks/useBillReminders';
+import { BillReminders } from './BillReminders';
 
-/** Mounted once while a member is signed in. */
+/** Mounted once while a member is signed in. Draws nothing. */
 export function ScheduleEffects() {
+  const leadDays = useSettings((settings) => settings.reminderLeadDays);
   useAutoPost();
-  useBillReminders();
-  return null;
+  return leadDays === null ? null : <BillReminders leadDays={leadDays} />;
 }

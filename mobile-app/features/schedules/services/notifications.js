@@ -1,4 +1,3 @@
-import * as Notifications from 'expo-notifications';
 import { Platform } from 'react-native';
 
 import { i18n } from '../../../i18n';
@@ -7,10 +6,14 @@ const CHANNEL_ID = 'bills';
 
 export const CAN_NOTIFY_WHILE_CLOSED = true;
 
+// Loading the package throws in Expo Go on Android, so it loads only once reminders are in use.
+const loadNotifications = () => require('expo-notifications');
+
 let lastReplacement = Promise.resolve();
 
 async function createChannel() {
   if (Platform.OS !== 'android') return;
+  const Notifications = loadNotifications();
   await Notifications.setNotificationChannelAsync(CHANNEL_ID, {
     name: i18n.t('schedules:reminders.title'),
     importance: Notifications.AndroidImportance.DEFAULT,
@@ -20,13 +23,14 @@ async function createChannel() {
 export async function requestNotificationPermission() {
   // Android 13 and later show the permission prompt only once a channel exists.
   await createChannel();
-  return (await Notifications.requestPermissionsAsync()).granted;
+  return (await loadNotifications().requestPermissionsAsync()).granted;
 }
 
 // The identifier covers the content, so an unchanged notification is never rescheduled.
 const getIdentifier = ({ time, title, body }) => `${time} ${title} ${body}`;
 
 async function applyNotifications(notifications) {
+  const Notifications = loadNotifications();
   const missingNotifications = new Map(
     notifications.map((notification) => [getIdentifier(notification), notification]),
   );
@@ -57,6 +61,7 @@ export function replaceNotifications(notifications) {
 
 /** Calls `onPress` for each tapped notification, including one that launched the app. */
 export function subscribeToNotificationPresses(onPress) {
+  const Notifications = loadNotifications();
   function handleResponse() {
     Notifications.clearLastNotificationResponse();
     onPress();

@@ -2,7 +2,7 @@ import { findAccount, isPrivateAccount, listReminders } from '@kinpurse/domain';
 import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { showErrorToast, useSettings } from '../../../hooks';
+import { getSettings, showErrorToast } from '../../../hooks';
 import { getSession, useDocumentMap, useDocuments, useToday } from '../../../services';
 import { openScheduled } from '../services/navigation';
 import { replaceNotifications, subscribeToNotificationPresses } from '../services/notifications';
@@ -23,10 +23,9 @@ function describeBills(occurrences, { t, accounts, categories }) {
   return [...names, unnamedText].filter(Boolean).join(', ');
 }
 
-/** Keeps this device's local notifications in step with the schedules and the lead time. */
-export function useBillReminders() {
+/** Keeps this device's local notifications in step with the schedules and `leadDays`. */
+export function BillReminders({ leadDays }) {
   const { t } = useTranslation('schedules');
-  const leadDays = useSettings((settings) => settings.reminderLeadDays);
   const schedules = useDocuments('schedules');
   const accounts = useDocuments('accounts');
   const categories = useDocumentMap('categories');
@@ -34,8 +33,7 @@ export function useBillReminders() {
 
   useEffect(() => {
     // The system fires a notification by the device's clock, not the corrected one.
-    const reminders =
-      leadDays === null ? [] : listReminders(schedules, { accounts, leadDays, now: Date.now() });
+    const reminders = listReminders(schedules, { accounts, leadDays, now: Date.now() });
     applyReminders(
       reminders.map(({ time, occurrences }) => ({
         time,
@@ -50,7 +48,10 @@ export function useBillReminders() {
     return () => {
       unsubscribe();
       // Closing the app unmounts too, and its reminders must stay.
-      if (['signedOut', 'noWorkspace'].includes(getSession().status)) applyReminders([]);
+      const hasLeft = ['signedOut', 'noWorkspace'].includes(getSession().status);
+      if (hasLeft || getSettings().reminderLeadDays === null) applyReminders([]);
     };
   }, []);
+
+  return null;
 }

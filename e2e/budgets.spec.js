@@ -1,0 +1,79 @@
+import { addMonths } from '@kinpurse/domain';
+
+import { expect, getToday, test } from './support/fixtures.js';
+
+/** Each of `expenses` is `[categoryId, amountMinor, monthOffset]`. */
+async function openBudgets({ createHousehold, openDevice }, expenses) {
+  const household = await createHousehold();
+  await household.addAccount({ id: 'joint' });
+  await household.addTransactions(
+    expenses.map(([categoryId, amountMinor, monthOffset]) => ({
+      accountId: 'joint',
+      categoryId,
+      amountMinor,
+      date: addMonths(getToday(), monthOffset),
+    })),
+  );
+  return openDevice({ user: household.owner, path: '/budgets' });
+}
+
+async function saveLimit(page, limitText) {
+  await page.getByLabel('Monthly limit').fill(limitText);
+  await page.getByRole('button', { name: 'Save' }).click();
+  await expect(page.getByRole('dialog')).toBeHidden();
+}
+
+test('what is left rolls over, and a new limit leaves history alone', async ({
+  createHousehold,
+  openDevice,
+}) => {
+  const expenses = [
+    ['groceries', 25_000, -1],
+    ['groceries', 4_000, 0],
+  ];
+  const { page, navigate } = await openBudgets({ createHousehold, openDevice }, expenses);
+  const row = page.getByRole('button', { name: /^Groceries/ });
+
+  await page.getByRole('button', { name: 'Previous month' }).click();
+  await expect(row).toContainText('€250.00 spent');
+  await row.click();
+  await page.getByRole('switch', { name: 'Roll over' }).click();
+  await saveLimit(page, '300');
+  await page.getByRole('button', { name: 'Next month' }).click();
+  await expect(row).toHaveAccessibleName(
+    'Groceries, €310.00 left, €40.00 of €350.00, +€50.00 rolled over',
+  );
+
+  await row.click();
+  await saveLimit(page, '200');
+  await expect(row).toContainText('€210.00 left');
+  await page.getByRole('button', { name: 'Previous month' }).click();
+  await expect(row).toHaveAccessibleName('Groceries, €50.00 left, €250.00 of €300.00');
+
+  await navigate('/transaction/new');
+  await page.getByRole('radio', { name: 'Groceries' }).click();
+  await expect(page.getByText('Groceries budget: €210.00 left')).toBeVisible();
+});
+
+test('limits are suggested from the last three months, and one can be removed', async ({
+  createHousehold,
+  openDevice,
+}) => {
+  const expenses = [
+    ['groceries', 40_000, -3],
+    ['groceries', 41_000, -2],
+    ['groceries', 42_711, -1],
+    ['pets', 9_000, -1],
+  ];
+  const { page } = await openBudgets({ createHousehold, openDevice }, expenses);
+
+  await page.getByRole('button', { name: 'Suggest limits' }).click();
+  await page.getByRole('checkbox', { name: /^Pets/ }).click();
+  await page.getByRole('button', { name: 'Set 1 limit' }).click();
+  await expect(page.getByTestId('budget-summary')).toContainText('€420.00 budgeted');
+
+  await page.getByRole('button', { name: /^Groceries/ }).click();
+  await page.getByRole('button', { name: 'Remove limit' }).click();
+  await page.getByRole('button', { name: 'Remove', exact: true }).click();
+  await expect(page.getByRole('heading', { name: 'No budgets for this month' })).toBeVisible();
+});

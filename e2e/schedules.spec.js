@@ -1,0 +1,111 @@
+import { addDays, addMonths } from '@kinpurse/domain';
+
+import { addSchedule } from '../dev/seed/planning.mjs';
+import { expect, getToday, test } from './support/fixtures.js';
+
+async function listPostedRows(household) {
+  const rows = await household.listDocuments('accounts/joint/transactions');
+  return rows
+    .filter((row) => row.scheduleId)
+    .sort((left, right) => left.date.localeCompare(right.date));
+}
+
+test('opening the app after two months posts both missed rents', async ({
+  createHousehold,
+  openDevice,
+}) => {
+  const household = await createHousehold();
+  await household.addAccount({ id: 'joint' });
+  const startDate = addDays(addMonths(getToday(), -2), 10);
+  await addSchedule(household, {
+    accountId: 'joint',
+    note: 'Rent',
+    amountMinor: 90_000,
+    startDate,
+    autoPost: true,
+  });
+
+  const { page } = await openDevice({ user: household.owner, path: '/transactions' });
+
+  await expect(page.getByTestId('transaction-list').getByText('Rent', { exact: true })).toHaveCount(
+    2,
+  );
+  expect(await listPostedRows(household)).toMatchObject([
+    { date: startDate },
+    { date: addMonths(startDate, 1) },
+  ]);
+  const [{ nextDate }] = await household.listDocuments('accounts/joint/schedules');
+  expect(nextDate).toBe(addMonths(startDate, 2));
+  expect(nextDate > getToday()).toBe(true);
+});
+
+test('a member posts once on a double tap, skips, and edits one occurrence', async ({
+  createHousehold,
+  openDevice,
+}) => {
+  const household = await createHousehold({ members: [{}, { displayName: 'Ben' }] });
+  await household.addAccount({ id: 'joint' });
+  const startDate = addDays(getToday(), -14);
+  await addSchedule(household, {
+    accountId: 'joint',
+    note: 'Cleaner',
+    amountMinor: 4_500,
+    frequency: 'weekly',
+    startDate,
+  });
+  const { page } = await openDevice({ user: household.users[1], path: '/scheduled' });
+  const getButtons = (action) => page.getByRole('button', { name: `${action}: Cleaner` });
+  await expect(getButtons('Post')).toHaveCount(3);
+
+  await getButtons('Post').first().dblclick();
+  await expect(getButtons('Post')).toHaveCount(2);
+
+  await getButtons('Skip').first().click();
+  await page.getByRole('button', { name: 'Skip', exact: true }).click();
+  await expect(getButtons('Post')).toHaveCount(1);
+
+  await getButtons('Edit').click();
+  await page.getByRole('textbox', { name: 'Amount' }).fill('52,30');
+  await page.getByRole('button', { name: 'Post', exact: true }).click();
+  await page.getByRole('radio', { name: 'Calendar' }).click();
+  await expect(page.getByRole('button', { name: /^Cleaner.*€52\.30/ })).toBeVisible();
+
+  expect(await listPostedRows(household)).toMatchObject([
+    { date: startDate, amountMinor: 4_500 },
+    { date: getToday(), amountMinor: 5_230 },
+  ]);
+  expect(await household.listDocuments('accounts/joint/schedules')).toMatchObject([
+    { nextDate: addDays(getToday(), 7), template: { amountMinor: 4_500 } },
+  ]);
+});
+
+test('a schedule is added, edited without posting twice, and deleted', async ({
+  createHousehold,
+  openDevice,
+}) => {
+  const household = await createHousehold();
+  await household.addAccount({ id: 'joint' });
+  const { page } = await openDevice({ user: household.owner, path: '/scheduled' });
+  await page.getByRole('button', { name: 'Add schedule' }).first().click();
+  await page.getByRole('textbox', { name: 'Amount' }).fill('29');
+  await page.getByRole('textbox', { name: 'Note' }).fill('Gym');
+  await page.getByRole('button', { name: 'Save' }).click();
+  await page.getByRole('button', { name: 'Post: Gym' }).click();
+  await expect(page.getByRole('heading', { name: 'Due today' })).toBeHidden();
+
+  await page.getByRole('radio', { name: 'Schedules' }).click();
+  const scheduleRow = page.getByTestId('schedule-row');
+  await scheduleRow.click();
+  await page.getByRole('textbox', { name: 'Every' }).fill('3');
+  await page.getByRole('button', { name: 'Save' }).click();
+  await expect(scheduleRow).toContainText('Every 3 months');
+  expect(await household.listDocuments('accounts/joint/schedules')).toMatchObject([
+    { nextDate: addMonths(getToday(), 3) },
+  ]);
+
+  await scheduleRow.click();
+  await page.getByRole('button', { name: 'Delete' }).click();
+  await page.getByRole('dialog').getByRole('button', { name: 'Delete' }).click();
+  await expect(page.getByRole('heading', { name: 'Nothing scheduled' })).toBeVisible();
+  expect(await listPostedRows(household)).toHaveLength(1);
+});
