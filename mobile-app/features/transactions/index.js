@@ -1,3 +1,4 @@
+export { DuplicateLookup } from './components/form/DuplicateWarning';
 export { RepeatField } from './components/form/RepeatField';
 export { TransactionFields } from './components/form/TransactionFields';
 export { TransactionForm } from './components/form/TransactionForm';

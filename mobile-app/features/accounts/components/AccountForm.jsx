@@ -1,17 +1,9 @@
 import { valibotResolver } from '@hookform/resolvers/valibot';
-import { ACCOUNT_TYPES, accountInputSchema, isPrivateAccount, LIMITS } from '@kinpurse/domain';
+import { accountInputSchema, isPrivateAccount, LIMITS } from '@kinpurse/domain';
 import { useForm, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
-import {
-  AmountField,
-  Button,
-  CurrencyField,
-  FormField,
-  Notice,
-  Screen,
-  SelectField,
-} from '../../../components';
+import { AmountField, Button, CurrencyField, FormField, Notice, Screen } from '../../../components';
 import {
   navigateBack,
   requestConfirmation,
@@ -20,7 +12,7 @@ import {
   useSingleRun,
 } from '../../../hooks';
 import { useIsOnline, useOperation } from '../../../services';
-import { ACCOUNT_TYPE_ICONS } from '../../transactions';
+import { AccountTypeField } from './AccountTypeField';
 import { VisibilityField } from './VisibilityField';
 
 /** The screen that creates or edits an account. `defaultValues` is an `accountInputSchema` input. */
@@ -75,17 +67,7 @@ export function AccountForm({ defaultValues, isNew = false, isCurrencyLocked = f
         autoComplete="off"
         autoFocus={isNew}
       />
-      <FormField
-        control={control}
-        name="type"
-        component={SelectField}
-        label={t('form.type')}
-        options={ACCOUNT_TYPES.map((value) => ({
-          value,
-          label: t(`types.${value}`),
-          icon: ACCOUNT_TYPE_ICONS[value],
-        }))}
-      />
+      <FormField control={control} name="type" component={AccountTypeField} />
       <FormField
         control={control}
         name="currency"

@@ -19,7 +19,8 @@ export function DuplicateWarning({ form: { control } }) {
   return <DuplicateLookup input={{ type, accountId, amountMinor, date, isRefund }} />;
 }
 
-function DuplicateLookup({ input }) {
+/** The same warning for a transaction `input` that has an account and a date. */
+export function DuplicateLookup({ input }) {
   const { userId } = useSession();
   // The amount is not in the filter, so the warning renders with the keystroke that completes it.
   const { data: transactions = [] } = useTransactions({
