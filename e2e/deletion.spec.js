@@ -1,0 +1,54 @@
+import { getAdminAuth } from '../dev/seed/emulatorClient.mjs';
+import { clickButton, confirmDialog, downloadText } from './household/controls.js';
+import { expectStoredTexts } from './household/inspectDevice.js';
+import { expect, test } from './support/fixtures.js';
+
+test('an owner transfers ownership, leaves, exports a private account and deletes their user', async ({
+  createHousehold,
+  openDevice,
+}) => {
+  const household = await createHousehold({ members: [{}, { displayName: 'Ben' }] });
+  const account = await household.addAccount({ visibility: 'private_amounts' });
+  await household.addTransactions([
+    { accountId: account.id, amountMinor: 900, note: 'Wristwatch' },
+  ]);
+  const device = await openDevice({ user: household.owner, path: '/members' });
+  const { page } = device;
+
+  await clickButton(page, 'Transfer ownership');
+  await page.getByRole('radio', { name: 'Ben' }).click();
+  await confirmDialog(page, 'Transfer');
+  await clickButton(page, 'Leave household');
+  await confirmDialog(page, 'Leave');
+  await expect(page.getByText('From your previous household')).toBeVisible();
+  expect(await downloadText(page, 'Export my data')).toContain('Wristwatch');
+
+  await clickButton(page, 'Delete account');
+  await expect(page.getByText('Your private accounts are erased')).toBeVisible();
+  await clickButton(page, 'Delete account');
+  await confirmDialog(page, 'Delete for good');
+  await expect(page).toHaveURL('/sign-in');
+  await expectStoredTexts(device, ['Wristwatch', household.owner.email], []);
+  await expect(getAdminAuth().getUser(household.owner.userId)).rejects.toThrow('no user record');
+  expect(await household.listDocuments(`accounts/${account.id}/transactions`)).toEqual([]);
+});
+
+test('an owner exports and deletes the household, and can then delete their user', async ({
+  createHousehold,
+  openDevice,
+}) => {
+  const household = await createHousehold();
+  await household.addAccount({ name: 'Joint savings' });
+  const device = await openDevice({ user: household.owner, path: '/delete-account' });
+  const { page } = device;
+
+  await expect(page.getByText('Transfer ownership or delete the household first')).toBeVisible();
+  await clickButton(page, 'Delete household');
+  expect(await downloadText(page, 'Export my data')).toContain('Joint savings');
+  await clickButton(page, 'Delete household');
+  await confirmDialog(page, 'Delete for good');
+
+  await expect(page.getByRole('button', { name: 'Delete account' })).toBeVisible();
+  await expect.poll(household.getWorkspace).toBeNull();
+  await expectStoredTexts(device, ['Joint savings'], []);
+});

@@ -1,0 +1,117 @@
+import { readdirSync } from 'node:fs';
+
+import { downloadText, expectMonthExpenses } from './household/controls.js';
+import { createTrafficRecorder, expectStoredTexts } from './household/inspectDevice.js';
+import { expect, getToday, test } from './support/fixtures.js';
+
+const SHARED_NOTE = 'Sourdough';
+const PRIVATE_TEXTS = ['Wristwatch', 'Counselling', 'private-row', 'private-schedule'];
+const PRIVATE_PATTERN = new RegExp(PRIVATE_TEXTS.join('|'), 'i');
+
+/** Lists the signed-in routes that take no parameter, so a new screen is covered automatically. */
+function listStaticRoutes() {
+  return readdirSync(new URL('../mobile-app/app/(app)', import.meta.url), { recursive: true })
+    .filter((path) => path.endsWith('.jsx') && !/[_[]/.test(path))
+    .map((path) => `/${path.replace(/\(\w+\)\//g, '').replace(/\/?(index)?\.jsx$/, '')}`);
+}
+
+test('another member sees the total of a private account, and none of its rows', async ({
+  createHousehold,
+  openDevice,
+}) => {
+  const household = await createHousehold({ members: [{}, { displayName: 'Ben' }] });
+  const sharedAccount = await household.addAccount();
+  const { id: accountId } = await household.addAccount({
+    name: 'Personal',
+    visibility: 'private_amounts',
+    openingBalanceMinor: 765_400,
+  });
+  const gift = { accountId, categoryId: 'gifts' };
+  await household.addTransactions([
+    { accountId: sharedAccount.id, categoryId: 'groceries', amountMinor: 400, note: SHARED_NOTE },
+    { ...gift, id: 'private-row-1', amountMinor: 2500 },
+  ]);
+
+  const traffic = createTrafficRecorder();
+  const device = await openDevice({ user: household.users[1], prepare: traffic.prepare });
+  const { page } = device;
+  await expectMonthExpenses([device], '€29.00');
+
+  // These two arrive while the device is listening; the first row preceded its download.
+  const [watch] = await household.addTransactions([
+    { ...gift, id: 'private-row-2', amountMinor: 9000, note: 'Wristwatch' },
+  ]);
+  await household.call(household.owner, 'saveSchedule', {
+    scheduleId: 'private-schedule',
+    accountId: null,
+    template: { ...watch, amountMinor: 6000, note: 'Counselling' },
+    frequency: 'monthly',
+    interval: 1,
+    startDate: getToday(),
+    endDate: null,
+    autoPost: false,
+  });
+  await expectMonthExpenses([device], '€119.00');
+
+  async function expectNothingPrivateOnScreen() {
+    await expect(page.getByRole('progressbar', { name: 'Loading' })).toHaveCount(0);
+    const markup = await page.locator('body').innerHTML();
+    expect(markup.match(PRIVATE_PATTERN) ?? markup.match(/€(90|25|7,654|7,539)\.00/)).toBeNull();
+  }
+
+  async function inspectRoute(route, interact) {
+    await test.step(route, async () => {
+      await device.navigate(route);
+      await page.waitForURL(route);
+      await interact?.();
+      await expectNothingPrivateOnScreen();
+      await page.goBack();
+      await page.waitForURL('/');
+    });
+  }
+
+  await expectNothingPrivateOnScreen();
+  for (const route of listStaticRoutes().filter((path) => path !== '/')) await inspectRoute(route);
+
+  for (const route of ['/insights', `/accounts/${accountId}`]) {
+    await inspectRoute(route, () =>
+      expect(
+        page
+          .getByText(/^Gifts.*€115\.00/)
+          .filter({ visible: true })
+          .first(),
+      ).toBeVisible(),
+    );
+  }
+  await inspectRoute(`/transaction/${watch.id}`, () =>
+    expect(page.getByText('Transaction not found')).toBeVisible(),
+  );
+  await inspectRoute('/transactions', async () => {
+    await page.getByLabel('Search transactions').fill('watch');
+    await expect(page.getByText('No matches')).toBeVisible();
+  });
+  await inspectRoute('/export', async () => {
+    for (const buttonName of ['Export CSV', 'Export JSON']) {
+      const text = await downloadText(page, buttonName);
+      expect(text).toContain(SHARED_NOTE);
+      expect(text).not.toMatch(PRIVATE_PATTERN);
+    }
+  });
+  await inspectRoute('/assistant', async () => {
+    for (const [question, expectedAnswer] of [
+      ['How much did we spend on gifts this month?', '€115.00'],
+      ['What were our largest expenses this month?', SHARED_NOTE],
+    ]) {
+      await page.getByRole('textbox').fill(question);
+      await page.getByRole('button', { name: 'Send' }).click();
+      await expect(page.getByText(expectedAnswer).filter({ visible: true }).first()).toBeVisible();
+    }
+  });
+
+  await expectStoredTexts(device, [SHARED_NOTE, ...PRIVATE_TEXTS], [SHARED_NOTE]);
+  const receivedText = traffic.getText();
+  expect(receivedText).toContain(SHARED_NOTE);
+  expect(receivedText).toContain('"11500"');
+  expect(receivedText.match(PRIVATE_PATTERN)).toBeNull();
+  expect(receivedText).not.toContain(`accounts/${accountId}/`);
+});
