@@ -5,10 +5,14 @@ import { groupItems } from '../collections.js';
 import { getCreatedDocumentId, hashParts } from './fingerprints.js';
 import { truncateText } from './truncateText.js';
 
+const NEW_ACCOUNT_CHOICE = { action: 'create', type: 'bank', visibility: 'household' };
+/** More than the account limit, since the user may skip or merge some. */
+const MAX_SOURCE_COUNT = 200;
+
 /** The accounts that the file holds: one for each account name and currency. */
 function listSources({ rows, layoutName, table, format }, fileName) {
   const groups = groupItems(rows, (row) => `${foldText(row.accountName ?? '')}\n${row.currency}`);
-  if (groups.size > LIMITS.activeAccounts * 5) {
+  if (groups.size > MAX_SOURCE_COUNT) {
     throw createOperationError('invalid-argument', 'operation.accountLimit', {
       limit: LIMITS.activeAccounts,
     });
@@ -28,7 +32,10 @@ function listSources({ rows, layoutName, table, format }, fileName) {
   return sources.map((source) => {
     const hasNamesake = sources.some((other) => other !== source && other.name === source.name);
     const name = `${source.name ?? fallbackName} ${hasNamesake ? source.currency : ''}`;
-    return { ...source, suggestedName: truncateText(name, LIMITS.nameLength) };
+    return {
+      ...source,
+      createChoice: { ...NEW_ACCOUNT_CHOICE, name: truncateText(name, LIMITS.nameLength) },
+    };
   });
 }
 
@@ -39,16 +46,14 @@ function isEligible(account, source) {
 function suggestChoice(source, { accounts, jobs, userId }) {
   const eligibleAccounts = accounts.filter((account) => isEligible(account, source));
   const namesakes = eligibleAccounts.filter(
-    ({ name }) => foldText(name) === foldText(source.suggestedName),
+    ({ name }) => foldText(name) === foldText(source.createChoice.name),
   );
   const account =
     jobs.map((job) => findAccount(eligibleAccounts, job.accountIds[source.key])).find(Boolean) ??
     namesakes.find(({ ownerUserId }) => ownerUserId === userId) ??
     namesakes[0] ??
     (!source.name && eligibleAccounts.length === 1 ? eligibleAccounts[0] : null);
-  return account
-    ? { action: 'match', accountId: account.id }
-    : { action: 'create', name: source.suggestedName, type: 'bank', visibility: 'household' };
+  return account ? { action: 'match', accountId: account.id } : source.createChoice;
 }
 
 function resolveAccount(source, { action, accountId, name, type, visibility }, state) {

@@ -44,6 +44,7 @@ function splitUsesByKind(uses, findByName) {
     key: hashParts(foldText(name), kind),
     name,
     kind,
+    canCreate: !findByName(name, kind),
     parts: kindUses.map(({ part }) => part),
   }));
 }

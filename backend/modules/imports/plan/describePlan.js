@@ -34,10 +34,10 @@ export function findDateRange(rows) {
 function describeAccountTargets({ accountTargets, addedRows, foldedRows }, today) {
   const countedRows = foldedRows.concat(addedRows.filter(({ date }) => date <= today));
   const rowsByAccountId = groupItems(countedRows, ({ accountId }) => accountId);
-  return accountTargets.map(({ key, name, suggestedName, currency, choice, rows, account }) => ({
+  return accountTargets.map(({ key, name, createChoice, currency, choice, rows, account }) => ({
     key,
     name,
-    suggestedName,
+    createChoice,
     currency,
     choice,
     rowCount: rows.length,
@@ -60,10 +60,11 @@ export function describePlan({ statement, plan, entries, state }) {
     ),
     oldRows: oldRows.map((row) => describeExcludedRow(row, 'dateTooEarly')),
     accounts: describeAccountTargets(plan, state.today),
-    categories: plan.categoryTargets.map(({ key, name, kind, choice, parts }) => ({
+    categories: plan.categoryTargets.map(({ key, name, kind, canCreate, choice, parts }) => ({
       key,
       name,
       kind,
+      canCreate,
       choice,
       rowCount: parts.length,
     })),
@@ -74,7 +75,7 @@ export function describePlan({ statement, plan, entries, state }) {
         storedRow: describeRow(storedRow),
       }))
       .sort((first, second) => first.rowIndex - second.rowIndex),
-    addedCount: plan.addedRows.length,
+    newCount: countMatches(plan.addedRows, (row) => !plan.likelyMatches.has(row)),
     duplicateCount: plan.duplicateCount,
     foldedCount: plan.foldedRows.length,
     transferCount: plan.transferPairs.length,

@@ -144,6 +144,7 @@ export const LAYOUTS = [
         sign: 1,
         columns: {
           amount: ['Target amount (after fees)'],
+          fee: [],
           currency: ['Target currency'],
           note: ['Source name', 'Reference', 'Note'],
         },
