@@ -1,0 +1,150 @@
+import { canReadAccount, isPrivateAccount } from '@kinpurse/domain';
+import Plus from 'lucide-react-native/icons/plus';
+import X from 'lucide-react-native/icons/x';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import {
+  AmountText,
+  AppText,
+  Card,
+  Divider,
+  ListRow,
+  Row,
+  SelectField,
+  Skeleton,
+  Stack,
+  SwitchField,
+} from '../../../components';
+import { useAccountBalances, useDocuments, useSession } from '../../../services';
+import { ACCOUNT_TYPE_ICONS } from '../../transactions';
+import { NewAccountSheet } from './NewAccountSheet';
+
+// No account id contains a colon.
+const CREATE_VALUE = ':create';
+const SKIP_VALUE = ':skip';
+
+function NewAccountRow({ choice, onChange }) {
+  const { t } = useTranslation('accounts');
+  const [isOpen, setIsOpen] = useState(false);
+  return (
+    <>
+      <ListRow
+        icon={ACCOUNT_TYPE_ICONS[choice.type]}
+        title={choice.name}
+        subtitle={`${t(`types.${choice.type}`)} · ${t(`visibility.${choice.visibility}`)}`}
+        isInset={false}
+        onPress={() => setIsOpen(true)}
+      />
+      <NewAccountSheet
+        isOpen={isOpen}
+        account={choice}
+        onSave={(fields) => onChange({ ...choice, ...fields })}
+        onClose={() => setIsOpen(false)}
+      />
+    </>
+  );
+}
+
+function BalanceLine({ label, amountMinor, currency, isLoading }) {
+  return (
+    <Row justify="space-between" wrap>
+      <AppText variant="bodySmall" tone="secondary">
+        {label}
+      </AppText>
+      {isLoading ? (
+        <Skeleton width={88} height={22} />
+      ) : (
+        <AmountText amountMinor={amountMinor} currency={currency} />
+      )}
+    </Row>
+  );
+}
+
+function BalanceEffect({ source: { currency, balanceChangeMinor }, choice, isLoading }) {
+  const { t } = useTranslation('imports');
+  const { data: balances } = useAccountBalances();
+  const balanceMinor = balances?.get(choice.accountId) ?? 0;
+  return (
+    <>
+      <Divider />
+      {choice.action === 'match' && (
+        <BalanceLine
+          label={t('accounts.balanceNow')}
+          amountMinor={balanceMinor}
+          currency={currency}
+          isLoading={!balances}
+        />
+      )}
+      <BalanceLine
+        label={t('accounts.balanceAfter')}
+        amountMinor={balanceMinor + (choice.keepsBalance ? 0 : balanceChangeMinor)}
+        currency={currency}
+        isLoading={isLoading || !balances}
+      />
+    </>
+  );
+}
+
+/**
+ * Chooses where one account of the file goes. `onSelect` receives a choice with another
+ * destination, and `onEdit` the same destination with other settings.
+ */
+export function AccountChoiceCard({ source, choice, isLoading, onSelect, onEdit }) {
+  const { t } = useTranslation('imports');
+  const { userId } = useSession();
+  const accountOptions = useDocuments('accounts')
+    .filter(
+      (account) =>
+        canReadAccount(account, userId) &&
+        !account.archived &&
+        account.currency === source.currency,
+    )
+    .map((account) => ({
+      value: account.id,
+      label: account.name,
+      description: isPrivateAccount(account) ? t('accounts:visibility.private_amounts') : undefined,
+      icon: ACCOUNT_TYPE_ICONS[account.type],
+    }));
+
+  function selectDestination(value) {
+    if (value === SKIP_VALUE) return onSelect({ action: 'skip' });
+    if (value !== CREATE_VALUE) return onSelect({ action: 'match', accountId: value });
+    return onSelect(choice.action === 'create' ? choice : source.createChoice);
+  }
+
+  return (
+    <Card>
+      <Stack gap="xxs">
+        <AppText role="heading" aria-level={2} variant="subheading" numberOfLines={2}>
+          {source.name ?? t('accounts.wholeFile')}
+        </AppText>
+        <AppText variant="bodySmall" tone="secondary">
+          {`${t('rowCount', { count: source.rowCount })} · ${source.currency}`}
+        </AppText>
+      </Stack>
+      <SelectField
+        label={t('accounts.destination')}
+        options={[
+          ...accountOptions,
+          { value: CREATE_VALUE, label: t('accounts.newAccount'), icon: Plus },
+          { value: SKIP_VALUE, label: t('accounts.skip'), icon: X },
+        ]}
+        value={choice.accountId ?? `:${choice.action}`}
+        onChange={selectDestination}
+      />
+      {choice.action === 'create' && <NewAccountRow choice={choice} onChange={onEdit} />}
+      {choice.action === 'match' && (
+        <SwitchField
+          label={t('accounts.keepBalance')}
+          hint={t('accounts.keepBalanceHint')}
+          value={choice.keepsBalance}
+          onChange={(keepsBalance) => onEdit({ ...choice, keepsBalance })}
+        />
+      )}
+      {choice.action !== 'skip' && (
+        <BalanceEffect source={source} choice={choice} isLoading={isLoading} />
+      )}
+    </Card>
+  );
+}
