@@ -3,8 +3,10 @@ import { describe, it } from 'node:test';
 import {
   buildEditedRows,
   buildRestoredRows,
+  canEditTransaction,
   findPartnerDuplicates,
   normalizeTransactionInput,
+  setSplitAmount,
   toTransactionInput,
 } from './index.js';
 import { ACCOUNTS, createInput, createRows } from './testing/fixtures.js';
@@ -118,6 +120,26 @@ describe('buildRestoredRows', () => {
         createRows(fields, { id: 'new' }),
       );
     }
+  });
+});
+
+describe('canEditTransaction', () => {
+  it('needs ownership, and both rows of a transfer', () => {
+    const rows = createRows(TRANSFER);
+    assert.equal(canEditTransaction(rows, 'alex'), true);
+    assert.equal(canEditTransaction(rows, 'sam'), false);
+    assert.equal(canEditTransaction(rows.slice(1), 'alex'), false);
+  });
+});
+
+describe('setSplitAmount', () => {
+  const input = createInput({ splits: [{ amountMinor: 1000 }, { amountMinor: 250 }] });
+  const getAmounts = (change) => setSplitAmount(input, change).map((split) => split.amountMinor);
+
+  it('gives the last part the positive remainder, unless that part is the edited one', () => {
+    assert.deepEqual(getAmounts({ index: 0, amountMinor: 50 }), [50, 1200]);
+    assert.deepEqual(getAmounts({ index: 0, amountMinor: 1300 }), [1300, null]);
+    assert.deepEqual(getAmounts({ index: 1, amountMinor: 50 }), [1000, 50]);
   });
 });
 

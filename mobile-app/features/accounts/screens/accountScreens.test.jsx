@@ -90,7 +90,7 @@ test('sharing a private account needs a confirmation', async () => {
   await screen.findByRole('button', { name: /^Currency/, disabled: true });
   await userEvent.press(screen.getByRole('radio', { name: 'Shared' }));
   await pressButton('Save');
-  await screen.findByText('Share this account?');
+  await screen.findByText(/will see its balance and all its past transactions/);
   expect(mockCallOperation).not.toHaveBeenCalled();
 
   await pressButton('Share');

@@ -9,6 +9,7 @@ import { renderWithProviders } from '../../../testing';
 import { openTestHousehold } from '../../../testing/openTestHousehold';
 import { NewTransactionScreen } from './NewTransactionScreen';
 
+jest.mock('../../budgets', () => ({ BudgetRemainingHint: () => null }));
 jest.mock('expo-crypto', () => require('node:crypto'));
 jest.mock('expo-router', () => ({
   router: { back: jest.fn(), canGoBack: () => true, navigate: jest.fn() },
