@@ -1,0 +1,143 @@
+import { addDays, getMonth } from '@kinpurse/domain';
+
+import { expect, getToday, test } from './support/fixtures.js';
+
+const getRequestField = (page) => page.getByRole('textbox', { name: 'Ask the assistant' });
+const getButton = (scope, name) => scope.getByRole('button', { name, exact: true });
+
+async function sendRequest(page, text) {
+  await getRequestField(page).fill(text);
+  await getButton(page, 'Send').click();
+}
+
+async function listExpenses(household, account) {
+  const rows = await household.listDocuments(`accounts/${account.id}/transactions`);
+  return rows.filter(({ type }) => type === 'expense');
+}
+
+test('a draft becomes a transaction only through Confirm (acceptance checks 5 and 6)', async ({
+  createHousehold,
+  openDevice,
+}) => {
+  const household = await createHousehold();
+  const checking = await household.addAccount();
+  const card = await household.addAccount({ name: 'Visa', type: 'card' });
+  const { page, restart } = await openDevice({ user: household.owner });
+  const chat = page.getByTestId('assistant-screen');
+
+  await test.step('Confirm, tapped twice, saves once', async () => {
+    await sendRequest(page, 'coffee 4 yesterday card');
+    await expect(chat.getByText('Awaiting approval')).toBeVisible();
+    await expect(chat.getByText('19 of 20 AI requests left')).toBeVisible();
+    expect(await listExpenses(household, card)).toEqual([]);
+
+    await getButton(chat, 'Confirm').dblclick();
+    await expect(chat.getByTestId('draft')).toContainText('Saved');
+    expect(await listExpenses(household, card)).toMatchObject([
+      { amountMinor: 400, date: addDays(getToday(), -1), categoryId: 'dining', source: 'ai' },
+    ]);
+  });
+
+  await test.step('a draft survives a restart, and Discard saves nothing', async () => {
+    await sendRequest(page, 'taxi 18');
+    await expect(chat.getByText('Awaiting approval')).toBeVisible();
+    await restart('/assistant');
+    await expect(chat.getByTestId('draft')).toContainText('€18.00');
+
+    await getButton(chat, 'Discard').click();
+    await expect(chat.getByTestId('draft')).toBeHidden();
+    const drafts = await household.listDocuments('aiDrafts');
+    expect(drafts.map(({ status }) => status).sort()).toEqual(['confirmed', 'discarded']);
+    expect(await listExpenses(household, checking)).toEqual([]);
+  });
+
+  await test.step('a missing amount blocks Confirm until Draft review supplies it', async () => {
+    await sendRequest(page, 'paid the dentist');
+    await expect(getButton(chat, 'Confirm')).toBeDisabled();
+    await getButton(chat, 'Edit').click();
+    const review = page.getByRole('dialog', { name: 'Review draft' });
+    await review.getByRole('textbox', { name: 'Amount' }).fill('23,70');
+    await getButton(review, 'Confirm').click();
+
+    await expect(review).toBeHidden();
+    await expect(chat.getByTestId('draft')).toContainText('€23.70');
+    expect(await listExpenses(household, checking)).toMatchObject([{ amountMinor: 2370 }]);
+  });
+
+  await test.step('Confirm all puts shopping items on a list', async () => {
+    await sendRequest(page, 'add milk and 6 eggs to the list');
+    await getButton(chat, 'Confirm all').click();
+    await expect(chat.getByText('Awaiting approval')).toBeHidden();
+    await restart('/shopping');
+    await expect(page.getByRole('checkbox', { name: /Eggs/ })).toBeVisible();
+  });
+});
+
+test("answers equal the screens' figures, and count private totals without their rows", async ({
+  createHousehold,
+  openDevice,
+}) => {
+  const household = await createHousehold({ members: [{}, { displayName: 'Ben' }] });
+  const checking = await household.addAccount();
+  const privateAccount = await household.addAccount({
+    user: household.users[1],
+    name: 'Personal',
+    visibility: 'private_amounts',
+  });
+  await household.addTransactions([
+    { accountId: checking.id, amountMinor: 4210, categoryId: 'groceries', note: 'Market' },
+    { accountId: privateAccount.id, amountMinor: 9000, categoryId: 'gifts', note: 'watch' },
+    { accountId: privateAccount.id, amountMinor: 2500, categoryId: 'gifts' },
+  ]);
+  await household.call(household.owner, 'saveBudgets', {
+    budgets: [
+      { categoryId: 'gifts', fromMonth: getMonth(getToday()), limitMinor: 20_000, currency: 'EUR' },
+    ],
+  });
+  const { page, navigate } = await openDevice({ user: household.owner });
+  const reports = page.getByTestId('report');
+
+  await expect(page.getByTestId('month-expenses')).toHaveText('€157.10');
+  const expectedAnswers = [
+    ['what did we spend this month?', '€157.10'],
+    ['how much did we spend on gifts?', '€115.00'],
+    ['how much is left for gifts?', '€85.00'],
+    ['largest expenses', 'Market'],
+    ['what is the forecast?', 'Month-end forecast'],
+  ];
+  for (const [index, [question, expectedText]] of expectedAnswers.entries()) {
+    await sendRequest(page, question);
+    await expect(reports.nth(index)).toContainText(expectedText);
+  }
+  await expect(page.getByText(/watch|€90\.00/)).toHaveCount(0);
+  const forecastText = await reports.last().getByTestId('report-amount').textContent();
+
+  await getButton(reports.last(), 'Open Insights').click();
+  await expect(page.getByTestId('forecast-net')).toHaveText(forecastText);
+  await getButton(page, 'Refresh').click();
+  await expect(page.getByTestId('ai-insights')).toContainText('Gifts, with €115.00 of the €157.10');
+
+  await navigate('/assistant');
+  await getButton(page.getByTestId('assistant-screen'), 'Hide amounts').click();
+  await expect(page.getByText(/€\d/)).toHaveCount(0);
+});
+
+test('the bar is disabled offline, and at zero quota with the reset date', async ({
+  createHousehold,
+  openDevice,
+}) => {
+  const household = await createHousehold();
+  await household.addAccount();
+  const { page, setOffline } = await openDevice({ user: household.owner });
+  await expect(page.getByText('20 of 20 AI requests left')).toBeVisible();
+
+  await setOffline(true);
+  await expect(page.getByText('Voice and AI need a connection.')).toBeVisible();
+  await expect(getButton(page, 'Voice entry')).toBeDisabled();
+  await setOffline(false);
+  await expect(getRequestField(page)).toBeEditable();
+
+  await household.updateWorkspace({ aiQuotaUsed: 20, aiQuotaResetAt: Date.UTC(2099, 3, 1) });
+  await expect(page.getByText(/They reset on April 1/)).toBeVisible();
+  await expect(getRequestField(page)).toBeDisabled();
+});
