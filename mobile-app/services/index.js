@@ -10,6 +10,7 @@ export {
   getDocument,
   getDocuments,
   getWorkspace,
+  subscribeToDocuments,
   useDocument,
   useDocumentMap,
   useDocuments,

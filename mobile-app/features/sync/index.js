@@ -1,4 +1,3 @@
-export { FailedEntriesNotice } from './components/FailedEntriesNotice';
 export { ScreenErrorBoundary } from './components/ScreenErrorBoundary';
 export { RecoveryScreen } from './screens/RecoveryScreen';
 export { SyncScreen } from './screens/SyncScreen';

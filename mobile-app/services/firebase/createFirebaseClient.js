@@ -1,12 +1,10 @@
 import { initializeApp } from 'firebase/app';
 import { initializeAuth, onAuthStateChanged, signInWithCustomToken, signOut } from 'firebase/auth';
-import { getFirestore, setLogLevel } from 'firebase/firestore';
-import { getFirestore as getFirestoreLite } from 'firebase/firestore/lite';
 import { getFunctions, httpsCallable } from 'firebase/functions';
 
 import { createAppError } from '../appError';
 import { getAuthPersistence } from './authPersistence';
-import { createRemoteStore } from './createRemoteStore';
+import { createRemoteStore, initializeFirestores } from './createRemoteStore';
 
 // The SDK reports a failed request as 'functions/internal', like an unhandled server error.
 const UNREACHABLE_CODES = [
@@ -28,11 +26,8 @@ function throwAppError(cause) {
 export async function createFirebaseClient({ options, functionsRegion, onInitialize }) {
   const app = initializeApp(options);
   const auth = initializeAuth(app, { persistence: getAuthPersistence() });
-  const firestore = getFirestore(app);
-  const firestoreLite = getFirestoreLite(app);
+  const { firestore, firestoreLite } = initializeFirestores(app);
   const functions = getFunctions(app, functionsRegion);
-  // Firestore logs every lost connection as an error, but offline is a normal state of this app.
-  setLogLevel('silent');
   await onInitialize?.({ auth, firestore, firestoreLite, functions });
 
   return {

@@ -26,6 +26,20 @@ function buildChangesQuery(sdk, firestore, { path, userId }, { fromTime, limit }
   );
 }
 
+/** Returns the two Firestore instances of `app` that `createRemoteStore` takes. */
+export function initializeFirestores(app) {
+  // Firestore logs every lost connection as an error, but offline is a normal state of this app.
+  realtime.setLogLevel('silent');
+  lite.setLogLevel('silent');
+  // The replica is the cache, so the SDK keeps a document only while a listener needs it.
+  const garbageCollector = realtime.memoryEagerGarbageCollector();
+  const localCache = realtime.memoryLocalCache({ garbageCollector });
+  return {
+    firestore: realtime.initializeFirestore(app, { localCache }),
+    firestoreLite: lite.getFirestore(app),
+  };
+}
+
 /**
  * The sync engine's view of Firestore. Only listeners use the full SDK. Pages and writes use the
  * Lite SDK, which has no write queue beside the outbox and no cache to mix into query results.
@@ -85,17 +99,29 @@ export function createRemoteStore({ firestore, firestoreLite }) {
       return pTimeout(batch.commit(), timeoutMs);
     },
 
-    /** Reports the record, or null if there is none. Losing the server counts as an error. */
+    /** Reports the record, or null if there is none. A silent or lost server is an error. */
     listenToDocument(path, { onRecord, onError }) {
-      return realtime.onSnapshot(
+      const reportOffline = () => onError(new Error(`The listener of ${path} is offline`));
+      const timeoutId = setTimeout(reportOffline, REQUEST_TIMEOUT_MS);
+      let hasServerSnapshot = false;
+      const unsubscribe = realtime.onSnapshot(
         realtime.doc(firestore, path),
         { includeMetadataChanges: true },
         (snapshot) => {
-          if (snapshot.metadata.fromCache) onError(new Error(`The listener of ${path} is offline`));
-          else onRecord(toOptionalRecord(snapshot));
+          if (!snapshot.metadata.fromCache) {
+            clearTimeout(timeoutId);
+            hasServerSnapshot = true;
+            onRecord(toOptionalRecord(snapshot));
+          } else if (hasServerSnapshot) {
+            reportOffline();
+          }
         },
         onError,
       );
+      return () => {
+        clearTimeout(timeoutId);
+        unsubscribe();
+      };
     },
 
     /** Reports server-confirmed changes, and calls `onOverflow` once they reach `limit`. */

@@ -31,3 +31,9 @@ export const getDocument = (collectionName, id) =>
   selectDocument(replicaStore.getState(), collectionName, id);
 
 export const getWorkspace = () => selectWorkspace(replicaStore.getState());
+
+/** Calls `listener` when a collection changes. Returns a function that unsubscribes. */
+export const subscribeToDocuments = (collectionName, listener) =>
+  replicaStore.subscribe(({ collections }, previousState) => {
+    if (collections[collectionName] !== previousState.collections[collectionName]) listener();
+  });
