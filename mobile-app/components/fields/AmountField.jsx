@@ -16,6 +16,7 @@ const MAX_LARGE_TEXT_LENGTH = 10;
  * An amount input. `value` is in minor units, or null while the text is empty or invalid. When
  * `currency` changes, the text is kept and parsed again. Other props go to TextField.
  * @param props.size 'large' for the main amount of a form.
+ * @param props.emptyValue The value of empty text. Invalid text is always null.
  * @param props.allowZero Accepts 0.
  * @param props.allowNegative Accepts a sign, and adds a button for it: the decimal keypad has none.
  */
@@ -28,16 +29,20 @@ export function AmountField({
   size = 'regular',
   allowZero = false,
   allowNegative = false,
+  emptyValue = null,
   ...textFieldProps
 }) {
   const { t } = useTranslation('common');
   const locale = useLocale();
   const formatValue = (amountMinor) =>
     currency ? formatAmountInput(amountMinor, { currency, locale }) : '';
+  const formatText = (amountMinor) => (amountMinor === emptyValue ? '' : formatValue(amountMinor));
   const parseText = (text) =>
-    text.trim() === '' ? {} : parseAmount(text, { currency, locale, allowZero, allowNegative });
+    text.trim() === ''
+      ? { amountMinor: emptyValue }
+      : parseAmount(text, { currency, locale, allowZero, allowNegative });
 
-  const [text, setText] = useState(() => formatValue(value));
+  const [text, setText] = useState(() => formatText(value));
   const [isEditing, setIsEditing] = useState(false);
   const [previousValue, setPreviousValue] = useState(value);
   const parseResult = parseText(text);
@@ -45,7 +50,7 @@ export function AmountField({
 
   if (value !== previousValue) {
     setPreviousValue(value);
-    if (value !== parsedValue) setText(formatValue(value));
+    if (value !== parsedValue) setText(formatText(value));
   }
 
   const reportParsedValue = useStableCallback(() => {

@@ -1,5 +1,5 @@
 import { useContext } from 'react';
-import { KeyboardAvoidingView, ScrollView, View } from 'react-native';
+import { KeyboardAvoidingView, Platform, ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { spacing } from '../../constants/theme';
@@ -9,6 +9,8 @@ import { OfflineBanner } from '../feedback/OfflineBanner';
 import { ScreenHeader } from './ScreenHeader';
 
 const FOOTER_PADDING = 12;
+// The iOS decimal keypad has no key that closes it.
+const KEYBOARD_DISMISS_MODE = Platform.OS === 'ios' ? 'on-drag' : 'none';
 
 /**
  * The frame of every screen: safe areas, header, Offline banner, content and footer.
@@ -61,6 +63,7 @@ export function Screen({
         <ScrollView
           ref={scrollRef}
           keyboardShouldPersistTaps="handled"
+          keyboardDismissMode={KEYBOARD_DISMISS_MODE}
           contentContainerStyle={[
             styles.content,
             { paddingBottom: footer ? spacing.md : bottomClearance },

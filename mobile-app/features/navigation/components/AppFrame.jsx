@@ -6,9 +6,10 @@ import {
 import { StatusBar } from 'expo-status-bar';
 import { setBackgroundColorAsync } from 'expo-system-ui';
 import { useEffect, useMemo } from 'react';
-import { Appearance, View } from 'react-native';
+import { View } from 'react-native';
 
-import { createThemedStyles, useSettings, useTheme } from '../../../hooks';
+import { createThemedStyles, useTheme } from '../../../hooks';
+import { useSystemAppearance } from '../hooks/useSystemAppearance';
 
 function createNavigationTheme({ colors, isDark }) {
   const baseTheme = isDark ? DarkTheme : DefaultTheme;
@@ -20,17 +21,12 @@ function createNavigationTheme({ colors, isDark }) {
 export function AppFrame({ children }) {
   const styles = useStyles();
   const theme = useTheme();
-  const themePreference = useSettings((settings) => settings.theme);
   const navigationTheme = useMemo(() => createNavigationTheme(theme), [theme]);
+  useSystemAppearance();
 
   useEffect(() => {
     setBackgroundColorAsync(theme.colors.page);
   }, [theme]);
-
-  useEffect(() => {
-    // Native pickers and share sheets follow this override. The web has no equivalent.
-    Appearance.setColorScheme?.(themePreference === 'system' ? 'unspecified' : themePreference);
-  }, [themePreference]);
 
   return (
     <NavigationThemeProvider value={navigationTheme}>

@@ -1,4 +1,5 @@
 import { BlurView } from 'expo-blur';
+import { LinearGradient } from 'expo-linear-gradient';
 import { router } from 'expo-router';
 import Plus from 'lucide-react-native/icons/plus';
 import { useTranslation } from 'react-i18next';
@@ -15,8 +16,8 @@ const ADD_BUTTON_SIZE = 48;
 export function TabBar({ state, navigation }) {
   const { t } = useTranslation('navigation');
   const styles = useStyles();
-  const { isDark, spacing } = useTheme();
-  const insets = useSafeAreaInsets();
+  const { colors, isDark, sizes, spacing } = useTheme();
+  const bottom = Math.max(useSafeAreaInsets().bottom, spacing.sm) + spacing.xs;
 
   function renderTab({ routeName, icon, labelKey }) {
     const route = state.routes.find(({ name }) => name === routeName);
@@ -37,22 +38,29 @@ export function TabBar({ state, navigation }) {
   }
 
   return (
-    <View style={[styles.bar, { bottom: Math.max(insets.bottom, spacing.sm) + spacing.xs }]}>
-      <BlurView intensity={70} tint={isDark ? 'dark' : 'light'} style={styles.blur} />
-      <View role="tablist" style={styles.tabs}>
-        {TABS.slice(0, 2).map(renderTab)}
-        <View style={styles.addButtonGap} />
-        {TABS.slice(2).map(renderTab)}
-      </View>
-      <IconButton
-        icon={Plus}
-        iconSize={26}
-        variant="filled"
-        label={t('tabs.add')}
-        style={styles.addButton}
-        onPress={() => router.navigate('/transaction/new')}
+    <>
+      <LinearGradient
+        colors={[`${colors.page}00`, colors.page]}
+        locations={[0, 0.7]}
+        style={[styles.scrim, { height: bottom + sizes.tabBar }]}
       />
-    </View>
+      <View style={[styles.bar, { bottom }]}>
+        <BlurView intensity={70} tint={isDark ? 'dark' : 'light'} style={styles.blur} />
+        <View role="tablist" style={styles.tabs}>
+          {TABS.slice(0, 2).map(renderTab)}
+          <View style={styles.addButtonGap} />
+          {TABS.slice(2).map(renderTab)}
+        </View>
+        <IconButton
+          icon={Plus}
+          iconSize={26}
+          variant="filled"
+          label={t('tabs.add')}
+          style={styles.addButton}
+          onPress={() => router.navigate('/transaction/new')}
+        />
+      </View>
+    </>
   );
 }
 
@@ -79,6 +87,7 @@ function Tab({ icon: Icon, label, isSelected, onPress }) {
 }
 
 const useStyles = createThemedStyles(({ colors, radii, shadows, sizes, spacing }) => ({
+  scrim: { position: 'absolute', left: 0, right: 0, bottom: 0, pointerEvents: 'none' },
   bar: {
     position: 'absolute',
     left: 12,
