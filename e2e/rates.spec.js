@@ -34,6 +34,7 @@ test('a missing rate is added with a date that covers the expense, then deleted'
 test('automatic rates fill the history from the feed, and can be turned off', async () => {
   await page.getByRole('switch', { name: 'Automatic rates' }).click();
   await expect(page.getByRole('button', { name: '1 EUR = 1.1 USD' }).first()).toBeVisible();
+  await expect(page.getByText('Source: Sample rates')).toBeVisible();
   await expect(page.getByText('USD needs a rate')).toBeHidden();
 
   await page.getByRole('switch', { name: 'Automatic rates', checked: true }).click();

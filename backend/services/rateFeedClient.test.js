@@ -6,7 +6,7 @@ import { createRateFeedClient } from './rateFeedClient.js';
 
 const wrapInEnvelope = (days) => `<?xml version="1.0" encoding="UTF-8"?>
 <gesmes:Envelope xmlns:gesmes="http://www.gesmes.org/xml/2002-08-01">
-  <gesmes:subject>Reference rates</gesmes:subject>
+  <gesmes:Sender><gesmes:name>Central Bank</gesmes:name></gesmes:Sender>
   <Cube>${days}</Cube>
 </gesmes:Envelope>`;
 
@@ -23,7 +23,9 @@ test('reads each day as decimal strings, and skips invalid quotes', async () => 
       <Cube currency='USD' rate='1.0850'/><Cube currency='CYP' rate='0.58'/><Cube currency='GBP' rate='N/A'/>
     </Cube>
     <Cube time='2027-03-12'><Cube currency='JPY' rate='165.10'/></Cube>`);
-  assert.deepEqual(await fetchFromServer(feed), [
+  const { sourceName, rates } = await fetchFromServer(feed);
+  assert.equal(sourceName, 'Central Bank');
+  assert.deepEqual(rates, [
     { fromCurrency: 'EUR', toCurrency: 'USD', rate: '1.0850', date: '2027-03-15' },
     { fromCurrency: 'EUR', toCurrency: 'JPY', rate: '165.10', date: '2027-03-12' },
   ]);

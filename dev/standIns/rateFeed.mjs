@@ -34,7 +34,7 @@ function buildFeed(today) {
     .map((date) => `<Cube time="${date}">${quotes}</Cube>`);
   return `<?xml version="1.0" encoding="UTF-8"?>
 <Envelope>
-<subject>Sample rates for development, not market data</subject>
+<Sender><name>Sample rates, not market data</name></Sender>
 <Cube>
 ${days.join('\n')}
 </Cube>

@@ -19,8 +19,8 @@ async function fetchFeedRates({ rateFeed }) {
   }
 }
 
-function writeFeedSetting({ store, workspaceId }, isRateFeedEnabled) {
-  store.updateDocument(getWorkspacePath(workspaceId), { isRateFeedEnabled });
+function writeFeedSettings({ store, workspaceId }, settings) {
+  store.updateDocument(getWorkspacePath(workspaceId), settings);
 }
 
 export const getRateFeedStatus = defineOperation({
@@ -34,17 +34,17 @@ export const refreshExchangeRates = defineOperation({
   access: 'member',
   isAtomic: false,
   async handle({ services, commit }) {
-    const feedRates = await fetchFeedRates(services);
+    const { sourceName, rates } = await fetchFeedRates(services);
     return commit((context) => {
-      if (!context.workspace.isRateFeedEnabled) writeFeedSetting(context, true);
-      return storeFetchedRates(context, feedRates);
+      writeFeedSettings(context, { isRateFeedEnabled: true, rateFeedSourceName: sourceName });
+      return storeFetchedRates(context, rates);
     });
   },
 });
 
 export const disableRateFeed = defineOperation({
   access: 'member',
-  handle: (context) => writeFeedSetting(context, false),
+  handle: (context) => writeFeedSettings(context, { isRateFeedEnabled: false }),
 });
 
 /** Fetches the feed once, and stores its rates in every workspace that turned it on. */
@@ -57,13 +57,13 @@ export async function updateExchangeRates({ firestore, services }) {
     .get();
   if (docs.length === 0) return;
 
-  const feedRates = await services.rateFeed.fetchRates();
+  const { rates } = await services.rateFeed.fetchRates();
   const today = getServerDate(services.getCurrentTime());
   const updateWorkspace = (workspaceId) =>
     runStoreTransaction(firestore, async (store) => {
       const workspace = await store.getDocument(getWorkspacePath(workspaceId));
       if (!workspace || workspace.deleted) return;
-      await storeFetchedRates({ store, workspaceId, workspace, today }, feedRates);
+      await storeFetchedRates({ store, workspaceId, workspace, today }, rates);
     });
   await runJobs(docs.map(({ id }) => [`updateExchangeRates(${id})`, () => updateWorkspace(id)]));
 }

@@ -19,7 +19,9 @@ let backend, household, feedRates;
 
 beforeEach(async () => {
   feedRates = [createQuote('USD', '1.1'), createQuote('GBP', '0.85'), createQuote('JPY', '165')];
-  backend = createTestBackend({ rateFeed: { fetchRates: async () => feedRates } });
+  backend = createTestBackend({
+    rateFeed: { fetchRates: async () => ({ sourceName: 'Bank', rates: feedRates }) },
+  });
   household = await createTestHousehold(backend);
   await household.addAccount(household.owner, { currency: 'USD' });
 });

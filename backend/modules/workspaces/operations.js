@@ -32,6 +32,7 @@ const createWorkspace = defineOperation({
       aiQuotaUsed: 0,
       aiQuotaResetAt: null,
       isRateFeedEnabled: false,
+      rateFeedSourceName: null,
       createdAt: now,
     });
     store.setDocument(getMembershipPath(workspaceId, userId), {

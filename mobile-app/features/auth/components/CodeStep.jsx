@@ -69,7 +69,7 @@ export function CodeStep({ email, linkingError, onBack }) {
         title={t('code.title')}
         message={t('code.message', { digitCount: SIGN_IN_CODE_LENGTH })}
       >
-        <AppText variant="bodyStrong" align="center">
+        <AppText variant="label" align="center">
           {email}
         </AppText>
       </StepHeading>

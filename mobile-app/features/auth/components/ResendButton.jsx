@@ -1,7 +1,8 @@
 import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Button } from '../../../components';
+import { AppText, Button, Stack } from '../../../components';
+import { sizes } from '../../../constants/theme';
 import { showErrorToast, showToast } from '../../../hooks';
 import { useOperation } from '../../../services';
 
@@ -35,12 +36,20 @@ export function ResendButton({ email, onResent }) {
     }
   }
 
+  if (isWaiting) {
+    return (
+      <Stack justify="center" style={{ minHeight: sizes.minTouchTarget }}>
+        <AppText variant="bodySmall" tone="muted" align="center">
+          {t('code.resendIn', { seconds: remainingSeconds })}
+        </AppText>
+      </Stack>
+    );
+  }
   return (
     <Button
       variant="text"
       size="small"
-      label={isWaiting ? t('code.resendIn', { seconds: remainingSeconds }) : t('code.resend')}
-      disabled={isWaiting}
+      label={t('code.resend')}
       isLoading={codeRequest.isPending}
       onPress={resendCode}
     />

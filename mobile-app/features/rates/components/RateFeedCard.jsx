@@ -23,7 +23,11 @@ export function RateFeedCard() {
   const { t } = useTranslation('rates');
   const isOnline = useIsOnline();
   const isConfigured = useIsFeedConfigured(isOnline);
-  const isEnabled = useWorkspace().isRateFeedEnabled && isConfigured;
+  const { isRateFeedEnabled, rateFeedSourceName } = useWorkspace();
+  const isEnabled = isRateFeedEnabled && isConfigured;
+  const sourceLine = rateFeedSourceName
+    ? `\n${t('feed.source', { name: rateFeedSourceName })}`
+    : '';
   const refreshing = useOperation('refreshExchangeRates');
   const disabling = useOperation('disableRateFeed');
 
@@ -42,7 +46,7 @@ export function RateFeedCard() {
       <SwitchField
         isInset
         label={t('feed.label')}
-        hint={isConfigured ? t('feed.hint') : t('errors.feedNotConfigured')}
+        hint={isConfigured ? t('feed.hint') + sourceLine : t('errors.feedNotConfigured')}
         value={refreshing.isPending || (isEnabled && !disabling.isPending)}
         disabled={!isOnline || !isConfigured || refreshing.isPending || disabling.isPending}
         onChange={setIsEnabled}

@@ -14,7 +14,7 @@ import {
   Sheet,
 } from '../../../components';
 import { requestConfirmation, showErrorToast, showToast, useLocale } from '../../../hooks';
-import { useIsOnline, useOperation, useToday } from '../../../services';
+import { useIsOnline, useOperation, useToday, useWorkspace } from '../../../services';
 
 /** Adds a rate, or edits the stored one with `id`, whose pair and date are fixed. It opens when it mounts. */
 export function RateSheet({ initialValues: { id: rateId, rate = '', ...initialValues } }) {
@@ -22,6 +22,8 @@ export function RateSheet({ initialValues: { id: rateId, rate = '', ...initialVa
   const locale = useLocale();
   const today = useToday();
   const isOnline = useIsOnline();
+  // The next update would restore a deleted fetched rate.
+  const isKeptByFeed = useWorkspace().isRateFeedEnabled && initialValues.source === 'fetched';
   const [isOpen, setIsOpen] = useState(true);
   const saving = useOperation('saveExchangeRate');
   const deletion = useOperation('deleteExchangeRate');
@@ -101,7 +103,7 @@ export function RateSheet({ initialValues: { id: rateId, rate = '', ...initialVa
         hint={t('fields.dateHint')}
         maxDate={getAllowedDateRange(today).toDate}
       />
-      {rateId && (
+      {rateId && !isKeptByFeed && (
         <Button
           variant="dangerText"
           size="small"
