@@ -63,7 +63,7 @@ test('search and filters narrow the list, its total and its export', async () =>
 
   await app.selectOption('Type', 'Income');
   await expect(app.page.getByText('No matches')).toBeVisible();
-  await app.pressButton('Clear');
+  await app.pressButton('Show all transactions');
   await expect(app.rows).toHaveCount(3);
 });
 

@@ -10,6 +10,7 @@ import {
   CategoryIcon,
   EmptyState,
   ListRow,
+  MissingRateNotice,
   MonthSwitcher,
   Notice,
   Section,
@@ -61,12 +62,7 @@ function MonthTotals({ accountId, month }) {
     .filter(({ rows }) => rows.length > 0);
   return (
     <>
-      {missingRateCount > 0 && (
-        <Notice
-          tone="warning"
-          message={t('transactions:totals.missingRates', { count: missingRateCount })}
-        />
-      )}
+      <MissingRateNotice count={missingRateCount} />
       {sections.map(({ field, rows }) => (
         <Section key={field} title={t(`private.${field}`)}>
           <Card variant="list">

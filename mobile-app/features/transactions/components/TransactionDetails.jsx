@@ -95,7 +95,7 @@ function DetailsCard({ transaction, rows }) {
       {isRateMissing && (
         <Notice
           tone="warning"
-          message={t('totals.missingRates', { count: 1 })}
+          message={t('common:missingRates.message', { count: 1 })}
           action={{ label: t('addRate'), onPress: () => openRateForm(transaction) }}
         />
       )}

@@ -30,7 +30,7 @@ export const TransactionRow = memo(function TransactionRow({
   const formatDate = useFormatDate();
   const getMemberName = useMemberName();
   const hasOtherMembers = useDocuments('memberships').length > 1;
-  const { title, subtitle } = useTransactionLabels(transaction);
+  const { title, subtitle } = useTransactionLabels(transaction, { isAccountView });
   const { amountBaseMinor, baseCurrency, rateUsed, isRateMissing } = useBaseAmount(transaction);
   const { date, createdBy, isPending, isRefund } = transaction;
 

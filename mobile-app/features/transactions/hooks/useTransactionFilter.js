@@ -3,6 +3,8 @@ import { router, useLocalSearchParams } from 'expo-router';
 import { useDeferredValue, useMemo, useState } from 'react';
 import * as v from 'valibot';
 
+import { useStableCallback } from '../../../hooks';
+
 const toList = (value) => (value ? [value] : undefined);
 
 /**
@@ -36,11 +38,10 @@ export function useTransactionFilter() {
     [accountId, categoryId, memberId, month, query, tagId, type],
   );
 
-  function clearFilter() {
+  const clearFilter = useStableCallback(() => {
     setSearchText('');
     router.setParams(Object.fromEntries(Object.keys(selection).map((name) => [name, undefined])));
-  }
+  });
 
-  const isFiltered = Object.values(filter).some(Boolean);
-  return { filter, isFiltered, selection, searchText, setSearchText, clearFilter };
+  return { filter, selection, searchText, setSearchText, clearFilter };
 }

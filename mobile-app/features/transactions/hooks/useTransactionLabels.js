@@ -4,8 +4,8 @@ import { useTranslation } from 'react-i18next';
 import { useDocumentMap } from '../../../services';
 import { joinLabels } from '../services/joinLabels';
 
-/** Returns the `{ title, subtitle }` that describe a stored row. */
-export function useTransactionLabels(transaction) {
+/** Returns the `{ title, subtitle }` that describe a row. `isAccountView` omits its account. */
+export function useTransactionLabels(transaction, { isAccountView = false } = {}) {
   const { t } = useTranslation('transactions');
   const accounts = useDocumentMap('accounts');
   const categories = useDocumentMap('categories');
@@ -13,7 +13,7 @@ export function useTransactionLabels(transaction) {
   const getAccountName = (id) => accounts.get(id ?? accountId)?.name ?? t('deletedAccount');
   const buildLabels = (description) => ({
     title: note || description,
-    subtitle: joinLabels(note && description, getAccountName(accountId)),
+    subtitle: joinLabels(note && description, !isAccountView && getAccountName(accountId)),
   });
 
   if (type === 'transfer') {

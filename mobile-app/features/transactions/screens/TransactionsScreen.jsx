@@ -4,18 +4,16 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { IconButton, Screen, SearchField, Stack } from '../../../components';
-import { radii, spacing } from '../../../constants/theme';
+import { spacing } from '../../../constants/theme';
 import { showErrorToast } from '../../../hooks';
 import { exportTransactionsCsv } from '../../exports';
 import { FilterBar } from '../components/list/FilterBar';
-import { FilterTotals } from '../components/list/FilterTotals';
 import { TransactionList } from '../components/list/TransactionList';
 import { useTransactionFilter } from '../hooks/useTransactionFilter';
 
 export function TransactionsScreen() {
   const { t } = useTranslation('transactions');
-  const { filter, isFiltered, selection, searchText, setSearchText, clearFilter } =
-    useTransactionFilter();
+  const { filter, selection, searchText, setSearchText, clearFilter } = useTransactionFilter();
   const [isExporting, startExport] = useTransition();
   const exportFilter = () => startExport(() => exportTransactionsCsv(filter).catch(showErrorToast));
 
@@ -35,19 +33,12 @@ export function TransactionsScreen() {
       <Stack gap="xs" style={styles.controls}>
         <SearchField label={t('search')} value={searchText} onChange={setSearchText} />
         <FilterBar {...selection} />
-        {isFiltered && <FilterTotals filter={filter} onClear={clearFilter} style={styles.totals} />}
       </Stack>
-      <TransactionList filter={filter} isFiltered={isFiltered} />
+      <TransactionList filter={filter} onClearFilter={clearFilter} />
     </Screen>
   );
 }
 
 const styles = StyleSheet.create({
   controls: { paddingHorizontal: spacing.md, paddingVertical: spacing.xs },
-  totals: {
-    gap: spacing.xxs,
-    paddingVertical: 10,
-    paddingRight: spacing.xs,
-    borderRadius: radii.control,
-  },
 });

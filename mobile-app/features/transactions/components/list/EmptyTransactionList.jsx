@@ -8,7 +8,7 @@ import { EmptyState } from '../../../../components';
 import { useBottomClearance } from '../../../../hooks';
 import { openNewTransaction } from '../../services/navigation';
 
-export function EmptyTransactionList({ isFiltered }) {
+export function EmptyTransactionList({ isFiltered, onClearFilter }) {
   const { t } = useTranslation('transactions');
   const paddingBottom = useBottomClearance();
   return (
@@ -21,6 +21,7 @@ export function EmptyTransactionList({ isFiltered }) {
           icon={SearchX}
           title={t('common:states.noMatches')}
           message={t('empty.noMatches')}
+          action={{ label: t('empty.clearFilter'), variant: 'secondary', onPress: onClearFilter }}
         />
       ) : (
         <EmptyState

@@ -1,16 +1,16 @@
-import { useIsFocused } from '@react-navigation/native';
-import { FlashList } from '@shopify/flash-list';
 import { memo, useCallback, useEffect, useRef } from 'react';
-import { Keyboard, Platform, StyleSheet } from 'react-native';
+import { ActivityIndicator, Keyboard, StyleSheet } from 'react-native';
 
 import { ErrorState, SkeletonList } from '../../../../components';
 import { spacing } from '../../../../constants/theme';
-import { useBottomClearance } from '../../../../hooks';
+import { useBottomClearance, useTheme } from '../../../../hooks';
 import { useTransactions } from '../../../../services';
 import { EmptyTransactionList } from './EmptyTransactionList';
+import { FilterTotals } from './FilterTotals';
+import { RecyclingList } from './RecyclingList';
 import { TransactionListItem } from './TransactionListItem';
 
-const PAGE_SIZE = 50;
+const QUERY_OPTIONS = { limit: 50, keepPreviousData: true };
 
 // FlashList would otherwise keep a newly saved row scrolled out of view above the first one.
 const CONTENT_POSITION_OPTIONS = { disabled: true };
@@ -18,32 +18,18 @@ const CONTENT_POSITION_OPTIONS = { disabled: true };
 const getRowKey = ({ accountId, id }) => `${accountId}/${id}`;
 
 /** The rows that match `filter`, grouped by day and loaded a page at a time. */
-export const TransactionList = memo(function TransactionList({ filter, isFiltered }) {
-  const {
-    data: transactions,
-    error,
-    retry,
-    hasMore,
-    loadMore,
-  } = useTransactions(
-    { ...filter, mergeTransfers: true },
-    { limit: PAGE_SIZE, keepPreviousData: true },
-  );
+export const TransactionList = memo(function TransactionList({ filter, onClearFilter }) {
+  const query = useTransactions({ ...filter, mergeTransfers: true }, QUERY_OPTIONS);
+  const { data: transactions, error, retry, hasMore, loadMore } = query;
   const paddingBottom = useBottomClearance();
-  // A hidden DOM node measures zero, which makes FlashList mount every loaded row.
-  const isUnmounted = !useIsFocused() && Platform.OS === 'web';
+  const { colors } = useTheme();
   const listRef = useRef(null);
-  const scrollOffsetRef = useRef(0);
+  const isFiltered = Object.values(filter).some(Boolean);
   const isAccountView = Boolean(filter.accountIds);
 
-  const restoreScrollOffset = useCallback(() => {
-    listRef.current?.scrollToOffset({ offset: scrollOffsetRef.current, animated: false });
-  }, []);
-
   useEffect(() => {
-    scrollOffsetRef.current = 0;
-    restoreScrollOffset();
-  }, [filter, restoreScrollOffset]);
+    listRef.current?.scrollToTop();
+  }, [filter]);
 
   const renderItem = useCallback(
     ({ item, index }) => (
@@ -58,11 +44,11 @@ export const TransactionList = memo(function TransactionList({ filter, isFiltere
   );
 
   if (error) return <ErrorState error={error} onRetry={retry} />;
-  if (!transactions) return <SkeletonList rowCount={8} style={styles.skeleton} />;
-  if (transactions.length === 0) return <EmptyTransactionList isFiltered={isFiltered} />;
-  if (isUnmounted) return null;
+  if (!transactions) return <SkeletonList rowCount={4} style={styles.loading} />;
+  if (transactions.length === 0)
+    return <EmptyTransactionList isFiltered={isFiltered} onClearFilter={onClearFilter} />;
   return (
-    <FlashList
+    <RecyclingList
       ref={listRef}
       testID="transaction-list"
       data={transactions}
@@ -71,18 +57,21 @@ export const TransactionList = memo(function TransactionList({ filter, isFiltere
       maintainVisibleContentPosition={CONTENT_POSITION_OPTIONS}
       contentContainerStyle={{ paddingBottom }}
       keyboardShouldPersistTaps="handled"
-      ListFooterComponent={hasMore ? <SkeletonList rowCount={2} style={styles.skeleton} /> : null}
-      onEndReached={hasMore ? loadMore : undefined}
+      ListHeaderComponent={
+        isFiltered ? <FilterTotals filter={filter} onClear={onClearFilter} /> : null
+      }
+      ListFooterComponent={
+        hasMore ? (
+          <ActivityIndicator aria-hidden color={colors.primary} style={styles.loading} />
+        ) : null
+      }
+      onEndReached={loadMore}
       onEndReachedThreshold={1.5}
-      onLoad={restoreScrollOffset}
       onScrollBeginDrag={Keyboard.dismiss}
-      onScroll={({ nativeEvent }) => {
-        scrollOffsetRef.current = nativeEvent.contentOffset.y;
-      }}
     />
   );
 });
 
 const styles = StyleSheet.create({
-  skeleton: { paddingHorizontal: spacing.xl, paddingTop: spacing.lg },
+  loading: { paddingHorizontal: spacing.xl, paddingTop: spacing.lg },
 });
