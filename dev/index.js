@@ -1,6 +1,7 @@
 import { registerApp } from '@kinpurse/mobile-app/registerApp';
 
 import { exposeTestInterface } from './exposeTestInterface';
+import { createFakeBilling, FakeBillingSheet } from './standIns/billing';
 import { emulatedFirebase } from './standIns/emulatedFirebase';
 import { socialProviders } from './standIns/socialProviders';
 import { TestLogins } from './standIns/TestLogins';
@@ -10,6 +11,7 @@ exposeTestInterface();
 registerApp({
   firebase: emulatedFirebase,
   socialProviders,
-  billing: null,
+  billing: createFakeBilling(),
+  RootOverlay: FakeBillingSheet,
   SignInFooter: TestLogins,
 });

@@ -15,7 +15,9 @@ const createTransform = (platform) => ({
   '\\.(m?js|jsx|tsx?)$': [
     'babel-jest',
     {
-      presets: [require.resolve('expo/internal/babel-preset')],
+      configFile: require.resolve('./babel.config'),
+      // Jest's CommonJS runtime cannot evaluate import().
+      plugins: ['dynamic-import-node'],
       caller: { name: 'metro', bundler: 'metro', platform },
     },
   ],

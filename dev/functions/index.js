@@ -5,6 +5,7 @@ import { createRateFeedClient } from '@kinpurse/backend/services/rateFeedClient'
 import { createSmtpMailer } from '@kinpurse/backend/services/smtpMailer';
 
 import { billing } from '../standIns/billingProvider.mjs';
+import { createLocalTranscriber } from '../standIns/transcriber.mjs';
 
 export { billingProvider } from '../standIns/billingProvider.mjs';
 
@@ -17,7 +18,7 @@ export const { api, assistant, imports, billingWebhook, updateAccountSummaries }
     return createRateFeedClient({ url: process.env.RATE_FEED_URL });
   },
   languageModel: null,
-  transcriber: null,
+  transcriber: createLocalTranscriber(),
   billing,
   signInCodeSecret: 'local-sign-in-code-secret',
   getCurrentTime: Date.now,
