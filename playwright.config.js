@@ -9,5 +9,5 @@ export default defineConfig({
   forbidOnly: Boolean(process.env.CI),
   workers: 2,
   reporter: 'list',
-  use: { launchOptions: getLaunchOptions() },
+  use: { actionTimeout: 60_000, launchOptions: getLaunchOptions() },
 });

@@ -4,6 +4,8 @@ import {
   buildTransactionRows,
   findAccount,
   getAccountPath,
+  getOpeningBalanceId,
+  getTransactionPath,
   getWorkspaceCollectionPath,
   getWorkspaceDocumentPath,
   getWorkspacePath,
@@ -38,10 +40,14 @@ function createHouseholdClient({ workspaceId, users, baseCurrency }) {
   const listDocuments = (relativePath) =>
     reader.listDocuments(getWorkspaceCollectionPath(workspaceId, relativePath));
 
-  async function addAccount({ user = owner, id = randomUUID(), ...fields } = {}) {
+  async function addAccount({ user = owner, id = randomUUID(), openingDate, ...fields } = {}) {
     const defaults = { name: 'Checking', type: 'bank', visibility: 'household', archived: false };
     const input = { ...defaults, currency: baseCurrency, openingBalanceMinor: 0, ...fields };
     await callOperation(user, 'saveAccount', { ...input, accountId: id });
+    if (openingDate && input.openingBalanceMinor) {
+      const openingPath = getTransactionPath(workspaceId, id, getOpeningBalanceId(id));
+      await runTransaction((store) => store.updateDocument(openingPath, { date: openingDate }));
+    }
     return reader.getDocument(getAccountPath(workspaceId, id));
   }
 

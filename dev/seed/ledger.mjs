@@ -18,7 +18,11 @@ function listPurchases(date, { household, random }) {
 export async function seedLedger(context) {
   const { household, today, startMonth, random } = context;
   for (const { userIndex = 0, ...fields } of ACCOUNTS) {
-    await household.addAccount({ ...fields, user: household.users[userIndex] });
+    await household.addAccount({
+      ...fields,
+      user: household.users[userIndex],
+      openingDate: `${startMonth}-01`,
+    });
   }
   await household.setDocuments('tags', [
     { id: 'family', name: 'Family time', color: CATEGORY_COLORS[0] },

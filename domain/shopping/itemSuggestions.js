@@ -22,5 +22,6 @@ export function listPurchaseHistory(items) {
 export function listItemSuggestions(items, listId) {
   const listedItems = items.filter((item) => item.listId === listId && isItemOnList(item));
   const listedNames = new Set(listedItems.map(({ name }) => foldText(name)));
-  return listPurchaseHistory(items).filter(({ foldedName }) => !listedNames.has(foldedName));
+  const earlierItems = items.filter((item) => item.purchaseCount > 0 || !isItemOnList(item));
+  return listPurchaseHistory(earlierItems).filter(({ foldedName }) => !listedNames.has(foldedName));
 }

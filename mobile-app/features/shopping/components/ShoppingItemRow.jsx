@@ -115,7 +115,7 @@ const useStyles = createThemedStyles(({ colors, radii, spacing }) => ({
     paddingLeft: 14,
   },
   indicator: { pointerEvents: 'none' },
-  checkbox: { width: 22, height: 22, borderRadius: 7, overflow: 'hidden' },
+  checkbox: { width: 22, height: 22, borderRadius: 4 },
   text: { flex: 1 },
   checkedName: { textDecorationLine: 'line-through' },
 }));

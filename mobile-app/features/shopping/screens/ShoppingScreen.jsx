@@ -23,6 +23,7 @@ import {
 import { spacing } from '../../../constants/theme';
 import { showErrorToast } from '../../../hooks';
 import { createId, useDocuments, useIsCollectionLoaded } from '../../../services';
+import { ShoppingSuggestions } from '../../assistant';
 import { AddItemBar } from '../components/AddItemBar';
 import { ItemList } from '../components/ItemList';
 import { ItemSheet } from '../components/ItemSheet';
@@ -122,7 +123,14 @@ export function ShoppingScreen() {
           </Stack>
         )}
         {/* A hidden FlashList can freeze a browser tab. */}
-        {list && isFocused && <ItemList key={listId} items={listedItems} onEditItem={editItem} />}
+        {list && isFocused && (
+          <ItemList
+            key={listId}
+            items={listedItems}
+            footer={<ShoppingSuggestions listId={listId} />}
+            onEditItem={editItem}
+          />
+        )}
       </Screen>
       {listEditor && (
         <ListSheet key={listEditor.key} list={listEditor.list} onSaved={setSelectedListId} />
