@@ -122,6 +122,11 @@ function getContextErrors(input, context) {
   };
 }
 
+function clearRedundantAmount(input, accounts) {
+  const isSameCurrency = findAccount(accounts, input.toAccountId)?.currency === input.currency;
+  return isSameCurrency ? { ...input, toAmountMinor: null } : input;
+}
+
 /**
  * Extends `transactionInputSchema` with the rules that depend on `context`:
  * `{ accounts, today, userId?, previousInput? }`. An edit passes `previousInput`, which keeps an
@@ -131,6 +136,7 @@ export function createTransactionInputSchema(context) {
   return v.pipe(
     transactionInputSchema,
     checkFields((input) => getContextErrors(input, context)),
+    v.transform((input) => clearRedundantAmount(input, context.accounts)),
   );
 }
 

@@ -35,6 +35,15 @@ describe('validateTransactionInput', () => {
     );
   });
 
+  it('keeps toAmountMinor only between currencies', () => {
+    const transfer = { type: 'transfer', toAmountMinor: 1070 };
+    assert.equal(
+      validateFields({ ...transfer, toAccountId: 'sterling' }).input.toAmountMinor,
+      1070,
+    );
+    assert.equal(validateFields({ ...transfer, toAccountId: 'cash' }).input.toAmountMinor, null);
+  });
+
   it('accepts both bounds of the date range', () => {
     for (const date of ['2022-03-15', '2029-03-15'])
       assert.equal(validateFields({ date }).input.date, date);

@@ -121,7 +121,7 @@ test('a split and a tagged refund count in their categories', async ({ openDevic
   await app.navigate('/transactions?categoryId=clothing');
   await expect(app.getVisible('filter-totals')).toContainText('-€75.00');
   await app.selectOption('Tag', 'Returns');
-  await expect(app.rows).toHaveText([/Refund.*\+€55.00/]);
+  await expect(app.rows).toHaveText([/\+€55.00Refund/]);
   await expect.poll(listStoredRows).toHaveLength(2);
 });
 

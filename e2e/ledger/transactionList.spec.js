@@ -78,7 +78,7 @@ test('a row is deleted by a swipe, restored by Undo and moved to another account
   await app.fillField('Amount', '5');
   await app.selectOption('Account', 'Cash');
   await app.saveForm();
-  await expect(row).toHaveText(/Cash-€5.00/);
+  await expect(row).toHaveText(/-€5.00.*Cash/);
   await expect.poll(() => listStoredRows('checking')).toMatchObject([{ note: 'Lidl' }]);
   await expect.poll(() => listStoredRows('cash')).toHaveLength(2);
 });

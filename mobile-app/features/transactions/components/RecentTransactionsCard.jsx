@@ -1,4 +1,4 @@
-import { getMonthRange } from '@kinpurse/domain';
+import { getMonthRange, TRANSACTION_INPUT_TYPES } from '@kinpurse/domain';
 import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 
@@ -17,7 +17,8 @@ export function RecentTransactionsCard({ month, accountId, limit = 5 }) {
     {
       fromDate,
       toDate: isFutureMonth || toDate < today ? toDate : today,
-      accountIds: accountId && [accountId],
+      // Adjustments only explain an account's balance.
+      ...(accountId ? { accountIds: [accountId] } : { types: TRANSACTION_INPUT_TYPES }),
       mergeTransfers: true,
     },
     { limit },

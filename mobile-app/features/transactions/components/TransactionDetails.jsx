@@ -48,14 +48,16 @@ export function TransactionDetails({ rows }) {
           {subtitle}
         </AppText>
       </Stack>
-      <DetailsCard transaction={transaction} rows={rows} />
-      {transaction.splits && <SplitsSection transaction={transaction} />}
       <Notice
+        // The only focus target, without which a keyboard cannot scroll this screen.
+        tabIndex={0}
         icon={isOwner ? undefined : Lock}
         message={t(isOwner ? ownerMessageKey : 'details.readOnly', {
           name: getMemberName(transaction.ownerUserId),
         })}
       />
+      <DetailsCard transaction={transaction} rows={rows} />
+      {transaction.splits && <SplitsSection transaction={transaction} />}
     </Screen>
   );
 }
@@ -95,7 +97,7 @@ function DetailsCard({ transaction, rows }) {
       {isRateMissing && (
         <Notice
           tone="warning"
-          message={t('common:missingRates.message', { count: 1 })}
+          message={t('details.rateMissing')}
           action={{ label: t('addRate'), onPress: () => openRateForm(transaction) }}
         />
       )}

@@ -2,9 +2,9 @@ import Clock from 'lucide-react-native/icons/clock';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
-import { AppText, Badge, ListRow, Row, Stack, Touchable } from '../../../components';
+import { AppText, Badge, Row, Touchable } from '../../../components';
 import { sizes, spacing } from '../../../constants/theme';
 import { useFormatAmount, useFormatDate, useMemberName } from '../../../hooks';
 import { useDocuments } from '../../../services';
@@ -14,6 +14,9 @@ import { joinLabels } from '../services/joinLabels';
 import { openRateForm, openTransaction } from '../services/navigation';
 import { TransactionAmount } from './TransactionAmount';
 import { TransactionIcon } from './TransactionIcon';
+
+const ICON_SIZE = 40;
+const ICON_GAP = 12;
 
 /**
  * A stored row that opens its transaction.
@@ -36,32 +39,36 @@ export const TransactionRow = memo(function TransactionRow({
 
   return (
     <>
-      <ListRow
+      <Touchable
         testID="transaction-row"
-        leading={<TransactionIcon transaction={transaction} />}
-        title={title}
-        titleLineCount={1}
-        subtitle={
-          <AppText variant="bodySmall" tone="muted" numberOfLines={1}>
-            {joinLabels(showDate && formatDate(date, 'relative'), subtitle)}
-          </AppText>
-        }
-        trailing={
-          <Stack gap="xxs" align="flex-end">
-            <TransactionAmount transaction={transaction} isAccountView={isAccountView} />
-            {rateUsed && <Caption text={formatAmount(amountBaseMinor, baseCurrency)} />}
-            {hasOtherMembers && <Caption text={getMemberName(createdBy)} style={styles.member} />}
-          </Stack>
-        }
+        feedback="opacity"
+        style={styles.row}
         onPress={() => openTransaction(transaction)}
       >
-        {(isPending || isRefund) && (
-          <Row gap="xs" wrap style={styles.badges}>
-            {isRefund && <Badge tone="income" label={t('refund')} />}
-            {isPending && <Badge icon={Clock} label={t('pending')} />}
+        <TransactionIcon transaction={transaction} size={ICON_SIZE} />
+        <View style={styles.content}>
+          <Row justify="flex-end" wrap style={styles.line}>
+            <AppText numberOfLines={1} style={[styles.label, styles.title]}>
+              {title}
+            </AppText>
+            <TransactionAmount transaction={transaction} isAccountView={isAccountView} />
           </Row>
-        )}
-      </ListRow>
+          <Row justify="flex-end" wrap style={styles.line}>
+            <AppText variant="bodySmall" tone="muted" numberOfLines={1} style={styles.label}>
+              {joinLabels(
+                showDate && formatDate(date, 'relative'),
+                isRefund && t('refund'),
+                subtitle,
+              )}
+            </AppText>
+            {rateUsed && <Caption text={formatAmount(amountBaseMinor, baseCurrency)} />}
+            {isPending && <Badge icon={Clock} label={t('pending')} />}
+            {!isPending && hasOtherMembers && (
+              <Caption text={getMemberName(createdBy)} style={styles.member} />
+            )}
+          </Row>
+        </View>
+      </Touchable>
       {isRateMissing && (
         <Touchable style={styles.rateButton} onPress={() => openRateForm(transaction)}>
           <Badge tone="warning" icon={TriangleAlert} label={t('rateMissing')} />
@@ -79,17 +86,27 @@ function Caption({ text, style }) {
   );
 }
 
-const TEXT_INSET = 68;
-
 const styles = StyleSheet.create({
-  member: { maxWidth: 88 },
-  badges: { marginTop: spacing.xs },
+  row: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: ICON_GAP,
+    paddingHorizontal: spacing.md,
+    paddingVertical: 10,
+  },
+  content: { flex: 1 },
+  // As tall as a Badge, so the list does not move when a pending mark clears.
+  line: { minHeight: 22, rowGap: 0 },
+  // Below this width, a long amount wraps to its own line.
+  label: { flex: 1, minWidth: 88 },
+  title: { fontWeight: '500' },
+  member: { maxWidth: 72 },
   // A sibling of the row, because screen readers cannot reach a button inside a button.
   rateButton: {
     alignSelf: 'flex-start',
     justifyContent: 'center',
     minHeight: sizes.minTouchTarget,
-    marginLeft: TEXT_INSET,
+    marginLeft: spacing.md + ICON_SIZE + ICON_GAP,
     marginTop: -spacing.md,
   },
 });

@@ -40,8 +40,8 @@ async function renderScreen(params = {}) {
 test('lists a transfer once, and names who recorded each row', async () => {
   const rows = await renderScreen({ month: 'malformed' });
   expect(rows).toHaveLength(3);
-  expect(rows[1]).toHaveTextContent(/Joint → Cash€50.00Alex/);
-  expect(rows[2]).toHaveTextContent(/Groceries, Pets.*-€100.00Sam/);
+  expect(rows[1]).toHaveTextContent(/€50.00Joint → CashAlex/);
+  expect(rows[2]).toHaveTextContent(/Groceries, Pets-€100.00JointSam/);
 });
 
 test('signs a transfer when the list holds one account', async () => {

@@ -9,6 +9,7 @@ import { useCategoryOptions } from '../../hooks/useCategoryOptions';
 
 const ROW_COUNT = 2;
 const MIN_FOUR_COLUMN_WIDTH = 375;
+const CELL_WIDTHS = { 3: '33.3%', 4: '25%' };
 const ICON_SIZE = 32;
 
 /** Two rows of the first `categories`, and a sheet with all. Pressing the selected one clears it. */
@@ -76,7 +77,7 @@ function CategoryTile({ label, icon, isSelected, columnCount, ...touchableProps 
   return (
     <Touchable
       aria-checked={isSelected}
-      style={[styles.cell, { width: `${Math.floor(1000 / columnCount) / 10}%` }]}
+      style={[styles.cell, { width: CELL_WIDTHS[columnCount] }]}
       {...touchableProps}
     >
       <View style={[styles.tile, isSelected && styles.selectedTile]}>
@@ -84,7 +85,8 @@ function CategoryTile({ label, icon, isSelected, columnCount, ...touchableProps 
         <AppText
           variant="caption"
           tone={isSelected ? 'primary' : 'default'}
-          numberOfLines={1}
+          align="center"
+          numberOfLines={2}
           style={styles.label}
         >
           {label}
@@ -98,6 +100,7 @@ const useStyles = createThemedStyles(({ colors, radii, spacing }) => ({
   grid: { flexDirection: 'row', flexWrap: 'wrap', margin: -3 },
   cell: { padding: 3 },
   tile: {
+    flexGrow: 1,
     alignItems: 'center',
     gap: spacing.xs,
     paddingHorizontal: spacing.xxs,
