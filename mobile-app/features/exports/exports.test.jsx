@@ -49,6 +49,7 @@ beforeEach(() => {
   services.getDocuments.mockImplementation(getDocuments);
   services.useSession.mockReturnValue(session);
   services.getSession.mockReturnValue(session);
+  services.useIsCollectionLoaded.mockReturnValue(true);
   services.useToday.mockReturnValue('2027-03-15');
   services.getToday.mockReturnValue('2027-03-15');
   services.getCorrectedTime.mockReturnValue(0);
@@ -84,8 +85,14 @@ test('shares the chosen period and account as CSV', async () => {
   );
 });
 
-test('shows an error and shares nothing while history is still downloading', async () => {
-  services.queryTransactions.mockRejectedValue({ reason: 'sync.downloading' });
+test('offers no partial export while history is still downloading', () => {
+  services.useIsCollectionLoaded.mockReturnValue(false);
+  renderWithProviders(<ExportScreen />);
+  expect(screen.getAllByRole('button', { name: /^Export/, disabled: true })).toHaveLength(2);
+});
+
+test('shows an error and shares nothing if a part cannot be read', async () => {
+  services.callOperation.mockRejectedValue({ reason: 'sync.unreachable' });
   renderWithProviders(<ExportScreen />);
   await pressControl('button', 'Export JSON');
   expect(await screen.findByTestId('toast')).toBeOnTheScreen();

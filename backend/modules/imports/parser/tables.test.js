@@ -23,6 +23,10 @@ describe('column detection', () => {
     'unknown headers': ['Dyddiad,Disgrifiad,Swm', '2027-01-15,Shop,-4.50'],
     'a cleared flag beside a signed amount': ['Date,Payee,Amount,Clr', '2027-01-15,Shop,-4.50,C'],
     'a space before each quote': ['Date, Payee, Amount', '"2027-01-15", "Shop", "-4,50"'],
+    'a constant name that spells a currency': [
+      'Date,Payee,Amount,Who',
+      '2027-01-15,Shop,-4.50,Bob',
+    ],
     'whole lines in one column': ['"Date,Payee,Amount"', '"2027-01-15,Shop,""-4,50"""'],
     'a separator hint and a title': [
       'sep=;',
@@ -37,6 +41,7 @@ describe('column detection', () => {
     test(title, async () => {
       const statement = await parseLines(lines);
       assert.deepEqual(listRowValues(statement), [['2027-01-15', -450, 'Shop']]);
+      assert.equal(statement.rows[0].currency, 'EUR');
       assert.equal(statement.skippedRows.length + statement.ambiguities.length, 0);
     });
   }
@@ -49,6 +54,20 @@ describe('column detection', () => {
       '2027-01-17,-3.00,',
     ];
     assert.deepEqual(listAmounts(await parseLines(lines)), [-450, -300, 300]);
+  });
+
+  test('an unquoted comma in the description does not shift the amount', async () => {
+    const lines = ['Date,Payee,Amount,Balance', '2027-01-15,Shop, Inc,-4.50,95.50'];
+    assert.deepEqual(listRowValues(await parseLines(lines)), [['2027-01-15', -450, 'Shop, Inc']]);
+  });
+
+  test('a negative card repayment makes the sign a question', async () => {
+    const lines = [
+      'Date,Payee,Amount',
+      '2027-01-15,Shop,4.50',
+      '2027-01-16,PAYMENT - THANK YOU,-90',
+    ];
+    assert.equal((await parseLines(lines)).ambiguities[0].field, 'amountSign');
   });
 
   test('two equally likely amount columns are a question', async () => {

@@ -14,8 +14,31 @@ const listQuestions = ({ ambiguities }) =>
   ambiguities.map(({ field, options }) => [field, [...options].sort()]);
 
 describe('amounts', () => {
-  const spellings = `-1234.5|-1,234.50|-1.234,50|-1 234,50|-1\u202f234,50 €|-1'234.50|(1,234.50)|($1,234.50)|1234.50-|−1234,50|– 1234.50|-€1,234.50|€ -1.234,50|EUR -1234.50|1,234.50 DR|1.234,50 S|-1.2345e3|="-1234.50"|'-1234.50|-1234.4999999999|-1234,50 kr.|－１２３４．５０`;
-  for (const text of spellings.split('|')) {
+  const spellings = [
+    '-1234.5',
+    '-1,234.50',
+    '-1.234,50',
+    '-1 234,50',
+    '-1\u202f234,50 €',
+    "-1'234.50",
+    '(1,234.50)',
+    '($1,234.50)',
+    '1234.50-',
+    '−1234,50',
+    '– 1234.50',
+    '-€1,234.50',
+    '€ -1.234,50',
+    'EUR -1234.50',
+    '1,234.50 DR',
+    '1.234,50 S',
+    '-1.2345e3',
+    '="-1234.50"',
+    "'-1234.50",
+    '-1234.4999999999',
+    '-1234,50 kr.',
+    '－１２３４．５０',
+  ];
+  for (const text of spellings) {
     test(text, async () => assert.deepEqual(listAmounts(await parseAmounts([text])), [-123450]));
   }
 
@@ -43,6 +66,18 @@ describe('amounts', () => {
     assert.deepEqual(
       listAmounts(await parseAmounts(['-1.275', '-0.500'], { currency: 'KWD' })),
       [-1275, -500],
+    );
+  });
+
+  test('a currency beside the amount overrides the default', async () => {
+    const { rows } = await parseAmounts(['-1280 JPY', '-£4.50', '-$2']);
+    assert.deepEqual(
+      rows.map((row) => [row.signedAmountMinor, row.currency]),
+      [
+        [-1280, 'JPY'],
+        [-450, 'GBP'],
+        [-200, 'EUR'],
+      ],
     );
   });
 
@@ -86,8 +121,30 @@ describe('amounts', () => {
 });
 
 describe('dates', () => {
-  const spellings = `2027-03-31|2027/3/31|2027.03.31.|20270331|31032027|31/03/2027|3/31/27|31.3.2027|31. 3. 2027|31-Mar-27|March 31st, 2027|Wed, 31 Mar 2027|31. März 2027|31 de marzo de 2027|31 Μαρτίου 2027|31 marca 2027|2027年3月31日|46477|2027-03-31T23:30:00-08:00|3/31/2027 11:30 PM|20270331233000[-8:PST]`;
-  for (const text of spellings.split('|')) {
+  const spellings = [
+    '2027-03-31',
+    '2027/3/31',
+    '2027.03.31.',
+    '20270331',
+    '31032027',
+    '31/03/2027',
+    '3/31/27',
+    '31.3.2027',
+    '31. 3. 2027',
+    '31-Mar-27',
+    'March 31st, 2027',
+    'Wed, 31 Mar 2027',
+    '31. März 2027',
+    '31 de marzo de 2027',
+    '31 Μαρτίου 2027',
+    '31 marca 2027',
+    '2027年3月31日',
+    '46477',
+    '2027-03-31T23:30:00-08:00',
+    '3/31/2027 11:30 PM',
+    '20270331233000[-8:PST]',
+  ];
+  for (const text of spellings) {
     test(text, async () => {
       const statement = await parseDates([text]);
       assert.deepEqual([listDates(statement), statement.ambiguities], [['2027-03-31'], []]);
@@ -168,6 +225,7 @@ test('a statement formatted for any locale reads back exactly', () => {
       amountFormat.format(`${item.amountMinor}e-2`),
     ]);
     const text = Papa.unparse({ fields: ['Date', 'Description', 'Amount'], data }, csvOptions);
+    // Without a byte order mark, a file this short can be detected as Windows-1252.
     const statement = await parseLines([`\uFEFF${text}`], { importMapping: { dateOrder: 'dmy' } });
     assert.deepEqual(
       listRowValues(statement),

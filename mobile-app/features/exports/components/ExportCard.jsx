@@ -3,9 +3,20 @@ import { useTransition } from 'react';
 
 import { AppText, Button, Card, IconCircle, Row } from '../../../components';
 import { showErrorToast } from '../../../hooks';
+import { useIsCollectionLoaded } from '../../../services';
 
 /** One export format. `children` are its options, and `buttonProps` go to its button. */
-export function ExportCard({ icon, tone, title, description, onExport, children, ...buttonProps }) {
+export function ExportCard({
+  icon,
+  tone,
+  title,
+  description,
+  onExport,
+  disabled,
+  children,
+  ...buttonProps
+}) {
+  const isHistoryLoaded = useIsCollectionLoaded('transactions');
   const [isExporting, startExport] = useTransition();
   return (
     <Card>
@@ -22,6 +33,7 @@ export function ExportCard({ icon, tone, title, description, onExport, children,
       <Button
         icon={Share}
         isLoading={isExporting}
+        disabled={disabled || !isHistoryLoaded}
         onPress={() => startExport(() => onExport().catch(showErrorToast))}
         {...buttonProps}
       />

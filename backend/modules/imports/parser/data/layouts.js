@@ -16,7 +16,10 @@ export const LAYOUTS = [
     name: 'Kinpurse',
     headers: Object.values(TRANSACTION_CSV_COLUMNS),
     columns: {
+      account: [TRANSACTION_CSV_COLUMNS.account],
+      category: [TRANSACTION_CSV_COLUMNS.category],
       note: [TRANSACTION_CSV_COLUMNS.note],
+      status: [],
       direction: [],
       transferKey: [TRANSACTION_CSV_COLUMNS.transferId],
       splitKey: [TRANSACTION_CSV_COLUMNS.splitId],

@@ -2,7 +2,7 @@ const EXAMPLE_COUNT = 3;
 
 /**
  * A question for the user, answered by setting `importMapping[field]` to one of `options`. Rows are
- * read with the first option until then. An example's `values` are its readings, one an option.
+ * read with the likeliest option until then. An example's `values` are its readings by option.
  */
 export function createAmbiguity(field, options, items, readItem) {
   const examples = items.slice(0, EXAMPLE_COUNT).map((item) => ({

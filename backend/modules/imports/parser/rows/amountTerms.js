@@ -5,7 +5,7 @@ import { parseAmountText } from '../values/amountText.js';
  * A term's `sign` overrides the written sign. Its `direction` is what a debit or credit column,
  * a type column or a `CR` marker says, under which a row may still be a reversal.
  */
-export function parseAmountTerms(record, currency) {
+export function parseAmountTerms(record) {
   const terms = [
     { text: record.amountText, direction: record.direction, sign: record.sign },
     { text: record.debitText, direction: -1 },
@@ -16,7 +16,7 @@ export function parseAmountTerms(record, currency) {
     .map(({ text, direction, sign, isFee }) => {
       const amount = parseAmountText(text);
       const termDirection = amount?.direction || direction || 0;
-      return { line: record.line, text, currency, amount, sign, isFee, direction: termDirection };
+      return { line: record.line, text, amount, sign, isFee, direction: termDirection };
     });
   return terms.every(({ amount }) => amount) ? terms : null;
 }
@@ -39,7 +39,10 @@ export function createSignResolver(terms) {
   // Without debits beside it, a credit column with negative values is a signed amount column.
   const creditSign = directions.has(-1) ? findUsualSign(mainTerms, 1) : 1;
   const usualSigns = { [-1]: findUsualSign(mainTerms, -1), 1: creditSign };
-  const isSigned = directions.size === 0 || mainTerms.some(({ amount }) => amount.isNegative);
+  const isSigned =
+    directions.size === 0 ||
+    usualSigns[-1] < 0 ||
+    mainTerms.some(({ amount, direction }) => amount.isNegative && !direction);
 
   return (term, writtenMinor, directionText) => {
     if (term.isFee) return -writtenMinor;

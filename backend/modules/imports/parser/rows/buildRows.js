@@ -40,10 +40,12 @@ function parseRecords(records, defaultCurrency) {
       });
     }
     const { readings } = datesByText.get(text);
-    const currency = record.currency ?? defaultCurrency;
-    const terms = parseAmountTerms(record, currency);
+    const terms = parseAmountTerms(record);
+    const statedCurrency = record.currency ?? terms?.[0]?.amount.currency;
+    const currency = statedCurrency ?? defaultCurrency;
+    for (const term of terms ?? []) term.currency = currency;
     const skipReason = findUnreadableReason(record, { readings, terms });
-    return { record, skipReason, readings, currency, terms };
+    return { record, skipReason, readings, statedCurrency, currency, terms };
   });
   return { entries, dates: [...datesByText.values()] };
 }
@@ -138,6 +140,6 @@ export function buildRows({ records, defaults, isSignUncertain }, { currency, im
     skippedRows,
     ambiguities: [dateAmbiguity, decimalAmbiguity, signAmbiguity].filter(Boolean),
     conventions: { dateOrder, decimalSeparator, amountSign },
-    usesDefaultCurrency: readableEntries.some(({ record }) => !record.currency),
+    usesDefaultCurrency: readableEntries.some(({ statedCurrency }) => !statedCurrency),
   };
 }

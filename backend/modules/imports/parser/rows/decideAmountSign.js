@@ -1,9 +1,20 @@
 import { AMOUNT_SIGNS } from '@kinpurse/domain';
 
+import { containsKeyword } from '../values/keywordText.js';
 import { createAmbiguity } from './ambiguity.js';
 
 const MIN_UNSIGNED_ROW_COUNT = 2;
-const SUSPICIOUS_POSITIVE_SHARE = 0.8;
+const SHORT_FILE_ROW_COUNT = 8;
+
+function mayBeInverted(rows, positiveCount) {
+  const isCardRepayment = ({ signedAmountMinor, note }) =>
+    signedAmountMinor < 0 && containsKeyword('cardRepayment', note);
+  const suspiciousShare = rows.length <= SHORT_FILE_ROW_COUNT ? 0.8 : 0.6;
+  return (
+    positiveCount >= Math.max(rows.length * suspiciousShare, MIN_UNSIGNED_ROW_COUNT) ||
+    (positiveCount >= rows.length / 2 && rows.some(isCardRepayment))
+  );
+}
 
 /**
  * Card statements and home-made expense lists write spending as positive amounts. Nothing in such a
@@ -13,10 +24,9 @@ export function decideAmountSign(rows, { knownSign, hasDirections, isSignUncerta
   if (knownSign) return { amountSign: knownSign };
 
   const positiveRows = rows.filter(({ signedAmountMinor }) => signedAmountMinor > 0);
-  const isMostlyPositive =
-    positiveRows.length >= MIN_UNSIGNED_ROW_COUNT &&
-    positiveRows.length >= rows.length * SUSPICIOUS_POSITIVE_SHARE;
-  if (!isSignUncertain && (hasDirections || !isMostlyPositive)) return { amountSign: 'asWritten' };
+  if (!isSignUncertain && (hasDirections || !mayBeInverted(rows, positiveRows.length))) {
+    return { amountSign: 'asWritten' };
+  }
 
   const examples = (isSignUncertain ? rows : positiveRows).map((row) => ({
     ...row,

@@ -47,7 +47,7 @@ export function decideDateOrder(allDates, { chosenOrder, defaultOrder }) {
     dateOrder: options[0],
     ambiguity: createAmbiguity(
       'dateOrder',
-      options,
+      DATE_ORDERS.filter((order) => options.includes(order)),
       examples,
       ({ readings }, order) => readings[order],
     ),

@@ -39,13 +39,16 @@ function findNamedColumns(profiles) {
   }
   if (debit && hasFigures(debit)) return { columns: { debit: debit.index } };
   if (credit && hasFigures(credit)) return { columns: { credit: credit.index } };
-  const unreadableAmount = findExactColumn(profiles, 'amount');
+  const unreadableAmount = findExactColumn(
+    profiles.filter(({ fillShare }) => fillShare > 0),
+    'amount',
+  );
   return unreadableAmount && { columns: { amount: unreadableAmount.index } };
 }
 
 function listUnnamedCandidates(profiles, rows) {
   const numericProfiles = profiles.filter(
-    (profile) => profile.amountShare >= 0.8 && hasFigures(profile),
+    (profile) => profile.amountShare >= 0.6 && hasFigures(profile),
   );
   const monetaryProfiles = numericProfiles.filter(
     ({ fractionShare, negativeShare }) => fractionShare > 0 || negativeShare > 0,

@@ -6,8 +6,11 @@ import { findExactColumn, listColumnsByRole } from './profileColumns.js';
 const MAX_NOTE_COLUMN_COUNT = 5;
 const MAX_UNNAMED_NOTE_COLUMN_COUNT = 2;
 const MAX_ACCOUNT_NAME_COUNT = 40;
+/** An unsigned column may hold this share of negative amounts, as reversals. */
+const MAX_REVERSAL_SHARE = 0.1;
 
 const countDistinctValues = ({ values }) => new Set(values).size;
+const holdsOneCode = ({ values }) => /^[A-Z]{3}$/.test([...new Set(values)].join());
 const isUnnamed = ({ roles }) => Object.keys(roles).length === 0;
 
 function listDateColumns(profiles) {
@@ -15,7 +18,9 @@ function listDateColumns(profiles) {
   const rankedProfiles = new Set([
     ...listColumnsByRole(dateProfiles, 'date').filter(({ roles }) => !('valueDate' in roles)),
     ...listColumnsByRole(dateProfiles, 'valueDate'),
-    ...dateProfiles.filter(({ fillShare, roles }) => fillShare >= 0.5 && !('amount' in roles)),
+    ...dateProfiles.filter(
+      ({ fillShare, roles }) => fillShare >= 0.5 && !('amount' in roles || 'description' in roles),
+    ),
   ]);
   return [...rankedProfiles];
 }
@@ -26,7 +31,7 @@ function findDirectionColumn(profiles, amountProfile) {
     const knownShare = directions.filter(Boolean).length / directions.length;
     const hasBothDirections = directions.includes(-1) && directions.includes(1);
     // Beside signed amounts, or under another header, a lone `C` may as well mean "cleared".
-    if (amountProfile.negativeShare > 0 || !('direction' in profile.roles)) {
+    if (amountProfile.negativeShare > MAX_REVERSAL_SHARE || !('direction' in profile.roles)) {
       return hasBothDirections && knownShare === 1;
     }
     return knownShare >= 0.5;
@@ -43,8 +48,7 @@ function findCurrencyColumn(profiles, amountIndex) {
     );
   return profiles
     .filter(
-      (profile) =>
-        'currency' in profile.roles || (isUnnamed(profile) && countDistinctValues(profile) === 1),
+      (profile) => 'currency' in profile.roles || (isUnnamed(profile) && holdsOneCode(profile)),
     )
     .filter(({ currencyShare, fillShare }) => currencyShare >= 0.5 && fillShare >= 0.9)
     .filter((profile) => !describesForeignAmount(profile))

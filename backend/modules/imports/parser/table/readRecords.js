@@ -31,7 +31,7 @@ function hasSplitAmount(cells, headerCount, amountIndexes) {
   );
 }
 
-function createRowReader({ headers, columns, layout, sign }) {
+function createRowReader({ headers, columns, layout, isUnsigned, sign }) {
   const amountIndexes = [columns.amount, columns.debit, columns.credit].filter(Number.isInteger);
   const headerCurrency = findCurrencyInHeader(headers[amountIndexes[0]] ?? '');
   const getCurrency = memoize(parseCurrencyText);
@@ -46,7 +46,8 @@ function createRowReader({ headers, columns, layout, sign }) {
     const currencyText = getValue(columns.currency);
     const currency = headerCurrency ?? getCurrency(currencyText ?? '');
     const directionText = columns.direction === null ? null : getCell(columns.direction);
-    const direction = getDirection(directionText ?? sheetName ?? '');
+    // A home-made workbook may keep unsigned amounts on sheets named Expenses and Income.
+    const direction = getDirection(directionText ?? (isUnsigned ? sheetName : null) ?? '');
 
     function findSkipReason() {
       if (isNotCompleted(getCell(columns.status))) return 'notCompleted';
@@ -81,15 +82,15 @@ function createRowReader({ headers, columns, layout, sign }) {
 }
 
 /** Turns table rows into records, whose dates and amounts are still text. */
-export function readRecords({ headers, rows }, { columns, layout }) {
-  const readRow = createRowReader({ headers, columns, layout });
+export function readRecords(rows, tableFormat) {
+  const { columns, layout } = tableFormat;
+  const readRow = createRowReader(tableFormat);
   if (!layout.sides) return rows.map(readRow);
 
   const sideReaders = layout.sides.map((side) => ({
     matchesRow: ({ cells }) => side.pattern.test(cells[side.columnIndex] ?? ''),
     readRow: createRowReader({
-      headers,
-      layout,
+      ...tableFormat,
       columns: { ...columns, ...side.columns },
       sign: side.sign,
     }),

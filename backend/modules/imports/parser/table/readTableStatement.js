@@ -3,12 +3,13 @@ import { hasAmountColumn, IMPORT_COLUMN_ROLES } from '@kinpurse/domain';
 import { countMatches, findHighestScoring } from '../../collections.js';
 import { createAmbiguity } from '../rows/ambiguity.js';
 import { StatementError } from '../statementError.js';
-import { isDataRow } from './classifyRows.js';
+import { isDataRow, isHeaderRow } from './classifyRows.js';
 import { detectColumns } from './detectColumns.js';
 import { findTables } from './findTables.js';
 import { matchLayout } from './matchLayout.js';
 import { profileColumns, sampleEvenly } from './profileColumns.js';
 import { readRecords } from './readRecords.js';
+import { rejoinSplitNotes } from './rejoinSplitNotes.js';
 
 const EXAMPLE_COUNT = 3;
 const MAX_LABEL_LENGTH = 60;
@@ -60,10 +61,11 @@ function listColumnAmbiguities({ rows }, { columns, amountOptions = [] }) {
 /** Reads the transaction table of a delimited file or a workbook. */
 export function readTableStatement(sheets, importMapping) {
   const { tables, preambleRows } = findTables(sheets);
-  if (sheets.every(({ rows }) => rows.length === 0)) {
-    throw new StatementError('emptyFile', 'The file is empty.');
+  if (tables.length === 0) {
+    const hasHeader = sheets.some(({ rows }) => rows.some(({ cells }) => isHeaderRow(cells)));
+    if (hasHeader) return { records: [], defaults: {} };
+    throw new StatementError('emptyFile', 'The file has no statement header and no rows.');
   }
-  if (tables.length === 0) return { records: [], defaults: {} };
 
   const table =
     tables[importMapping.tableIndex] ?? findHighestScoring(tables, estimateDataRowCount);
@@ -96,7 +98,12 @@ export function readTableStatement(sheets, importMapping) {
         preambleRows.filter(({ cells }) => isDataRow(cells)),
         'outsideTable',
       ),
-      ...readRecords(table, { columns, layout }),
+      ...readRecords(rejoinSplitNotes(table, columns), {
+        headers: table.headers,
+        columns,
+        layout,
+        isUnsigned: profiles[columns.amount]?.negativeShare === 0,
+      }),
       ...skipRows(otherRows, 'outsideTable'),
     ],
     defaults: layout.defaults,

@@ -5,10 +5,26 @@ const MAX_TEXT_LENGTH = 64;
 const MIN_YEAR = 1900;
 const MAX_YEAR = 2099;
 const TWO_DIGIT_YEAR_PIVOT = 70;
-const TIME_PATTERN =
-  /(?:T|[\s,/:-]+(?:at |à |um )?|^)\d{1,2}[:h]\d{2}(?::\d{2}(?:[.,:]\d+)?)?(?: ?[ap]\.?m\.?| [πμ]\.?μ\.?| Uhr)?(?: ?(?:Z|UTC|[A-Z]{1,2}[DEMS]T))?(?: ?[+-]\d{1,2}(?::?\d{2})?)?| \d{2}\.\d{2}\.\d{2}$(?<=\d.{9})/i;
-const NUMERIC_DATE_PATTERN =
-  /^(?:\p{L}{2,10}[.,]* )?(\d{1,4}) ?([-/.年년 ]|(?<=\d{4}):) ?(\d{1,2}) ?[-/.:'月월 ] ?(\d{1,4})[.日일]?(?:Z|[+-]\d{2}:\d{2}| \p{L}{1,3}\.?)?$/u;
+
+const joinPatterns = (...patterns) =>
+  new RegExp(patterns.map(({ source }) => source).join(''), 'iu');
+
+const TIME_PATTERN = joinPatterns(
+  /(?:T|[\s,/:-]+(?:at |à |um )?|^)/,
+  /\d{1,2}[:h]\d{2}(?::\d{2}(?:[.,:]\d+)?)?/, // 23:30:00.000
+  /(?: ?[ap]\.?m\.?| [πμ]\.?μ\.?| Uhr)?/,
+  /(?: ?(?:Z|UTC|[A-Z]{1,2}[DEMS]T))?/, // time zone name
+  /(?: ?[+-]\d{1,2}(?::?\d{2})?)?/, // UTC offset
+);
+/** A dotted time, or a broker's second date, after the date. */
+const SUFFIX_PATTERN = /(?<=\d) (\d{2}\.\d{2}\.\d{2}|as of .*)$/;
+const NUMERIC_DATE_PATTERN = joinPatterns(
+  /^(?:\p{L}{2,10}[.,]* )?/u, // weekday
+  /(\d{1,4}) ?([-/.年년 ]|(?<=\d{4}):) ?/,
+  /(\d{1,2}) ?[-/.:'月월 ] ?/,
+  /(\d{1,4})[.日일]?/,
+  /(?:Z|[+-]\d{2}:\d{2}| \p{L}{1,3}\.?)?$/u, // UTC offset, or a word for "year"
+);
 const COMPACT_DATE_PATTERN = /^(\d{8})(?:T?\d{4}(?:\d{2})?(?:\.\d+)?(?:Z|\[.*\])?)?$/;
 const SERIAL_DATE_PATTERN = /^[2-6]\d{4}([.,]\d+)?$/;
 
@@ -83,7 +99,7 @@ function parseBareNumberDate(text) {
 export function parseDateText(text, { allowBareNumber = false } = {}) {
   if (text.length > MAX_TEXT_LENGTH || !/\p{Nd}/u.test(text)) return null;
   const normalizedText = text.normalize('NFKC').replace(/\p{Pd}/gu, '-');
-  const dateText = normalizedText.replace(TIME_PATTERN, '').trim();
+  const dateText = normalizedText.replace(SUFFIX_PATTERN, '').replace(TIME_PATTERN, '').trim();
   return (
     parseNumericDate(normalizedText) ??
     parseNumericDate(dateText) ??
