@@ -19,9 +19,21 @@ import {
 import { callOperation, getAdminAuth, getAdminFirestore, getToday } from './emulatorClient.mjs';
 
 const ROWS_PER_COMMIT = 500;
-const YEAR_MS = 365 * 24 * 60 * 60 * 1000;
+const DAY_MS = 24 * 60 * 60 * 1000;
 
 const runTransaction = (work) => runStoreTransaction(getAdminFirestore(), work);
+
+/** Backdates `syncedAt`, so that a device does not read seeded history again as a recent change. */
+function writeHistory(work) {
+  const syncedAt = new Date(Date.now() - DAY_MS);
+  return runTransaction((store) =>
+    work({
+      ...store,
+      setDocument: (path, { id, ...fields }) =>
+        store.setUnsyncedDocument(path, { deleted: false, ...fields, syncedAt }),
+    }),
+  );
+}
 
 /** Creates a user who belongs to no household. */
 export async function createUser({
@@ -33,7 +45,8 @@ export async function createUser({
   return { userId, displayName, email };
 }
 
-function createHouseholdClient({ workspaceId, users, baseCurrency }) {
+function createHouseholdClient({ workspaceId, users, baseCurrency, backdatesRecords }) {
+  const writeRecords = backdatesRecords ? writeHistory : runTransaction;
   const [owner] = users;
   const reader = createDocumentReader(getAdminFirestore());
   /** `relativePath` is under the workspace, such as 'goals' or 'accounts/a/transactions'. */
@@ -67,7 +80,7 @@ function createHouseholdClient({ workspaceId, users, baseCurrency }) {
     });
     for (let index = 0; index < rows.length; index += ROWS_PER_COMMIT) {
       const commitRows = rows.slice(index, index + ROWS_PER_COMMIT);
-      await runTransaction((store) =>
+      await writeRecords((store) =>
         writeTransactionRows({ store, workspaceId }, commitRows, accounts),
       );
     }
@@ -87,7 +100,7 @@ function createHouseholdClient({ workspaceId, users, baseCurrency }) {
       runTransaction((store) => store.updateDocument(getWorkspacePath(workspaceId), changes)),
     /** Stores each of `documents` (`{ id, ...fields }`) directly, without rules or validation. */
     setDocuments: (relativePath, documents) =>
-      runTransaction((store) => {
+      writeRecords((store) => {
         for (const document of documents) {
           store.setDocument(
             getWorkspaceDocumentPath(workspaceId, relativePath, document.id),
@@ -104,14 +117,15 @@ export async function createHousehold({
   baseCurrency = 'EUR',
   plan = 'free',
   members = [{}],
+  backdatesRecords = false,
 } = {}) {
   const users = await Promise.all(members.map(createUser));
   const [owner, ...invitedUsers] = users;
   const workspaceInput = { name, baseCurrency, displayName: owner.displayName };
   const { workspaceId } = await callOperation(owner, 'createWorkspace', workspaceInput);
-  const household = createHouseholdClient({ workspaceId, users, baseCurrency });
+  const household = createHouseholdClient({ workspaceId, users, baseCurrency, backdatesRecords });
   if (plan === 'premium') {
-    await household.updateWorkspace({ plan, planRenewsAt: Date.now() + YEAR_MS });
+    await household.updateWorkspace({ plan, planRenewsAt: Date.now() + 365 * DAY_MS });
   }
   for (const user of invitedUsers) {
     const { code } = await callOperation(owner, 'createInvite', {});
