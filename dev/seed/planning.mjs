@@ -35,12 +35,12 @@ const NEW_SCHEDULES = [
 
 /** Rows of [categoryId, limit, rollover]. */
 const BUDGETS = [
-  ['groceries', 65_000, false],
+  ['groceries', 55_000, false],
   ['dining', 26_000, true],
   ['transport', 22_000, false],
   ['utilities', 16_000, false],
   ['entertainment', 9_000, true],
-  ['gifts', 10_000, true],
+  ['gifts', 15_000, false],
 ];
 
 /** Saves a schedule, by default a monthly EUR expense from today. Other fields are the template's. */

@@ -8,28 +8,30 @@ import { useWorkspace } from '../../../services';
 import { useDescribeBudget } from '../hooks/useDescribeBudget';
 import { BudgetBar } from './BudgetBar';
 
+function listDetails(status, { t, formatAmount, baseCurrency }) {
+  const { budget, state, availableMinor, scheduledMinor, rolloverMinor } = status;
+  const formatBase = (amountMinor, options) => formatAmount(amountMinor, baseCurrency, options);
+  const spent = formatBase(status.spentMinor);
+  const limit =
+    state === 'rateMissing'
+      ? formatAmount(budget.limitMinor, budget.currency)
+      : availableMinor > 0 && formatBase(availableMinor);
+  return [
+    limit ? t('spentOfLimit', { spent, limit }) : t('summary.spent', { amount: spent }),
+    scheduledMinor !== 0 && t('scheduledAmount', { amount: formatBase(scheduledMinor) }),
+    rolloverMinor > 0 &&
+      t('rolloverAmount', { amount: formatBase(rolloverMinor, { showSign: true }) }),
+    rolloverMinor < 0 && t('earlierOverspend', { amount: formatBase(-rolloverMinor) }),
+  ].filter(Boolean);
+}
+
 export function BudgetRow({ status, month, onPress }) {
   const { t } = useTranslation('budgets');
   const formatAmount = useFormatAmount();
   const { baseCurrency } = useWorkspace();
   const { tone, leftText } = useDescribeBudget()(status);
-  const { category, budget, state, availableMinor, scheduledMinor, rolloverMinor } = status;
-  const hasRate = state !== 'rateMissing';
-
-  const details = [
-    t('spentOfLimit', {
-      spent: formatAmount(status.spentMinor, baseCurrency),
-      limit: hasRate
-        ? formatAmount(availableMinor, baseCurrency)
-        : formatAmount(budget.limitMinor, budget.currency),
-    }),
-    scheduledMinor !== 0 &&
-      t('scheduledAmount', { amount: formatAmount(scheduledMinor, baseCurrency) }),
-    rolloverMinor !== 0 &&
-      t('rolloverAmount', {
-        amount: formatAmount(rolloverMinor, baseCurrency, { showSign: true }),
-      }),
-  ].filter(Boolean);
+  const { category, state } = status;
+  const details = listDetails(status, { t, formatAmount, baseCurrency });
 
   return (
     <Touchable
@@ -48,7 +50,9 @@ export function BudgetRow({ status, month, onPress }) {
             {leftText}
           </AppText>
         </Row>
-        {hasRate && <BudgetBar label={category.name} status={status} month={month} tone={tone} />}
+        {state !== 'rateMissing' && (
+          <BudgetBar label={category.name} status={status} month={month} tone={tone} />
+        )}
         <Row wrap justify="space-between" style={styles.line}>
           {details.map((detail) => (
             <AppText key={detail} variant="caption" tone="muted" style={styles.text}>

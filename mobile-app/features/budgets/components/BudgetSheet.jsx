@@ -134,15 +134,15 @@ export function BudgetSheet({ isOpen, onClose, month, category, status, proposal
         label={t('form.rollover')}
         hint={t('form.rolloverHint')}
       />
+      <AppText variant="caption" tone="muted">
+        {t('form.appliesFrom', { month: monthName })}
+      </AppText>
       <ListRow
         icon={ReceiptText}
         title={t('form.transactions')}
         isInset={false}
         onPress={openTransactions}
       />
-      <AppText variant="caption" tone="muted">
-        {t('form.appliesFrom', { month: monthName })}
-      </AppText>
     </Sheet>
   );
 }

@@ -35,7 +35,7 @@ export function BudgetSummaryCard({ statuses, month }) {
           shrinkToFit
         />
         <AppText variant="bodySmall" tone="muted">
-          {t('summary.budgeted', getParams(total.availableMinor))}
+          {t('summary.budgeted', getParams(Math.max(0, total.availableMinor)))}
         </AppText>
       </Stack>
       <BudgetBar label={t('summary.label')} status={total} month={month} tone={tone} />

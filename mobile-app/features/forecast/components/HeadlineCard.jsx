@@ -1,6 +1,5 @@
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 
 import { AmountText, AppText, Card, Notice, Row, Skeleton, Stack } from '../../../components';
 import { createThemedStyles, getErrorMessage, useTheme } from '../../../hooks';
@@ -57,7 +56,7 @@ export function HeadlineCard({ label, amountMinor, caption, detail, ...cardProps
 /** Replaces a HeadlineCard whose `query` has no data. */
 export function HeadlineFallback({ query: { error, retry } }) {
   const { t } = useTranslation('common');
-  const { radii } = useTheme();
+  const styles = useStyles();
   if (error) {
     return (
       <Notice
@@ -68,16 +67,28 @@ export function HeadlineFallback({ query: { error, retry } }) {
       />
     );
   }
+  // The gradient stays while another month loads, so switching months does not flash.
   return (
-    <View accessible role="progressbar" aria-label={t('states.loading')}>
-      <Skeleton height={CARD_HEIGHT} radius={radii.card} />
-    </View>
+    <Card
+      variant="gradient"
+      accessible
+      role="progressbar"
+      aria-label={t('states.loading')}
+      style={styles.card}
+    >
+      <Stack gap={12}>
+        <Skeleton width="30%" height={14} style={styles.skeleton} />
+        <Skeleton width="60%" height={36} style={styles.skeleton} />
+      </Stack>
+      <Skeleton height={46} style={styles.skeleton} />
+    </Card>
   );
 }
 
 const useStyles = createThemedStyles(({ colors, radii }) => ({
   card: { minHeight: CARD_HEIGHT, justifyContent: 'space-between' },
   label: { flex: 1 },
+  skeleton: { backgroundColor: colors.gradientOverlay },
   mutedText: { color: colors.onGradientMuted },
   detail: {
     paddingHorizontal: 14,

@@ -4,8 +4,9 @@ import { StyleSheet } from 'react-native';
 
 import { Button, Card } from '../../../components';
 import { spacing } from '../../../constants/theme';
+import { DueDateText } from './DueDateText';
 import { OccurrenceButtons } from './OccurrenceButtons';
-import { OccurrenceRow } from './OccurrenceRow';
+import { TemplateRow } from './TemplateRow';
 
 const PAGE_SIZE = 20;
 
@@ -18,8 +19,12 @@ export function OccurrenceList({ occurrences, actions, showButtons = false }) {
     <Card variant="list">
       {occurrences.slice(0, visibleCount).map((occurrence) => (
         <Fragment key={occurrence.id}>
-          <OccurrenceRow
-            occurrence={occurrence}
+          <TemplateRow
+            testID="occurrence-row"
+            template={occurrence.schedule.template}
+            subtitle={
+              <DueDateText date={occurrence.date} isAutomatic={occurrence.schedule.autoPost} />
+            }
             onPress={() => actions.selectOccurrence(occurrence)}
           />
           {showButtons && (

@@ -2,9 +2,10 @@ import { createOccurrence, isSchedulePaused } from '@kinpurse/domain';
 import { useTranslation } from 'react-i18next';
 
 import { AppText, Card, Section } from '../../../components';
-import { useFormatDate, useMemberName } from '../../../hooks';
+import { useMemberName } from '../../../hooks';
 import { useSession } from '../../../services';
 import { joinLabels } from '../../transactions';
+import { DueDateText } from './DueDateText';
 import { TemplateRow } from './TemplateRow';
 
 export function SchedulesView({ schedules, accounts, actions }) {
@@ -36,7 +37,6 @@ export function SchedulesView({ schedules, accounts, actions }) {
 
 function ScheduleRow({ schedule, isActive, actions }) {
   const { t } = useTranslation('schedules');
-  const formatDate = useFormatDate();
   const getMemberName = useMemberName();
   const { frequency, interval, nextDate, autoPost, ownerUserId } = schedule;
   const isOwner = useSession().userId === ownerUserId;
@@ -53,14 +53,17 @@ function ScheduleRow({ schedule, isActive, actions }) {
       template={schedule.template}
       subtitle={joinLabels(
         t(`recurrence.${frequency}`, { count: interval }),
-        autoPost && t('automatic'),
         !isOwner && getMemberName(ownerUserId),
       )}
       onPress={isOwner || isActive ? handlePress : undefined}
     >
-      <AppText variant="bodySmall" tone="secondary">
-        {isActive ? t('status.next', { date: formatDate(nextDate, 'relative') }) : inactiveText}
-      </AppText>
+      {isActive ? (
+        <DueDateText date={nextDate} isAutomatic={autoPost} />
+      ) : (
+        <AppText variant="bodySmall" tone="secondary">
+          {inactiveText}
+        </AppText>
+      )}
     </TemplateRow>
   );
 }

@@ -1,26 +1,31 @@
-import { useEffect } from 'react';
+import { useEffect, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { showToast, useAppForeground, useStableCallback } from '../../../hooks';
 import { useIsOnline, useOperation, useToday } from '../../../services';
 
-/** Posts due autoPost schedules on opening, on return to the foreground, on reconnect and daily. */
+/** Posts due autoPost schedules when the app opens or returns, and when the date changes. */
 export function useAutoPost() {
   const { t } = useTranslation('schedules');
   const isOnline = useIsOnline();
   const today = useToday();
   const { run } = useOperation('postDueSchedules');
+  const lastRunDateRef = useRef(null);
 
   const postDueSchedules = useStableCallback(async () => {
+    lastRunDateRef.current = null;
     if (!isOnline) return;
     // After a failure the occurrences stay listed as due, and the next trigger tries again.
     const result = await run().catch(() => null);
-    if (result?.postedCount > 0)
+    if (!result) return;
+    lastRunDateRef.current = today;
+    if (result.postedCount > 0)
       showToast({ message: t('autoPosted', { count: result.postedCount }) });
   });
 
   useAppForeground(postDueSchedules);
   useEffect(() => {
-    postDueSchedules();
+    // A reconnect only makes up for a missed run, so one opening catches up once.
+    if (lastRunDateRef.current !== today) postDueSchedules();
   }, [isOnline, postDueSchedules, today]);
 }
