@@ -9,7 +9,7 @@ import { useChartTheme } from './useChartTheme';
 import { useFormatCompactAmount } from './useFormatCompactAmount';
 
 // chart-kit's fixed padding around the plot, offset here so that the bars align with the columns.
-const PLOT_PADDING = { left: 10, right: 14, top: 14, bottom: 28 };
+const PLOT_PADDING = { left: 20, right: 15, top: 14, bottom: 28 };
 
 const omitLabel = () => '';
 
@@ -55,7 +55,8 @@ export function BarChart({ groups, series, currency, onPressGroup, height = 140,
               theme={chartTheme}
               yDomain={[Math.min(0, ...amounts), Math.max(1, ...amounts)]}
               barRadius={5}
-              barWidthRatio={0.72}
+              barWidthRatio={0.7}
+              barGapRatio={0.08}
               legend={false}
               showHorizontalGridLines={false}
               showXAxisLabels={false}

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 
 import { AMOUNT_MASK, useLocale, useSettings } from '../../hooks';
 
+const SIGNIFICANT_DIGIT_COUNT = 3;
 const MAGNITUDES = [
   { divisor: 1e9, key: 'charts.billions' },
   { divisor: 1e6, key: 'charts.millions' },
@@ -16,10 +17,11 @@ export function useFormatCompactAmount(currency) {
   const locale = useLocale();
   const hideAmounts = useSettings((settings) => settings.hideAmounts);
   return useMemo(() => {
-    const { format } = new Intl.NumberFormat(locale, { maximumSignificantDigits: 3 });
+    const { format } = new Intl.NumberFormat(locale);
     return (amountMinor) => {
       if (hideAmounts) return AMOUNT_MASK;
-      const amount = Number(toDecimalString(Math.round(amountMinor), currency));
+      const exactAmount = Number(toDecimalString(Math.round(amountMinor), currency));
+      const amount = Number(exactAmount.toPrecision(SIGNIFICANT_DIGIT_COUNT));
       const magnitude = MAGNITUDES.find(({ divisor }) => Math.abs(amount) >= divisor);
       return magnitude
         ? t(magnitude.key, { value: format(amount / magnitude.divisor) })

@@ -7,6 +7,8 @@ import { Touchable } from '../controls/Touchable';
 import { AppText } from '../display/AppText';
 import { IconCircle } from '../display/IconCircle';
 
+const MIN_TEXT_WIDTH = 88;
+
 /**
  * One row of a `<Card variant="list">`; a button when it has `onPress`.
  * @param props.icon A lucide component, drawn in an IconCircle of `tone`. `leading` takes any element.
@@ -39,20 +41,22 @@ export function ListRow({
       {...viewProps}
     >
       {icon ? <IconCircle icon={icon} tone={tone} /> : leading}
-      <View style={styles.text}>
-        <AppText numberOfLines={titleLineCount} style={styles.title}>
-          {title}
-        </AppText>
-        {typeof subtitle === 'string'
-          ? subtitle !== '' && (
-              <AppText variant="bodySmall" tone="muted">
-                {subtitle}
-              </AppText>
-            )
-          : subtitle}
-        {children}
+      <View style={styles.content}>
+        <View style={styles.text}>
+          <AppText numberOfLines={titleLineCount} style={styles.title}>
+            {title}
+          </AppText>
+          {typeof subtitle === 'string'
+            ? subtitle !== '' && (
+                <AppText variant="bodySmall" tone="muted">
+                  {subtitle}
+                </AppText>
+              )
+            : subtitle}
+          {children}
+        </View>
+        {trailing}
       </View>
-      {trailing}
       {showChevron && <ChevronRight size={18} color={colors.textMuted} />}
     </Container>
   );
@@ -61,6 +65,15 @@ export function ListRow({
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', gap: 12, minHeight: 52, paddingVertical: 10 },
   inset: { paddingHorizontal: spacing.md },
-  text: { flex: 1 },
+  // A wide trailing element wraps to a second line instead of leaving the text no room.
+  content: {
+    flex: 1,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'flex-end',
+    columnGap: 12,
+  },
+  text: { flexGrow: 1, flexShrink: 1, flexBasis: MIN_TEXT_WIDTH },
   title: { fontWeight: '500' },
 });

@@ -64,6 +64,6 @@ const styles = StyleSheet.create({
     paddingHorizontal: spacing.sm,
   },
   titles: { flex: 1, paddingHorizontal: spacing.xs },
-  badge: { position: 'absolute', top: 2, right: 0 },
+  badge: { position: 'absolute', top: 2, right: 2 },
   titlesAtEdge: { paddingLeft: 12 },
 });

@@ -26,7 +26,7 @@ export function Sheet({
   testID,
   ...contentProps
 }) {
-  const { layerId, isPresented } = useLayer({ isOpen, hostsOverlays: true });
+  const { layerId, isPresented, isCovered } = useLayer({ isOpen, hostsOverlays: true });
   const { title, footer, children } = useOpenValue(contentProps, isOpen);
   if (!isPresented) return null;
 
@@ -38,6 +38,7 @@ export function Sheet({
     <SheetModal
       title={title}
       isOpen={isOpen}
+      isCovered={isCovered}
       canDragToClose={isDismissible && !isDirty}
       fillsHeight={!scroll}
       overlay={<OverlayHost layerId={layerId} />}

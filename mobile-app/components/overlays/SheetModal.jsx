@@ -6,6 +6,7 @@ import {
   Animated,
   KeyboardAvoidingView,
   Modal,
+  Platform,
   Pressable,
   StyleSheet,
   useWindowDimensions,
@@ -33,6 +34,7 @@ const HeaderContext = createContext(null);
 export function SheetModal({
   title,
   isOpen,
+  isCovered = false,
   canDragToClose,
   onRequestClose,
   fillsHeight,
@@ -71,6 +73,8 @@ export function SheetModal({
       statusBarTranslucent
       navigationBarTranslucent
       aria-label={title}
+      // On the web, a modal loses its dialog role while another covers it.
+      aria-hidden={Platform.OS === 'web' && isCovered}
       testID={testID}
       onRequestClose={onRequestClose}
     >
@@ -97,6 +101,8 @@ export function SheetModal({
                 enablePanDownToClose={canDragToClose}
                 enableContentPanningGesture={false}
                 enableOverDrag={false}
+                // Removes the over-drag padding, which a browser scrolls into view on focus.
+                overDragResistanceFactor={0}
                 handleComponent={SheetHeader}
                 backgroundComponent={SheetBackground}
                 onClose={onRequestClose}

@@ -28,6 +28,7 @@ const setLayerClosing = (id, isClosing) =>
 export function useLayer({ isOpen, hostsOverlays }) {
   const id = useId();
   const isPresented = useLayerStore(({ layers }) => layers.some((layer) => layer.id === id));
+  const isCovered = useLayerStore(({ layers }) => isPresented && layers.at(-1)?.id !== id);
   const shouldEnter = useLayerStore(({ layers }) => isOpen && canAddLayer(layers, id));
 
   useEffect(() => {
@@ -45,7 +46,7 @@ export function useLayer({ isOpen, hostsOverlays }) {
     return () => clearTimeout(timer);
   }, [id, isOpen, isPresented]);
 
-  return { layerId: id, isPresented };
+  return { layerId: id, isPresented, isCovered };
 }
 
 /** Returns whether toasts and confirmations belong in `layerId`; null is the root layer. */

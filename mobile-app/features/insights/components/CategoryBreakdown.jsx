@@ -1,4 +1,5 @@
 import { groupCategorySlices, listCategoryShares } from '@kinpurse/domain';
+import Ellipsis from 'lucide-react-native/icons/ellipsis';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -8,6 +9,7 @@ import {
   AppText,
   Button,
   CategoryIcon,
+  IconCircle,
   ListRow,
   UNCATEGORIZED_COLOR,
 } from '../../../components';
@@ -16,7 +18,7 @@ import { useFormatPercent } from '../../../hooks';
 import { useDocumentMap, useWorkspace } from '../../../services';
 
 const MAX_SLICE_COUNT = 7;
-const MERGED_SLICE_COLOR = '#B8B5CC';
+const MERGED_SLICE_COLOR = '#A5A1BF';
 const MIN_DISPLAYED_SHARE = 0.01;
 
 /** A donut of the largest expense categories in `totals`, above a list that expands to all of them. */
@@ -43,6 +45,8 @@ export function CategoryBreakdown({ totals, onOpenCategory }) {
       return { amountMinor, label: getCategoryName(categoryId), color, categoryId };
     },
   );
+
+  const mergedSlice = slices.find(({ categoryId }) => !categoryId);
 
   function describeShare(share) {
     if (share === null) return t('categories.refunded');
@@ -90,6 +94,16 @@ export function CategoryBreakdown({ totals, onOpenCategory }) {
           onPress={() => onOpenCategory(categoryId)}
         />
       ))}
+      {mergedSlice && !isExpanded && (
+        <ListRow
+          isInset={false}
+          leading={<IconCircle icon={Ellipsis} color={mergedSlice.color} />}
+          title={mergedSlice.label}
+          trailing={<AmountText amountMinor={mergedSlice.amountMinor} currency={baseCurrency} />}
+          style={styles.row}
+          onPress={() => setIsExpanded(true)}
+        />
+      )}
       {isExpandable && (
         <Button
           variant="secondary"

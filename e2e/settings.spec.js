@@ -1,0 +1,64 @@
+import { expect, test } from './support/fixtures.js';
+
+async function chooseOption(page, rowName, optionName) {
+  await page.getByRole('button', { name: rowName }).click();
+  await page.getByRole('radio', { name: optionName }).click();
+}
+
+test('the language starts from the device, and the language and theme survive a restart', async ({
+  createHousehold,
+  openDevice,
+}) => {
+  const household = await createHousehold();
+  const account = await household.addAccount();
+  await household.addTransactions([{ accountId: account.id, amountMinor: 1234550 }]);
+  const { page, restart } = await openDevice({
+    user: household.owner,
+    path: '/settings',
+    locale: 'es-ES',
+  });
+
+  await chooseOption(page, 'Idioma', 'Français');
+  await chooseOption(page, 'Thème', 'Sombre');
+  await chooseOption(page, 'Langue', 'Ελληνικά');
+  await expect(page.getByRole('heading', { name: 'Ρυθμίσεις' })).toBeVisible();
+
+  await restart();
+  await expect(page.getByTestId('month-expenses')).toHaveText('12.345,50 €');
+  await expect(page.getByTestId('month-expenses')).toHaveCSS('color', 'rgb(241, 245, 249)');
+  await expect(page.locator('html')).toHaveAttribute('lang', 'el');
+});
+
+test('the profile, the household name and the base currency are saved', async ({
+  createHousehold,
+  openDevice,
+}) => {
+  const household = await createHousehold();
+  const account = await household.addAccount();
+  await household.addTransactions([{ accountId: account.id, amountMinor: 1000 }]);
+  const { page } = await openDevice({ user: household.owner, path: '/settings' });
+
+  await page.getByRole('button', { name: 'Edit profile' }).click();
+  await page.getByRole('textbox', { name: 'Your name' }).clear();
+  await page.getByRole('button', { name: 'Save', exact: true }).click();
+  await expect(page.getByRole('alert')).toContainText('Enter a name');
+  await page.getByRole('textbox', { name: 'Your name' }).pressSequentially('Eleni Pappas');
+  await page.getByRole('button', { name: 'Close', exact: true }).click();
+  await page.getByRole('button', { name: 'Keep editing' }).click();
+  await page.getByRole('button', { name: 'Save', exact: true }).click();
+  await expect(page.getByText('Eleni Pappas').filter({ visible: true })).toBeVisible();
+
+  await page.getByRole('button', { name: 'Household name' }).click();
+  await page.getByRole('textbox', { name: 'Household name' }).fill('Casa Azul');
+  await page.keyboard.press('Enter');
+  await expect(page.getByRole('button', { name: 'Casa Azul' })).toBeVisible();
+
+  await chooseOption(page, 'Base currency', 'USD');
+  await page.getByRole('button', { name: 'Change to USD' }).click();
+  await expect(page.getByRole('button', { name: 'Base currency' })).toContainText('USD');
+  expect(await household.getWorkspace()).toMatchObject({ name: 'Casa Azul', baseCurrency: 'USD' });
+
+  await page.getByRole('button', { name: 'Back' }).click();
+  await expect(page.getByTestId('month-expenses')).toHaveText('$0.00');
+  await expect(page.getByText('1 transaction has no exchange rate')).toBeVisible();
+});
