@@ -1,5 +1,5 @@
 import {
-  canReadAccount,
+  canRecordInAccount,
   getWorkspaceCollectionPath,
   selectActiveMemberships,
 } from '@kinpurse/domain';
@@ -28,7 +28,7 @@ export async function loadHousehold(context) {
     baseCurrency: context.workspace.baseCurrency,
     accounts,
     usableAccounts: accounts
-      .filter((account) => !account.archived && canReadAccount(account, context.userId))
+      .filter((account) => canRecordInAccount(account, context.userId))
       .sort(compareCreationTimes),
     categories,
     members: selectActiveMemberships(memberships).map(({ userId, displayName }) => ({

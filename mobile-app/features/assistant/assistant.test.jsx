@@ -59,6 +59,19 @@ test("Draft review never saves a foreign amount in the account's currency", asyn
   });
 });
 
+test('Draft review proposes an account in the stated currency', async () => {
+  mockState.collections.accounts.push({ id: 'wise', name: 'Wise', type: 'bank', currency: 'USD' });
+  mockState.collections.aiDrafts = [createDraft('dollars', { currency: 'USD', amountMinor: 800 })];
+  renderWithProviders(<AssistantScreen />);
+
+  await userEvent.press(getButton('Edit'));
+  await userEvent.press(getButton('Confirm'));
+
+  expect(callOperation.mock.calls).toMatchObject([
+    ['confirmDraft', { payload: { accountId: 'wise', amountMinor: 800, currency: 'USD' } }],
+  ]);
+});
+
 test('a suggested item can be edited before it is confirmed', async () => {
   const payload = { listId: 'weekly', name: 'Milk', qty: 1, estPrice: null };
   mockState.collections.aiDrafts = [createDraft('milk', {}, { kind: 'shopping_item', payload })];

@@ -86,7 +86,8 @@ export function parseShoppingItems(terms, context) {
   const listId = findTagValue(targetTerms, 'listId') ?? context.shoppingLists[0]?.id;
   const isDelimiter = (term) =>
     isSeparator(term) || targetTerms.includes(term) || hasTag(term, 'need', 'date');
-  return splitTerms(terms, isDelimiter)
+  const conditionIndex = terms.findIndex((term) => hasTag(term, 'condition'));
+  return splitTerms(conditionIndex > 0 ? terms.slice(0, conditionIndex) : terms, isDelimiter)
     .filter((run) => run.some(isContentTerm))
     .map((run) => trimTerms(run, (term) => isContentTerm(term) || hasTag(term, 'number')))
     .flatMap(splitProductRun)

@@ -91,6 +91,8 @@ test('does not take a count, a time or a label for the amount', () =>
     '65 for 40 litres of diesel': 6500,
     'dinner 80 including 10 tip': 8000,
     'un café 1,20': 120,
+    'taxi 20 at 11': 2000,
+    'rent march 1 950': 95_000,
   }));
 
 test('leaves an unreadable amount blank', () =>
@@ -228,6 +230,7 @@ test('reads accounts, currencies, income, refunds and transfers', () =>
 
 test('splits several entries, and shares their date and account', () =>
   assertDrafts({
+    'returned shoes 40 and a shirt 20': 'refund 4000 03-17 main wear | refund 2000 03-17 main wear',
     'bread and milk 5': 'expense 500 03-17 main food',
     'coffee 3 taxi 12': 'expense 300 03-17 main out | expense 1200 03-17 main car',
     'coffee 3, cash, taxi 12': 'expense 300 03-17 cash out | expense 1200 03-17 main car',

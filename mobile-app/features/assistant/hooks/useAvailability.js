@@ -22,6 +22,7 @@ export function useAvailability() {
   return {
     isAvailable: isOnline && !isExhausted,
     isExhausted,
+    remainingCount,
     canUpgrade: isExhausted && plan === 'free',
     statusText: getStatusText(),
   };

@@ -12,6 +12,7 @@ export const AMOUNT_RANK = {
 };
 
 const MAX_ITEM_COUNT = 6;
+const MAX_HOUR = 24;
 
 /** Tells whether the words from `index` name countable things in the plural: "train tickets". */
 function startsPluralNoun(terms, index) {
@@ -39,8 +40,11 @@ export function rankAmount(terms, index) {
   const isSpent = hasTag(previousTerm, 'price') && hasTag(previousTerm, 'expense');
   if (isCount && !isSpent) return AMOUNT_RANK.none;
   const isAttachedToWord = previousTerm?.kind === 'word' && previousTerm.end === term.start;
-  const isHeadcount = hasTag(previousTerm, 'preposition') && number.integer <= MAX_ITEM_COUNT;
-  if (isAttachedToWord || isHeadcount || (isBeforePlural && !isSpent)) return AMOUNT_RANK.doubtful;
+  const isHeadcountOrHour =
+    hasTag(previousTerm, 'preposition') &&
+    number.integer <= (hasTag(previousTerm, 'price') ? MAX_ITEM_COUNT : MAX_HOUR);
+  if (isAttachedToWord || isHeadcountOrHour || (isBeforePlural && !isSpent))
+    return AMOUNT_RANK.doubtful;
   return hasTag(previousTerm, 'price') ? AMOUNT_RANK.introduced : AMOUNT_RANK.bare;
 }
 

@@ -30,6 +30,14 @@ function isAboutMoney(terms) {
 
 const isBeforeAmount = (entry, term) => entry.indexOf(term) < entry.indexOf(findAmountTerm(entry));
 
+/** The verb of "sold a chair for 20 and a table for 50" also governs the entries that have none. */
+function listSharedVerbs(entries, index) {
+  const entry = entries
+    .slice(0, index + 1)
+    .findLast((terms) => containsTag(terms, ...MONEY_VERB_TAGS));
+  return (entry ?? []).filter((term) => hasTag(term, 'distributive'));
+}
+
 /** A date holds until the next one. A date that ends the sentence also covers what precedes it. */
 function findEntryDate(entries, index) {
   const earlierEntry = entries.slice(0, index + 1).findLast((entry) => containsTag(entry, 'date'));
@@ -83,7 +91,7 @@ function findCategoryId(terms, { note, type }, { categoryMatcher }) {
 
 function parseEntry(entries, index, context) {
   const terms = entries[index];
-  const entryType = classifyEntry(terms, context);
+  const entryType = classifyEntry([...listSharedVerbs(entries, index), ...terms], context);
   const type = entryType === 'refund' ? 'expense' : entryType;
   const amountTerm = findAmountTerm(terms);
   const currencies = findCurrencies(terms, amountTerm);

@@ -1,5 +1,5 @@
 import { containsTag, hasTag, isContentTerm, isSeparator, splitTerms } from '../terms/termList.js';
-import { AMOUNT_RANK, findAmountTerm, rankAmount } from './amounts.js';
+import { AMOUNT_RANK, containsAmount, findAmountTerm, rankAmount } from './amounts.js';
 
 const ENTRY_TAGS = ['expense', 'income', 'refund', 'transfer', 'withdrawal', 'deposit'];
 
@@ -58,13 +58,13 @@ function findBoundary(terms, { leftIndex, rightIndex, isAmountFirst }) {
   return isAmountFirst || subjectOffset < 0 ? rightIndex : leftIndex + subjectOffset;
 }
 
-/** Drops a doubtful number whose real amount follows alone: the 4 of "dinner for 4, 86.50". */
+/** Leaves out a doubtful number before the real amount, such as the 4 of "dinner for 4, 86.50". */
 function listAmountTerms(terms) {
   const clauses = splitTerms(terms, isSeparator).filter((clause) => findAmountTerm(clause));
   return clauses.flatMap((clause, index) => {
-    const isDoubtful =
-      rankAmount(clause, clause.indexOf(findAmountTerm(clause))) === AMOUNT_RANK.doubtful;
-    return isDoubtful && clauses[index + 1]?.every((term) => !isContentTerm(term))
+    const nextClause = clauses[index + 1];
+    const isDoubtful = nextClause && !containsAmount(clause, AMOUNT_RANK.bare);
+    return isDoubtful && !(hasSubject(clause) && nextClause.some(isContentTerm))
       ? []
       : listClauseAmounts(clause);
   });

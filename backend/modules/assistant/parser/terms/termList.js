@@ -73,9 +73,13 @@ export function isContentTerm(term) {
   return hasTag(term, 'concept', 'categoryId') || !hasTag(term, ...FUNCTION_TAGS);
 }
 
-/** Returns the source text of consecutive `terms`. */
-export const sliceText = (text, terms) =>
-  terms.length > 0 ? text.slice(terms[0].start, terms.at(-1).end).replace(/\s+/g, ' ') : '';
+/** Returns the source text of consecutive `terms`, with a closing possessive as in "McDonald's". */
+export function sliceText(text, terms) {
+  if (terms.length === 0) return '';
+  const { end } = terms.at(-1);
+  const possessive = /^['’]s\b/.exec(text.slice(end))?.[0] ?? '';
+  return text.slice(terms[0].start, end).replace(/\s+/g, ' ') + possessive;
+}
 
 export const capitalizeText = (text) =>
   text.replace(/^\p{Ll}(?!\p{Lu})/u, (letter) => letter.toUpperCase());

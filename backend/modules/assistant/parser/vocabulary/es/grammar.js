@@ -59,6 +59,8 @@ export const grammar = {
     accountNoun: 'cuenta',
     cardBrand: 'visa, mastercard',
     label: '#, número, línea, talla',
+    condition: 'si, porque',
+    distributive: 'vendí, vendido, devolví',
     self: 'yo, gasté, he, mis',
   },
   reports: {

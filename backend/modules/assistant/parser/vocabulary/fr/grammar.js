@@ -67,6 +67,8 @@ export const grammar = {
     accountNoun: 'compte',
     cardBrand: 'visa, mastercard',
     label: '#, numéro, ligne, taille',
+    condition: 'si, parce que',
+    distributive: 'vendu, retourné',
     self: 'je, j, mes',
   },
   reports: {
