@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
-import { AppText, CategoryIcon, Row, Stack, Touchable } from '../../../components';
+import { AppText, CategoryIcon, Stack, Touchable } from '../../../components';
 import { spacing } from '../../../constants/theme';
 import { useFormatAmount } from '../../../hooks';
 import { useWorkspace } from '../../../services';
@@ -42,24 +42,24 @@ export function BudgetRow({ status, month, onPress }) {
     >
       <CategoryIcon category={category} />
       <Stack flex={1} gap={6}>
-        <Row wrap justify="space-between" style={styles.line}>
+        <View style={styles.line}>
           <AppText numberOfLines={2} style={styles.name}>
             {category.name}
           </AppText>
           <AppText variant="label" tone={state === 'within' ? 'default' : tone} style={styles.text}>
             {leftText}
           </AppText>
-        </Row>
+        </View>
         {state !== 'rateMissing' && (
           <BudgetBar label={category.name} status={status} month={month} tone={tone} />
         )}
-        <Row wrap justify="space-between" style={styles.line}>
+        <View style={styles.line}>
           {details.map((detail) => (
             <AppText key={detail} variant="caption" tone="muted" style={styles.text}>
               {detail}
             </AppText>
           ))}
-        </Row>
+        </View>
       </Stack>
     </Touchable>
   );
@@ -67,7 +67,13 @@ export function BudgetRow({ status, month, onPress }) {
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', gap: 12, paddingHorizontal: spacing.md, paddingVertical: 12 },
-  line: { rowGap: spacing.xxs },
+  line: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'space-between',
+    alignItems: 'center',
+    columnGap: spacing.sm,
+  },
   name: { flexShrink: 1, fontWeight: '500' },
   text: { flexShrink: 1 },
 });

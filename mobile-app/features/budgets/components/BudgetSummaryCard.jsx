@@ -39,7 +39,7 @@ export function BudgetSummaryCard({ statuses, month }) {
         </AppText>
       </Stack>
       <BudgetBar label={t('summary.label')} status={total} month={month} tone={tone} />
-      <Row wrap gap="md" style={styles.legend}>
+      <View style={styles.legend}>
         <LegendItem label={t('summary.spent', getParams(total.spentMinor))} style={fillStyle} />
         {total.scheduledMinor !== 0 && (
           <LegendItem
@@ -53,7 +53,7 @@ export function BudgetSummaryCard({ statuses, month }) {
             style={[styles.paceSwatch, { backgroundColor: colors.textSecondary }]}
           />
         )}
-      </Row>
+      </View>
     </Card>
   );
 }
@@ -70,7 +70,7 @@ function LegendItem({ label, style }) {
 }
 
 const styles = StyleSheet.create({
-  legend: { rowGap: spacing.xs },
+  legend: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.md, rowGap: spacing.xs },
   shrinking: { flexShrink: 1 },
   swatch: { width: 8, height: 8, borderRadius: 4 },
   scheduledSwatch: { opacity: 0.35 },

@@ -1,6 +1,6 @@
 import { View } from 'react-native';
 
-import { AmountText, AppText, Divider, Row, Stack } from '../../../components';
+import { AmountText, AppText, Divider, Stack } from '../../../components';
 import { createThemedStyles } from '../../../hooks';
 
 /** Signed `terms` above their `total`. Each is `{ label, description?, amountMinor }`. */
@@ -21,7 +21,7 @@ function SumLine({ label, description, amountMinor, currency, isTotal = false })
   const styles = useStyles();
   return (
     <View accessible>
-      <Row wrap align="flex-start" justify="flex-end" style={styles.line}>
+      <View style={styles.line}>
         <AppText variant={isTotal ? 'bodyStrong' : 'bodySmall'} style={styles.label}>
           {label}
         </AppText>
@@ -32,7 +32,7 @@ function SumLine({ label, description, amountMinor, currency, isTotal = false })
           tone={isTotal ? 'primary' : 'auto'}
           showSign={!isTotal}
         />
-      </Row>
+      </View>
       {description && (
         <AppText variant="caption" tone="muted">
           {description}
@@ -44,6 +44,11 @@ function SumLine({ label, description, amountMinor, currency, isTotal = false })
 
 const useStyles = createThemedStyles(({ colors, radii, spacing }) => ({
   table: { padding: spacing.md, borderRadius: radii.control, backgroundColor: colors.input },
-  line: { rowGap: 0 },
+  line: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'flex-end',
+    columnGap: spacing.sm,
+  },
   label: { flexGrow: 1, flexShrink: 1, flexBasis: 120 },
 }));

@@ -103,12 +103,15 @@ test('a reminder that launches the app opens Scheduled', async () => {
   expect(router.navigate).toHaveBeenCalledWith('/scheduled');
 });
 
-test('autoPost waits for a connection, and runs again in the foreground', async () => {
+test('autoPost waits for a connection, and runs again only in the foreground', async () => {
   await renderEffects([]);
   expect(mockPostDueSchedules).not.toHaveBeenCalled();
 
   act(() => runtimeStore.setState({ isOnline: true }));
   expect(await screen.findByText('2 scheduled transactions were posted')).toBeOnTheScreen();
+  act(() => runtimeStore.setState({ isOnline: false }));
+  act(() => runtimeStore.setState({ isOnline: true }));
+  expect(mockPostDueSchedules).toHaveBeenCalledTimes(1);
 
   await act(async () =>
     AppState.addEventListener.mock.calls.forEach(([, listener]) => listener('active')),
