@@ -44,6 +44,7 @@ await build({
   entryPoints: [path.join(backendDirectory, 'index.js')],
   outdir: outputDirectory,
   bundle: true,
+  sourcemap: true,
   // Libraries behind `import()` stay in their own chunks, which a cold start does not parse.
   splitting: true,
   chunkNames: 'chunks/[name]-[hash]',

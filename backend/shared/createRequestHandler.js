@@ -37,7 +37,6 @@ export function createRequestHandler(operations, dependencies) {
     const requestContext = {
       ...dependencies,
       userId: auth?.uid ?? null,
-      authToken: auth?.token ?? null,
       clientAddress: getClientAddress(rawRequest),
       idempotencyKey,
       today: usesDeviceDate ? today : serverDate,

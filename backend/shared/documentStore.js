@@ -4,7 +4,7 @@ import { createOperationError } from './operationError.js';
 const MAX_TRANSACTION_ATTEMPTS = 10;
 
 /** Returns `{ id, ...fields }` with `syncedAt` in epoch milliseconds, or null if there is none. */
-export function toDocument(snapshot) {
+function toDocument(snapshot) {
   if (!snapshot.exists) return null;
   const { syncedAt, ...fields } = snapshot.data();
   return { ...fields, ...(syncedAt && { syncedAt: syncedAt.toMillis() }), id: snapshot.id };

@@ -1,6 +1,6 @@
 export { isActiveMembership } from './authorizeCaller.js';
 export { defineOperation } from './defineOperation.js';
-export { createDocumentReader, runStoreTransaction, toDocument } from './documentStore.js';
+export { createDocumentReader, runStoreTransaction } from './documentStore.js';
 export { enforceRateLimit } from './enforceRateLimit.js';
 export { createOperationError } from './operationError.js';
 export { parseInput } from './parseInput.js';

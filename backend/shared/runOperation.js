@@ -44,6 +44,7 @@ export async function runOperation(definition, requestContext, envelope) {
       const storedOutcome = await findStoredOutcome(context, recordPath);
       if (storedOutcome) return storedOutcome;
       const outcome = await runWork(context, work);
+      // A request that wrote nothing is safe to run again.
       if (isAtomic && outcome.paths.length === 0) return outcome;
       // A 'user' operation may move the caller to another workspace, and must still replay.
       const workspaceId = access === 'user' ? null : context.workspaceId;

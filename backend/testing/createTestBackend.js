@@ -46,7 +46,7 @@ export function createTestBackend(serviceOverrides = {}) {
       const defaults = { idempotencyKey: randomUUID(), today: getToday(), locale: 'en' };
       const reply = await functions[operations.get(operation)?.functionName ?? 'api'].run({
         data: cloneAsJson({ operation, input, ...defaults, ...envelope }),
-        auth: userId ? { uid: userId, token: { email: `${userId}@example.test` } } : undefined,
+        auth: userId ? { uid: userId } : undefined,
         rawRequest: { headers: { 'x-forwarded-for': clientAddress } },
       });
       return cloneAsJson(reply);

@@ -77,7 +77,12 @@ test('a refresh stores recent rates of the currencies in use, and names those th
     'EUR_GBP_2027-03-15 0.85 fetched',
     'EUR_USD_2027-03-15 1.1 fetched',
   ]);
-  assert.equal((await owner.call('refreshExchangeRates')).updatedCount, 0);
+  const { result, documents } = await owner.request('refreshExchangeRates');
+  assert.equal(result.updatedCount, 0);
+  assert.deepEqual(
+    documents.map(({ data }) => data.rateFeedSourceName),
+    ['Bank'],
+  );
 });
 
 test('a fetched rate never replaces a manual one, in either direction', async () => {

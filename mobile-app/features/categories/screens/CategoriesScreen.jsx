@@ -67,7 +67,7 @@ export function CategoriesScreen() {
             <ListRow
               key={item.id}
               title={item.name}
-              titleLineCount={3}
+              titleLineCount={4}
               leading={<CategoryIcon category={{ icon: DEFAULT_ICON, ...item }} />}
               onPress={() => openEditor(item)}
             />

@@ -1,4 +1,4 @@
-import { router, useLocalSearchParams } from 'expo-router';
+import { router } from 'expo-router';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
@@ -24,8 +24,7 @@ const MODES = ['create', 'join'];
 export function OnboardingScreen() {
   const { t } = useTranslation('onboarding');
   const { email } = useSession();
-  const { inviteCode } = useLocalSearchParams();
-  const [mode, setMode] = useState(inviteCode ? 'join' : 'create');
+  const [mode, setMode] = useState(MODES[0]);
 
   return (
     <Screen>
@@ -50,7 +49,7 @@ export function OnboardingScreen() {
         <CreateHouseholdForm />
       </Card>
       <Card style={mode !== 'join' && styles.hidden}>
-        <JoinHouseholdForm initialCode={inviteCode} />
+        <JoinHouseholdForm />
       </Card>
       <Stack gap={0} style={styles.account}>
         {Boolean(email) && (

@@ -1,12 +1,11 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
-import { useLocalSearchParams } from 'expo-router';
 
 import { renderWithProviders } from '../../../testing';
 import { OnboardingScreen } from './OnboardingScreen';
 
 const mockRun = jest.fn(async () => {});
 
-jest.mock('expo-router', () => ({ useLocalSearchParams: jest.fn() }));
+jest.mock('expo-router', () => ({}));
 jest.mock('../../../services', () => ({
   useSession: () => ({ email: 'ana@example.test', user: null }),
   useOperation: () => ({ run: mockRun, isPending: false }),
@@ -18,17 +17,12 @@ jest.mock('../../members', () => {
   const { Text } = jest.requireActual('react-native');
   return {
     FormerHouseholdCard: () => null,
-    JoinHouseholdForm: ({ initialCode }) => <Text>{`Join ${initialCode}`}</Text>,
+    JoinHouseholdForm: () => <Text>Join form</Text>,
   };
 });
 
-function renderScreen(params = {}) {
-  useLocalSearchParams.mockReturnValue(params);
-  renderWithProviders(<OnboardingScreen />);
-}
-
 test("needs only a name, and proposes the device's currency", async () => {
-  renderScreen();
+  renderWithProviders(<OnboardingScreen />);
   fireEvent.press(screen.getByRole('button', { name: 'Create household' }));
   expect(await screen.findByRole('alert')).toBeOnTheScreen();
   expect(mockRun).not.toHaveBeenCalled();
@@ -46,8 +40,10 @@ test("needs only a name, and proposes the device's currency", async () => {
   );
 });
 
-test('opens the join form for an inviteCode parameter', () => {
-  renderScreen({ inviteCode: 'ABCD2345' });
-  expect(screen.getByText('Join ABCD2345')).toBeVisible();
+test('shows one form at a time', () => {
+  renderWithProviders(<OnboardingScreen />);
+  expect(screen.queryByText('Join form')).toBeNull();
+  fireEvent.press(screen.getByRole('radio', { name: 'Join with a code' }));
+  expect(screen.getByText('Join form')).toBeVisible();
   expect(screen.queryByRole('button', { name: 'Create household' })).toBeNull();
 });

@@ -10,6 +10,7 @@ jest.mock('../../../services', () => ({
   useIsOnline: () => true,
   useOperation: () => ({ run: mockRun, isPending: false }),
   useToday: () => '2027-03-15',
+  useWorkspace: () => ({ isRateFeedEnabled: false }),
 }));
 
 function submitRate(text, initialValues = RATE) {
