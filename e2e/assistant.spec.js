@@ -1,4 +1,4 @@
-import { addDays, getMonth } from '@kinpurse/domain';
+import { addDays, buildShoppingChange, getMonth } from '@kinpurse/domain';
 
 import { expect, getToday, test } from './support/fixtures.js';
 
@@ -120,6 +120,31 @@ test("answers equal the screens' figures, and count private totals without their
   await navigate('/assistant');
   await getButton(page.getByTestId('assistant-screen'), 'Hide amounts').click();
   await expect(page.getByText(/€\d/)).toHaveCount(0);
+});
+
+test('Ask AI drafts earlier purchases, which join the list on Confirm', async ({
+  createHousehold,
+  openDevice,
+}) => {
+  const household = await createHousehold();
+  const { owner } = household;
+  await household.call(owner, 'saveShoppingList', { listId: 'weekly', name: 'Weekly' });
+  await household.setDocuments('shoppingItems', [
+    buildShoppingChange(
+      { id: 'rice', listId: 'weekly' },
+      { name: 'Rice', purchaseCount: 2, checkoutId: 'checkout' },
+      { changes: [], deviceId: 'phone', userId: owner.userId, now: Date.now() },
+    ),
+  ]);
+  const { page } = await openDevice({ user: owner, path: '/shopping' });
+  const item = page.getByRole('checkbox', { name: /Rice/ });
+
+  await getButton(page, 'Ask AI for suggestions').click();
+  await expect(getButton(page, 'Confirm Rice')).toBeVisible();
+  await expect(item).toBeHidden();
+
+  await getButton(page, 'Confirm Rice').click();
+  await expect(item).toBeVisible();
 });
 
 test('the bar is disabled offline, and at zero quota with the reset date', async ({

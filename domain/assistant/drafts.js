@@ -17,7 +17,7 @@ export function listFlaggedFields(payload, { accounts, today }) {
   const flags = {
     amountMinor: payload.amountMinor === null,
     accountId: !account,
-    currency: account && account.currency !== payload.currency,
+    currency: account?.currency && account.currency !== payload.currency,
     date: payload.date === null || getDateRangeError(payload.date, today),
     toAccountId: isTransfer && (!toAccount || toAccount === account),
     toAmountMinor:

@@ -14,6 +14,9 @@ export const AMOUNT_RANK = {
 const MAX_ITEM_COUNT = 6;
 const MAX_HOUR = 24;
 
+// With no account and no stated currency, an amount is read in hundredths.
+const TWO_DIGIT_CURRENCY = 'EUR';
+
 /** Tells whether the words from `index` name countable things in the plural: "train tickets". */
 function startsPluralNoun(terms, index) {
   const endIndex = terms.findIndex((term, termIndex) => termIndex >= index && !isContentTerm(term));
@@ -68,7 +71,7 @@ function findUnitCount(terms, amountTerm) {
 }
 
 /** Returns the amount in minor units of `currency`, or null if it is not exactly readable. */
-export function readAmountMinor(terms, amountTerm, { currency, language }) {
+export function readAmountMinor(terms, amountTerm, { currency = TWO_DIGIT_CURRENCY, language }) {
   const { text } = amountTerm.tags.number;
   // No price has a third decimal of zero, so "1.200" and "1,200" are thousands in any language.
   const locales = /^[1-9]\d{0,2}[.,]\d\d0$/.test(text)

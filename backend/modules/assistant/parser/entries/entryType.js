@@ -2,43 +2,53 @@ import { containsTag, findTagged, hasTag, isContentTerm } from '../terms/termLis
 import { INCOME_CONCEPTS } from '../vocabulary/concepts.js';
 import { findAmountTerm } from './amounts.js';
 
-function isIncomeSubject({ tags }, { categories }) {
-  const kind = categories.find(({ id }) => id === tags.categoryId)?.kind;
-  return INCOME_CONCEPTS.has(tags.concept)
-    ? kind !== 'expense'
-    : kind === 'income' && !tags.concept;
+function findIncomeSubject(terms, { categories }) {
+  return terms.find(({ tags }) => {
+    const kind = categories.find(({ id }) => id === tags.categoryId)?.kind;
+    return INCOME_CONCEPTS.has(tags.concept)
+      ? kind !== 'expense'
+      : kind === 'income' && !tags.concept && !tags.refund;
+  });
 }
 
-function isTransfer(terms, context) {
+const getMentionType = (mention) => mention?.candidates[0]?.type;
+
+const hasDescription = (terms) =>
+  terms.some((term) => isContentTerm(term) && !hasTag(term, 'settlement'));
+
+/** "Card bill 250" and "paid 200 to Visa" settle a card; "phone bill by card" does not. */
+function isCardSettlement(terms) {
+  const isSettledCard = ({ tags: { account } }, index) =>
+    getMentionType(account) === 'card' &&
+    (account.direction === 'to' || hasTag(terms[index + 1], 'settlement'));
+  return terms.some(isSettledCard) && !hasDescription(terms);
+}
+
+/** Tells whether a verb moves money between accounts, in an entry that names no purchase. */
+function hasTransferVerb(terms, mentions) {
+  if (containsTag(terms, 'withdrawal', 'saving')) return true;
+  // Money transferred to or from a person leaves or enters the household.
+  if (mentions.length === 0) return containsTag(terms, 'transfer') && !hasDescription(terms);
+  const isPutOnCard = mentions.every((mention) => getMentionType(mention) === 'card');
+  return (
+    containsTag(terms, 'transfer', 'topUp', 'deposit') ||
+    (containsTag(terms, 'put') && !isPutOnCard)
+  );
+}
+
+function isTransfer(terms, incomeSubject) {
   const mentions = terms.map(({ tags }) => tags.account).filter(Boolean);
   const destination = mentions.find(({ direction }) => direction === 'to');
-  const hasSubject = containsTag(terms, 'concept', 'categoryId');
-  if (
-    mentions.length > 1 &&
-    (destination ||
-      (!hasSubject && (containsTag(terms, 'send') || mentions.some(({ direction }) => direction))))
-  )
-    return true;
-  if (containsTag(terms, 'income') || terms.some((term) => isIncomeSubject(term, context)))
-    return false;
+  const namesPurchase = containsTag(terms, 'concept', 'categoryId');
+  const isDirected = containsTag(terms, 'send') || mentions.some(({ direction }) => direction);
+  if (mentions.length > 1 && (destination || (isDirected && !namesPurchase))) return true;
+  if (incomeSubject || containsTag(terms, 'income')) return false;
   if (destination && containsTag(terms, 'transfer', 'send', 'saving', 'deposit')) return true;
-
-  const isCard = ({ candidates }) => candidates[0]?.type === 'card';
-  const isCardSettlement = terms.some(
-    (term, index) =>
-      hasTag(term, 'account') &&
-      isCard(term.tags.account) &&
-      hasTag(terms[index + 1], 'settlement'),
+  return (
+    getMentionType(destination) === 'savings' ||
+    isCardSettlement(terms) ||
+    (!namesPurchase && hasTransferVerb(terms, mentions))
   );
-  const hasOwnSubject = terms.some((term) => isContentTerm(term) && !hasTag(term, 'settlement'));
-  if ((isCardSettlement || (destination && isCard(destination))) && !hasOwnSubject) return true;
-  if (destination?.candidates[0]?.type === 'savings') return true;
-  if (hasSubject) return false;
-  if (mentions.length > 0 && containsTag(terms, 'topUp', 'deposit')) return true;
-  if (containsTag(terms, 'put') && mentions.some((mention) => !isCard(mention))) return true;
-  // Money transferred to or from a person leaves or enters the household.
-  if (containsTag(terms, 'transfer')) return mentions.length > 0 || !hasOwnSubject;
-  return containsTag(terms, 'withdrawal', 'saving');
 }
 
 /** Tells whether the amount is the direct object of a verb such as "got": "got 50 from grandma". */
@@ -53,32 +63,35 @@ function isAmountGained(terms) {
   );
 }
 
-function isIncome(terms, context) {
+function isIncome(terms, incomeSubject, { text }) {
   const verb = findTagged(terms, 'income', 'expense');
-  const subjectIndex = terms.findIndex((term) => isIncomeSubject(term, context));
+  const isIncomeVerb = hasTag(verb, 'income');
   // "Salary paid" is income, and "paid the nanny's salary" is not.
-  if (subjectIndex >= 0 && !(verb && terms.indexOf(verb) < subjectIndex && !hasTag(verb, 'income')))
-    return true;
-  if (verb) return hasTag(verb, 'income') && !terms.some((term) => term.tags.concept === 'bills');
-  const amountStart = findAmountTerm(terms)?.start ?? 0;
-  const hasPlusSign = /(^|\s)\+$/.test(context.text.slice(0, amountStart));
+  if (incomeSubject) return !verb || isIncomeVerb || verb.start >= incomeSubject.start;
+  if (verb) return isIncomeVerb && !terms.some((term) => term.tags.concept === 'bills');
+
+  const hasPlusSign = /(^|\s)\+$/.test(text.slice(0, findAmountTerm(terms)?.start ?? 0));
   const isIncoming =
     containsTag(terms, 'deposit') || (containsTag(terms, 'transfer') && !containsTag(terms, 'to'));
   return hasPlusSign || isAmountGained(terms) || (isIncoming && !containsTag(terms, 'concept'));
 }
 
-function isRefund(terms, context) {
-  if (terms.some((term) => isIncomeSubject(term, context))) return false;
-  if (containsTag(terms, 'refund')) return true;
+/** Being paid back is a refund only of a named purchase. */
+function isRefund(terms) {
   const isRepayment =
     containsTag(terms, 'repayment') ||
     (containsTag(terms, 'back') && containsTag(terms, 'gain', 'income'));
-  return isRepayment && containsTag(terms, 'concept', 'categoryId');
+  return (
+    containsTag(terms, 'refund') || (isRepayment && containsTag(terms, 'concept', 'categoryId'))
+  );
 }
 
 /** Returns 'expense', 'income', 'refund' or 'transfer'. */
 export function classifyEntry(terms, context) {
-  if (isRefund(terms, context)) return 'refund';
-  if (isTransfer(terms, context)) return 'transfer';
-  return containsTag(terms, 'repayment') || isIncome(terms, context) ? 'income' : 'expense';
+  const incomeSubject = findIncomeSubject(terms, context);
+  if (!incomeSubject && isRefund(terms)) return 'refund';
+  if (isTransfer(terms, incomeSubject)) return 'transfer';
+  return containsTag(terms, 'repayment') || isIncome(terms, incomeSubject, context)
+    ? 'income'
+    : 'expense';
 }

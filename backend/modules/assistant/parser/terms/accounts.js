@@ -1,6 +1,17 @@
-import { hasTag, mergeTerms } from './termList.js';
+import { foldText } from '@kinpurse/domain';
+import { containsTag, hasTag, isUnknownWord, mergeTerms } from './termList.js';
 
 const ACCOUNT_TAGS = ['namedAccount', 'namesakeAccounts', 'accountTypes'];
+const OTHER_MEANING_TAGS = [
+  'concept',
+  'categoryId',
+  'memberId',
+  'report',
+  'and',
+  'article',
+  'filler',
+];
+const NAME_WEIGHT = 4;
 
 /** Returns the accounts of the first of `types` that any of `accounts` has. */
 export function filterAccountsByType(accounts, types) {
@@ -8,27 +19,38 @@ export function filterAccountsByType(accounts, types) {
   return accounts.filter((account) => type && account.type === type);
 }
 
-function listCandidates({ tags }, accounts) {
-  if (tags.namedAccount) return [tags.namedAccount];
-  const typedAccounts = filterAccountsByType(accounts, tags.accountTypes ?? []);
-  // "Card" means any card, but "Visa" means the card of that name.
-  const isGeneric = typedAccounts.length > 0 && !tags.cardBrand;
-  return isGeneric ? typedAccounts : (tags.namesakeAccounts ?? typedAccounts);
+/** "Card" means any card, but "Visa" means the card of that name. */
+const isGenericWord = (term) => hasTag(term, 'accountTypes') && !hasTag(term, 'cardBrand');
+
+function listCandidates(term, accounts) {
+  const { namedAccount, namesakeAccounts, accountTypes = [] } = term.tags;
+  if (namedAccount) return [namedAccount];
+  const isContradicted = ({ name }) =>
+    term.key.includes('credit') && foldText(name).includes('debit');
+  const typedAccounts = filterAccountsByType(
+    accounts.filter((account) => !isContradicted(account)),
+    accountTypes,
+  );
+  return isGenericWord(term) && typedAccounts.length > 0
+    ? typedAccounts
+    : (namesakeAccounts ?? typedAccounts);
 }
 
-/** Returns the accounts that the most terms of `run` agree on. A name outweighs a type. */
+function scoreAccount(term, account) {
+  const { namedAccount, namesakeAccounts, currencies, accountTypes } = term.tags;
+  const isNamed =
+    namedAccount === account ||
+    namesakeAccounts?.includes(account) ||
+    currencies?.includes(account.currency);
+  const nameScore = isGenericWord(term) ? 1 : NAME_WEIGHT;
+  return (isNamed ? nameScore : 0) + (accountTypes?.includes(account.type) ? 1 : 0);
+}
+
+/** Returns the accounts that the terms of `run` agree on most. */
 function rankCandidates(run, accounts) {
   if (run.length === 1) return listCandidates(run[0], accounts);
-  const scoreTerm = ({ tags }, account) =>
-    (tags.namedAccount === account || tags.namesakeAccounts?.includes(account)
-      ? tags.accountTypes && !tags.cardBrand
-        ? 1
-        : 4
-      : 0) +
-    (tags.currencies?.includes(account.currency) ? 4 : 0) +
-    (tags.accountTypes?.includes(account.type) ? 1 : 0);
   const scores = accounts.map((account) =>
-    run.reduce((sum, term) => sum + scoreTerm(term, account), 0),
+    run.reduce((sum, term) => sum + scoreAccount(term, account), 0),
   );
   const bestScore = Math.max(1, ...scores);
   return accounts.filter((_, index) => scores[index] === bestScore);
@@ -44,33 +66,51 @@ export function findPreposition(terms, index) {
   return hasTag(term, 'preposition', 'from', 'to') ? term : undefined;
 }
 
-function matchAccount(terms, startIndex, { accounts }) {
+/** Returns the words that name one account: "Revolut card", but half of "transfer cash savings". */
+function readAccountRun(terms, startIndex, accounts) {
+  const startsSecondAccount = (term) =>
+    containsTag(terms, 'transfer') &&
+    hasTag(term, ...ACCOUNT_TAGS) &&
+    !accounts.some(
+      (account) => scoreAccount(term, account) && scoreAccount(terms[startIndex], account),
+    );
   let endIndex = startIndex;
-  const isAccountWord = (term) => hasTag(term, ...ACCOUNT_TAGS, 'accountNoun', 'currencies');
-  while (isAccountWord(terms[endIndex])) endIndex += 1;
-  const run = terms.slice(startIndex, endIndex);
+  while (hasTag(terms[endIndex], ...ACCOUNT_TAGS, 'accountNoun', 'currencies')) {
+    if (endIndex > startIndex && startsSecondAccount(terms[endIndex])) break;
+    endIndex += 1;
+  }
+  return terms.slice(startIndex, endIndex);
+}
+
+/** Tells whether `run` is what was bought, like "holiday" in a household with a "Holiday fund". */
+function isSubject(terms, startIndex, run, language) {
+  const [term, nextTerm] = terms.slice(startIndex);
   const preposition = findPreposition(terms, startIndex);
-  const isCurrencyAccount = run.length > 1 && run.some((term) => hasTag(term, 'currencies'));
-  if (!isCurrencyAccount && !run.some((term) => hasTag(term, ...ACCOUNT_TAGS))) return null;
+  const isFullName = hasTag(term, 'namedAccount', 'accountTypes');
+  if (!hasTag(term, ...OTHER_MEANING_TAGS)) {
+    return !isFullName && !preposition && nextTerm && isUnknownWord(nextTerm, language);
+  }
+  if (run.length > 1) return !preposition;
+  const followsSubject =
+    hasTag(term, 'concept') && containsTag(terms.slice(0, startIndex), 'concept');
+  return !(isFullName && (hasTag(preposition, 'from', 'to') || followsSubject));
+}
 
-  // A word such as "holiday" is the subject, unless it is introduced as an account.
-  const isSubject = hasTag(run[0], 'concept', 'categoryId', 'memberId');
-  const isIntroduced = hasTag(preposition, 'from', 'to') || (preposition && run.length > 1);
-  if (
-    isSubject &&
-    !(isIntroduced && (run.length > 1 || hasTag(run[0], 'namedAccount', 'accountTypes')))
-  )
-    return null;
+function matchAccount(terms, startIndex, { accounts, language }) {
+  const run = readAccountRun(terms, startIndex, accounts);
+  const namesAccount =
+    containsTag(run, ...ACCOUNT_TAGS) || (run.length > 1 && containsTag(run, 'currencies'));
+  if (!namesAccount || isSubject(terms, startIndex, run, language)) return null;
 
+  const preposition = findPreposition(terms, startIndex);
   const direction = ['from', 'to'].find((name) => hasTag(preposition, name)) ?? null;
-  const types = run.flatMap(({ tags }) => tags.accountTypes ?? []);
   return {
     length: run.length,
-    tags: { account: { candidates: rankCandidates(run, accounts), types, direction } },
+    tags: { account: { candidates: rankCandidates(run, accounts), direction } },
   };
 }
 
-/** Tags each mention of an account with `account: { candidates, types, direction }`. */
+/** Tags each mention of an account with `account: { candidates, direction }`. */
 export function tagAccounts(terms, context) {
   return mergeTerms(terms, (_, index) => matchAccount(terms, index, context));
 }

@@ -12,6 +12,15 @@ import { keywords as frenchKeywords } from './fr/keywords.js';
  * Each language as data. A phrase list is one comma-separated string, matched without case, accents
  * or hyphens. A `dates` or `periods` entry is `[pattern, English phrase]`, the first match winning;
  * in a pattern, `|` separates alternatives, `?` marks an optional element and `{name}` is a slot.
+ *
+ * Each name in `cues` becomes a tag of its phrases. Those that are not self-explanatory:
+ * - `price` precedes an amount, while `label` precedes, and `measure` and `counter` follow, a number
+ *   that is not one. `uncountable` nouns end like plurals but follow an amount: "5 groceries".
+ * - `gain` means income only when the amount is its object, and `distributive` covers later entries.
+ * - `settlement` after a card means paying it off. `questionOnly` names a report only in a question.
+ *
+ * `traits.joinedMultiple` is the multiple after which "and" continues a number: 100 in "a hundred
+ * and five", and 10 in "treinta y cinco".
  */
 export const VOCABULARIES = {
   en: { ...englishGrammar, keywords: englishKeywords, numerals: recognizers.EnglishNumeric },

@@ -1,71 +1,30 @@
-import { valibotResolver } from '@hookform/resolvers/valibot';
-import { formatDecimal, LIMITS, parseQuantity, shoppingDraftPayloadSchema } from '@kinpurse/domain';
-import { useForm } from 'react-hook-form';
+import { shoppingDraftPayloadSchema } from '@kinpurse/domain';
 import { useTranslation } from 'react-i18next';
-import * as v from 'valibot';
 
-import { AmountField, FormField, SelectField } from '../../../../components';
-import { useLocale } from '../../../../hooks';
-import { useDocuments, useWorkspace } from '../../../../services';
+import { FormField, SelectField } from '../../../../components';
+import { useDocuments } from '../../../../services';
 import { useDraftReview } from '../../hooks/useDraftReview';
+import { useItemForm } from '../../hooks/useItemForm';
+import { ItemFields } from './ItemFields';
 import { ReviewSheet } from './ReviewSheet';
-
-const formSchema = v.pipe(
-  v.any(),
-  v.transform(({ qty, amountMinor, currency, ...values }) => ({
-    ...values,
-    qty: parseQuantity(qty),
-    estPrice: amountMinor && { amountMinor, currency },
-  })),
-  shoppingDraftPayloadSchema,
-);
 
 export function ItemReviewSheet({ draft }) {
   const { t } = useTranslation('assistant');
-  const locale = useLocale();
   const review = useDraftReview(draft);
   const lists = useDocuments('shoppingLists');
-  const { baseCurrency } = useWorkspace();
-  const { name, qty, estPrice, listId } = draft.payload;
-  const price = estPrice ?? { amountMinor: null, currency: baseCurrency };
-  const { control, handleSubmit, formState } = useForm({
-    resolver: valibotResolver(formSchema),
-    defaultValues: {
-      ...price,
-      name,
-      listId: listId ?? lists[0]?.id,
-      qty: qty ? formatDecimal(String(qty), { locale }) : '',
-    },
-  });
+  const listId = draft.payload.listId ?? lists[0]?.id;
+  const form = useItemForm({ ...draft.payload, listId }, shoppingDraftPayloadSchema);
 
   return (
     <ReviewSheet
       review={review}
-      isDirty={formState.isDirty}
-      onConfirm={handleSubmit(review.confirmDraft)}
+      isDirty={form.formState.isDirty}
+      onConfirm={form.handleSubmit(review.confirmDraft)}
     >
-      <FormField
-        control={control}
-        name="name"
-        label={t('drafts.item.name')}
-        maxLength={LIMITS.nameLength}
-      />
-      <FormField
-        control={control}
-        name="qty"
-        label={t('drafts.item.quantity')}
-        inputMode="decimal"
-      />
-      <FormField
-        control={control}
-        name="amountMinor"
-        component={AmountField}
-        label={t('drafts.item.price')}
-        currency={price.currency}
-      />
+      <ItemFields form={form} />
       {lists.length > 1 && (
         <FormField
-          control={control}
+          control={form.control}
           name="listId"
           component={SelectField}
           label={t('drafts.item.list')}

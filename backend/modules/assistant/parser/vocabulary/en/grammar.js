@@ -80,7 +80,7 @@ export const grammar = {
     interrogative: 'how, how much, what, whats, which, where, when, who, why',
     howMuch: 'how much',
     accountNoun: 'account, accounts, acct, fund',
-    cardBrand: 'visa, mastercard, amex',
+    cardBrand: 'debit, visa, mastercard, amex',
     label:
       '#, number, line, route, room, size, platform, between, among, including, incl, includes, iphone',
     correction: 'no, wait, sorry, actually, i mean, make that, or',

@@ -57,7 +57,7 @@ export const grammar = {
     interrogative: 'cuánto, cuánta, cuántos, cuál, cuáles, qué, cuándo, dónde, quién',
     howMuch: 'cuánto, cuánta',
     accountNoun: 'cuenta',
-    cardBrand: 'visa, mastercard',
+    cardBrand: 'débito, visa, mastercard',
     label: '#, número, línea, talla',
     condition: 'si, porque',
     distributive: 'vendí, vendido, devolví',

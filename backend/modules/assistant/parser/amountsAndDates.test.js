@@ -1,0 +1,138 @@
+import { test } from 'node:test';
+import { formatAmount } from '@kinpurse/domain';
+import fc from 'fast-check';
+import { assertField, parseText } from '../testing/parserAssertions.js';
+
+test('reads amounts as people type and say them', () =>
+  assertField('amountMinor', {
+    '12,50 lunch': 1250,
+    'rent 1,200': 120_000,
+    'salary 2.5k': 250_000,
+    'twelve fifty for lunch': 1250,
+    'twelve oh five pharmacy': 1205,
+    'a hundred and five bucks on shoes': 10_500,
+    'twenty five dollars and fifty cents at Walmart': 2550,
+    '99 cents gum': 99,
+    '¥1280 ramen': 1280,
+    '3 beers at 4 each': 1200,
+    'gasté doce con cincuenta en el súper': 1250,
+    'deux mille cinq cents de salaire': 250_000,
+    'quatre-vingt-dix-neuf euros chaussures': 9900,
+    'loyer 1 250,50': 125_050,
+    '12€50 boulangerie': 1250,
+    'είκοσι πέντε ευρώ ταξί': 2500,
+  }));
+
+test('does not take a count, a time or a label for the amount', () =>
+  assertField('amountMinor', {
+    '2 coffees 7.40': 740,
+    'dinner for 4 120': 12_000,
+    'dinner for 4, 86.50': 8650,
+    'dinner at 7pm 45': 4500,
+    '65 for 40 litres of diesel': 6500,
+    'dinner 80 including 10 tip': 8000,
+    'un café 1,20': 120,
+    'taxi 20 at 11': 2000,
+    'rent march 1 950': 95_000,
+  }));
+
+test('leaves an unreadable amount blank', () =>
+  assertField('amountMinor', {
+    'coffee yesterday': null,
+    'bought 2 coffees': null,
+    'lunch 12.345': null,
+    'coffee 0': null,
+    '¥12.5 ramen': null,
+    'house 9999999999': null,
+  }));
+
+test('reads back any formatted amount', () =>
+  fc.assert(
+    fc.asyncProperty(
+      fc.integer({ min: 1, max: 2_000_000_000 }),
+      fc.constantFrom('en', 'es', 'fr', 'el'),
+      (amountMinor, locale) =>
+        assertField(
+          'amountMinor',
+          { [`taxi ${formatAmount(amountMinor, { currency: 'EUR', locale })}`]: amountMinor },
+          { locale },
+        ),
+    ),
+    { seed: 6 },
+  ));
+
+test('accepts any text, and finds no amount where no number is stated', async () => {
+  const words = [
+    'paid',
+    'coffee',
+    'and',
+    'to',
+    'from',
+    'visa',
+    'last',
+    'may',
+    'list',
+    '€',
+    ',',
+    '?',
+    'how much',
+    'transfer',
+    'hier',
+    'constructor',
+  ];
+  const joinWords = (extraWords) =>
+    fc.array(fc.constantFrom(...words, ...extraWords)).map((list) => list.join(' '));
+  const listAmounts = async (text) =>
+    (await parseText(text)).drafts.map(({ payload }) => payload.amountMinor ?? null);
+  const anyText = fc.oneof(
+    fc.string({ unit: 'grapheme' }),
+    joinWords([
+      '4',
+      '0',
+      '31st',
+      '1,2.3',
+      '99/99',
+      '99999999999',
+      'hundred',
+      'days ago',
+      'days',
+      'x',
+      'point',
+    ]),
+  );
+
+  await fc.assert(
+    fc.asyncProperty(joinWords([]), async (text) =>
+      (await listAmounts(text)).every((amount) => amount === null),
+    ),
+    { seed: 6 },
+  );
+  await fc.assert(
+    fc.asyncProperty(anyText, async (text) =>
+      (await listAmounts(text)).every((amount) => amount === null || Number.isSafeInteger(amount)),
+    ),
+    { seed: 6, numRuns: 500 },
+  );
+});
+
+test('reads dates', async () => {
+  await assertField('date', {
+    'taxi 18 last Friday': '2027-03-12',
+    '18 thursday taxi': '2027-03-11',
+    '3 days ago taxi 18': '2027-03-14',
+    'coffee 4 jan 3': '2027-01-03',
+    '25th December gifts 200': '2026-12-25',
+    'rent 900 on the 28th': '2027-02-28',
+    'sun cream 9.99': '2027-03-17',
+    'lunch 12 on 3/2': '2027-03-02',
+    'lunch 10 february 30': null,
+    'anteayer gasolina 45': '2027-03-15',
+    'cena 60 el 26 de febrero': '2027-02-26',
+    'il y a trois jours essence 50': '2027-03-14',
+    'καφές 3,50 προχθές': '2027-03-15',
+  });
+  await assertField('date', { 'lunch 12 on 3/2': '2027-02-03' }, { locale: 'en-GB' });
+});
+
+test('reads an amount without any account', () =>
+  assertField('amountMinor', { 'coffee 4': 400 }, { accounts: [] }));
