@@ -2,6 +2,8 @@ import { expect } from '@playwright/test';
 
 import { getLocalUrl } from '../../dev/seed/emulatorClient.mjs';
 
+const RETRY_OPTIONS = { timeout: 30_000 };
+
 // Runs in the page. Playwright gives a body only once it ends, and Firestore's stream stays open.
 function reportResponseText() {
   const { fetch, XMLHttpRequest, reportTraffic } = globalThis;
@@ -53,5 +55,12 @@ function findStoredTexts({ page }, texts) {
 export function expectStoredTexts(device, texts, expectedTexts) {
   return expect(async () => {
     expect(await findStoredTexts(device, texts)).toEqual(expectedTexts);
-  }).toPass({ timeout: 30_000 });
+  }).toPass(RETRY_OPTIONS);
+}
+
+/** Waits until the device holds all the history that its user may read. */
+export function waitForHistory({ page }) {
+  return expect(() => page.evaluate(() => globalThis.kinpurseDev.queryTransactions({}))).toPass(
+    RETRY_OPTIONS,
+  );
 }

@@ -1,5 +1,6 @@
 export { FormerHouseholdCard } from './components/FormerHouseholdCard';
 export { JoinHouseholdForm } from './components/JoinHouseholdForm';
+export { MembershipEndToast } from './components/MembershipEndToast';
 export { PendingInviteRedirect } from './components/PendingInviteRedirect';
 export { DeleteAccountScreen } from './screens/DeleteAccountScreen';
 export { DeleteHouseholdScreen } from './screens/DeleteHouseholdScreen';
