@@ -1,5 +1,5 @@
 /** Increases only when a reader of the previous version would misread the file. */
-export const HOUSEHOLD_EXPORT_VERSION = 1;
+const HOUSEHOLD_EXPORT_VERSION = 1;
 
 /** Invites are left out, because a code in a shared file would admit a stranger. */
 export const EXPORTED_COLLECTION_NAMES = [

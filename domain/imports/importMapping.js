@@ -25,7 +25,7 @@ export function hasAmountColumn({ amount, debit, credit }) {
   return [amount, debit, credit].some(Number.isInteger);
 }
 
-export const importColumnsSchema = v.pipe(
+const importColumnsSchema = v.pipe(
   v.object({
     ...v.entriesFromList(IMPORT_COLUMN_ROLES, v.nullish(indexSchema, null)),
     note: v.optional(v.pipe(v.array(indexSchema), v.maxLength(IMPORT_COLUMN_ROLES.length)), []),

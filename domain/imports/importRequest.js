@@ -20,7 +20,7 @@ function createChoicesSchema(choiceSchema) {
 }
 
 /** Everything that the user decides about an import. An omitted choice takes its suggested value. */
-export const importOptionsSchema = v.object({
+const importOptionsSchema = v.object({
   currency: v.optional(currencySchema),
   importMapping: v.optional(importMappingSchema, {}),
   accountChoices: createChoicesSchema(

@@ -61,6 +61,13 @@ describe('column detection', () => {
     assert.deepEqual(listRowValues(await parseLines(lines)), [['2027-01-15', -450, 'Shop, Inc']]);
   });
 
+  test('a delimiter after every row is not an extra column', async () => {
+    assert.deepEqual(
+      listAmounts(await parseLines(['Date,Amount,Balance', '2027-01-15,-5,95.50,'])),
+      [-500],
+    );
+  });
+
   test('a negative card repayment makes the sign a question', async () => {
     const lines = [
       'Date,Payee,Amount',

@@ -24,7 +24,7 @@ export function parseAmountTerms(record) {
 /** Banks write a debit column either unsigned or negative. The rarer sign marks a reversal. */
 function findUsualSign(terms, direction) {
   const balance = terms
-    .filter((term) => term.direction === direction && /[1-9]/.test(term.amount.digits))
+    .filter((term) => term.direction === direction)
     .reduce((sum, { amount }) => sum + (amount.isNegative ? -1 : 1), 0);
   return balance < 0 ? -1 : 1;
 }
@@ -34,7 +34,7 @@ function findUsualSign(terms, direction) {
  * value. That function returns null where the file does not say which way the money went.
  */
 export function createSignResolver(terms) {
-  const mainTerms = terms.filter(({ isFee }) => !isFee);
+  const mainTerms = terms.filter(({ isFee, amount }) => !isFee && /[1-9]/.test(amount.digits));
   const directions = new Set(mainTerms.map(({ direction }) => direction).filter(Boolean));
   // Without debits beside it, a credit column with negative values is a signed amount column.
   const creditSign = directions.has(-1) ? findUsualSign(mainTerms, 1) : 1;
@@ -45,7 +45,7 @@ export function createSignResolver(terms) {
     mainTerms.some(({ amount, direction }) => amount.isNegative && !direction);
 
   return (term, writtenMinor, directionText) => {
-    if (term.isFee) return -writtenMinor;
+    if (term.isFee || writtenMinor === 0) return -writtenMinor;
     if (term.sign !== undefined) return term.sign ? term.sign * Math.abs(writtenMinor) : null;
     if (term.direction) return term.direction * usualSigns[term.direction] * writtenMinor;
     if (isSigned) return writtenMinor;

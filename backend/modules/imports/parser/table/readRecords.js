@@ -20,10 +20,9 @@ function applyRules(rules, cells) {
 }
 
 /** An unquoted `1,250.00` or `12,50` becomes two cells, and the first alone reads as an amount. */
-function hasSplitAmount(cells, headerCount, amountIndexes) {
+function hasSplitAmount(cells, rowWidth, amountIndexes) {
   return (
-    headerCount > 0 &&
-    cells.length > headerCount &&
+    cells.length > rowWidth &&
     amountIndexes.some(
       (index) =>
         /^\D*\d+(\.\d{3})*$/.test(cells[index]) && /^\d{1,3}(\.\d+)?\W*$/.test(cells[index + 1]),
@@ -31,7 +30,16 @@ function hasSplitAmount(cells, headerCount, amountIndexes) {
   );
 }
 
-function createRowReader({ headers, columns, layout, isUnsigned, sign }) {
+/** The cell count of a well-formed row. Some banks end each row, but not the header, with a delimiter. */
+function findRowWidth(rows, headers) {
+  if (headers.length === 0) return Infinity;
+  const hasTrailingDelimiter = rows.every(
+    ({ cells }) => cells.length < headers.length || cells[headers.length] === '',
+  );
+  return headers.length + (hasTrailingDelimiter ? 1 : 0);
+}
+
+function createRowReader({ headers, rowWidth, columns, layout, isUnsigned, sign }) {
   const amountIndexes = [columns.amount, columns.debit, columns.credit].filter(Number.isInteger);
   const headerCurrency = findCurrencyInHeader(headers[amountIndexes[0]] ?? '');
   const getCurrency = memoize(parseCurrencyText);
@@ -52,7 +60,7 @@ function createRowReader({ headers, columns, layout, isUnsigned, sign }) {
     function findSkipReason() {
       if (isNotCompleted(getCell(columns.status))) return 'notCompleted';
       if (isBalanceLabel(note)) return 'summary';
-      if (hasSplitAmount(cells, headers.length, amountIndexes)) return 'extraColumns';
+      if (hasSplitAmount(cells, rowWidth, amountIndexes)) return 'extraColumns';
       return !currency && /^[A-Z]{3,5}$/.test(currencyText) ? 'unknownCurrency' : null;
     }
 
@@ -82,8 +90,14 @@ function createRowReader({ headers, columns, layout, isUnsigned, sign }) {
 }
 
 /** Turns table rows into records, whose dates and amounts are still text. */
-export function readRecords(rows, tableFormat) {
-  const { columns, layout } = tableFormat;
+export function readRecords(rows, { headers, columns, layout, isUnsigned }) {
+  const tableFormat = {
+    headers,
+    columns,
+    layout,
+    isUnsigned,
+    rowWidth: findRowWidth(rows, headers),
+  };
   const readRow = createRowReader(tableFormat);
   if (!layout.sides) return rows.map(readRow);
 
