@@ -22,7 +22,13 @@ export function ScheduledScreen() {
     <Screen
       title={t('title')}
       actions={
-        <IconButton icon={Plus} variant="filled" label={t('add')} onPress={openNewSchedule} />
+        <IconButton
+          icon={Plus}
+          variant="tinted"
+          tone="primary"
+          label={t('add')}
+          onPress={openNewSchedule}
+        />
       }
     >
       {isLoaded ? <ScheduledContent /> : <SkeletonList rowCount={6} />}
