@@ -65,7 +65,7 @@ test('the donut filters by member, and a slice or a bar opens its transactions',
 
   // The largest slice starts at 12 o'clock and covers 3 o'clock.
   const { width, height } = await getDonut(page).boundingBox();
-  await getDonut(page).tap({ position: { x: width * 0.87, y: height / 2 } });
+  await page.getByTestId('category-chart').tap({ position: { x: width * 0.87, y: height / 2 } });
   await expect(page).toHaveURL(/categoryId=dining/);
   await expect(getVisibleText(page, 'Birthday dinner')).toBeVisible();
   await expect(getVisibleText(page, 'Payroll')).toHaveCount(0);

@@ -63,10 +63,11 @@ module.exports = {
       monochromeImage: getAssetPath('adaptive-icon.png'),
       backgroundColor: BRAND_COLOR,
     },
-    // expo-screen-capture declares these for screenshot detection, which the app does not use.
+    // Libraries declare these, but the app uses only the document picker and the share sheet.
     blockedPermissions: [
       'android.permission.READ_EXTERNAL_STORAGE',
       'android.permission.READ_MEDIA_IMAGES',
+      'android.permission.WRITE_EXTERNAL_STORAGE',
     ],
   },
   web: { bundler: 'metro', output: 'single', favicon: getAssetPath('favicon.png') },

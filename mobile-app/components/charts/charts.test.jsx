@@ -47,3 +47,20 @@ test('a bar group reports its press', async () => {
   await userEvent.press(screen.getByRole('button', { name: /^Mar/ }));
   expect(onPressGroup).toHaveBeenCalledWith(GROUPS[1]);
 });
+
+test.each([
+  [{ locationX: 160, locationY: 40 }, ['First quarter']],
+  [{ locationX: 160, locationY: 160 }, ['Remainder']],
+  [{ locationX: 90, locationY: 20 }, ['Remainder']],
+  [{ locationX: 100, locationY: 100 }, []],
+  [{ locationX: 2, locationY: 2 }, []],
+])('a press on the donut at %j selects %j', (nativeEvent, expectedLabels) => {
+  const onPressSlice = jest.fn();
+  const slices = [
+    { label: 'First quarter', amountMinor: 100, color: '#8B5CF6' },
+    { label: 'Remainder', amountMinor: 300, color: '#16A34A' },
+  ];
+  renderChart(DonutChart, { slices, size: 200, onPressSlice });
+  fireEvent.press(screen.UNSAFE_getByProps({ tabIndex: -1 }), { nativeEvent });
+  expect(onPressSlice.mock.calls.map(([{ label }]) => label)).toEqual(expectedLabels);
+});

@@ -1,4 +1,4 @@
-import { StyleSheet, Text } from 'react-native';
+import { Platform, StyleSheet, Text } from 'react-native';
 
 import { typography } from '../../constants/theme';
 import { createThemedStyles } from '../../hooks';
@@ -16,7 +16,13 @@ export function AppText({ variant = 'body', tone = 'default', align, style, ...t
   return (
     <Text
       maxFontSizeMultiplier={MAX_FONT_SIZE_MULTIPLIER}
-      style={[styles[variant], toneStyles[tone], styles[align], style]}
+      style={[
+        styles[variant],
+        toneStyles[tone],
+        styles[align],
+        textProps.numberOfLines > 0 && styles.truncated,
+        style,
+      ]}
       {...textProps}
     />
   );
@@ -26,6 +32,11 @@ const styles = StyleSheet.create({
   ...typography,
   center: { textAlign: 'center' },
   right: { textAlign: 'right' },
+  // CSS truncation clips overflow, and the accent of an initial Greek capital extends to the left.
+  truncated: Platform.select({
+    web: { marginLeft: -3, paddingLeft: 3, maxWidth: 'calc(100% + 3px)' },
+    default: {},
+  }),
 });
 
 const useToneStyles = createThemedStyles(({ tones }) =>

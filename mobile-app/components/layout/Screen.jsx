@@ -62,6 +62,7 @@ export function Screen({
       {scroll ? (
         <ScrollView
           ref={scrollRef}
+          tabIndex={0}
           keyboardShouldPersistTaps="handled"
           keyboardDismissMode={KEYBOARD_DISMISS_MODE}
           contentContainerStyle={[

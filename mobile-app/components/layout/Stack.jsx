@@ -8,7 +8,14 @@ import { spacing } from '../../constants/theme';
  * @param props.align, props.justify, props.flex The alignItems, justifyContent and flex styles.
  */
 export function Stack({ gap = 'md', align, justify, flex, style, ...viewProps }) {
-  const layout = { gap: spacing[gap] ?? gap, alignItems: align, justifyContent: justify, flex };
+  const gapSize = spacing[gap] ?? gap;
+  const layout = {
+    rowGap: gapSize,
+    columnGap: gapSize,
+    alignItems: align,
+    justifyContent: justify,
+    flex,
+  };
   return <View style={[layout, style]} {...viewProps} />;
 }
 

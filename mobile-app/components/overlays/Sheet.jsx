@@ -47,6 +47,7 @@ export function Sheet({
     >
       {scroll ? (
         <ScrollView
+          tabIndex={0}
           keyboardShouldPersistTaps="handled"
           alwaysBounceVertical={false}
           contentContainerStyle={styles.content}

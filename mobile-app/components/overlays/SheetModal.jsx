@@ -52,7 +52,7 @@ export function SheetModal({
 
   useEffect(() => {
     if (isOpen) sheetRef.current?.expand();
-    else sheetRef.current?.forceClose(EXIT_ANIMATION);
+    else sheetRef.current?.close(EXIT_ANIMATION);
     const fade = Animated.timing(backdropOpacity, {
       ...(isOpen ? ENTER_ANIMATION : EXIT_ANIMATION),
       toValue: isOpen ? 1 : 0,

@@ -8,6 +8,7 @@ import { BudgetsCard } from '../../budgets';
 import { LowBalanceCard, OutlookCard } from '../../forecast';
 import { GoalsCard } from '../../goals';
 import { UpcomingCard } from '../../schedules';
+import { CheckoutConflicts } from '../../shopping';
 import { RecentTransactionsCard } from '../../transactions';
 import { MonthTotals } from './MonthTotals';
 
@@ -32,6 +33,7 @@ export function MonthOverview() {
 const SecondaryCards = memo(function SecondaryCards({ month }) {
   return (
     <>
+      <CheckoutConflicts />
       <LowBalanceCard />
       <AssistantBar />
       <PendingDraftsCard />

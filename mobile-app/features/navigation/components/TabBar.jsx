@@ -125,6 +125,7 @@ const useStyles = createThemedStyles(({ colors, radii, shadows, sizes, spacing }
     lineHeight: 14,
     letterSpacing: -0.2,
     textAlign: 'center',
+    pointerEvents: 'none',
   },
   addButtonGap: { width: ADD_BUTTON_SIZE + 12 },
   addButton: { width: ADD_BUTTON_SIZE, height: ADD_BUTTON_SIZE },
