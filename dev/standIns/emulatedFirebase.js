@@ -11,7 +11,7 @@ const getHost = () =>
 export const emulatedFirebase = {
   options: { projectId: PROJECT_ID, apiKey: 'emulator-api-key' },
   functionsRegion: FUNCTIONS_REGION,
-  async onInitialize({ auth, firestore, firestoreLite, functions }) {
+  async loadConfigurator() {
     const host = getHost();
     const ports = globalThis.kinpursePorts ?? DEFAULT_PORTS;
     const [authSdk, firestoreSdk, firestoreLiteSdk, functionsSdk] = await Promise.all([
@@ -20,10 +20,12 @@ export const emulatedFirebase = {
       import('firebase/firestore/lite'),
       import('firebase/functions'),
     ]);
-    authSdk.connectAuthEmulator(auth, `http://${host}:${ports.auth}`, { disableWarnings: true });
-    firestoreSdk.connectFirestoreEmulator(firestore, host, ports.firestore);
-    firestoreLiteSdk.connectFirestoreEmulator(firestoreLite, host, ports.firestore);
-    functionsSdk.connectFunctionsEmulator(functions, host, ports.functions);
+    return ({ auth, firestore, firestoreLite, functions }) => {
+      authSdk.connectAuthEmulator(auth, `http://${host}:${ports.auth}`, { disableWarnings: true });
+      firestoreSdk.connectFirestoreEmulator(firestore, host, ports.firestore);
+      firestoreLiteSdk.connectFirestoreEmulator(firestoreLite, host, ports.firestore);
+      functionsSdk.connectFunctionsEmulator(functions, host, ports.functions);
+    };
   },
 };
 

@@ -23,6 +23,7 @@ export function GoalRow({ goal, showsStatus = false }) {
       icon={CATEGORY_ICON_COMPONENTS[goal.icon]}
       tone={tone}
       showChevron={false}
+      style={styles.row}
       onPress={() => router.push(`/goals/${goal.id}`)}
     >
       <Row style={styles.line}>
@@ -46,6 +47,7 @@ export function GoalRow({ goal, showsStatus = false }) {
 }
 
 const styles = StyleSheet.create({
+  row: { alignItems: 'flex-start' },
   line: { marginTop: 6 },
   bar: { flex: 1 },
   percent: { minWidth: 34 },

@@ -1,44 +1,21 @@
-import { valibotResolver } from '@hookform/resolvers/valibot';
-import {
-  formatDecimal,
-  LIMITS,
-  parseQuantity,
-  selectActiveMemberships,
-  shoppingItemInputSchema,
-} from '@kinpurse/domain';
+import { selectActiveMemberships, shoppingItemInputSchema } from '@kinpurse/domain';
 import isDeepEqual from 'fast-deep-equal';
 import { useState } from 'react';
-import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import * as v from 'valibot';
 
-import { AmountField, Button, FormField, SelectField, Sheet } from '../../../components';
-import { useLocale, useSingleRun } from '../../../hooks';
-import { useDocuments, useWorkspace } from '../../../services';
+import { Button, FormField, SelectField, Sheet } from '../../../components';
+import { useSingleRun } from '../../../hooks';
+import { useDocuments } from '../../../services';
+import { ItemFields, useItemForm } from '../../assistant';
 import { removeItems, updateItems } from '../services/shoppingItems';
-
-const formSchema = v.pipe(
-  v.any(),
-  v.transform(({ qty, estPrice, ...values }) => ({
-    ...values,
-    qty: parseQuantity(qty),
-    estPrice: estPrice.amountMinor === null ? null : estPrice,
-  })),
-  shoppingItemInputSchema,
-);
 
 /** Edits `item`, the snapshot from when the sheet opened. It opens when it mounts. */
 export function ItemSheet({ item }) {
   const { t } = useTranslation('shopping');
   const [isOpen, setIsOpen] = useState(true);
-  const { baseCurrency } = useWorkspace();
   const members = selectActiveMemberships(useDocuments('memberships'));
-  const estPrice = item.estPrice ?? { amountMinor: null, currency: baseCurrency };
-  const qty = formatDecimal(String(item.qty), { locale: useLocale() });
-  const { control, handleSubmit, formState } = useForm({
-    resolver: valibotResolver(formSchema),
-    defaultValues: { name: item.name, qty, estPrice, assigneeId: item.assigneeId },
-  });
+  const form = useItemForm(item, shoppingItemInputSchema);
+  const { control, handleSubmit, formState } = form;
 
   const saveItem = useSingleRun(async (input) => {
     // Writing an unchanged field would overwrite another member's concurrent edit of it.
@@ -62,26 +39,7 @@ export function ItemSheet({ item }) {
       title={t('item.edit')}
       footer={<Button label={t('common:actions.save')} onPress={handleSubmit(saveItem)} />}
     >
-      <FormField
-        control={control}
-        name="name"
-        label={t('fields.name')}
-        maxLength={LIMITS.nameLength}
-      />
-      <FormField
-        control={control}
-        name="qty"
-        label={t('fields.quantity')}
-        inputMode="decimal"
-        selectTextOnFocus
-      />
-      <FormField
-        control={control}
-        name="estPrice.amountMinor"
-        component={AmountField}
-        label={t('fields.price')}
-        currency={estPrice.currency}
-      />
+      <ItemFields form={form} />
       <FormField
         control={control}
         name="assigneeId"

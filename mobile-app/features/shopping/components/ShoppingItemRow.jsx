@@ -52,12 +52,8 @@ export const ShoppingItemRow = memo(function ShoppingItemRow({ item, onEdit, ...
           {...touchableProps}
         >
           {/* The whole row is the control, so the box itself takes no focus and no touch. */}
-          <View inert aria-hidden style={styles.indicator}>
-            <Checkbox
-              value={checked}
-              color={checked ? colors.primary : colors.textMuted}
-              style={styles.checkbox}
-            />
+          <View inert aria-hidden style={[styles.indicator, !checked && styles.outline]}>
+            {checked && <Checkbox value color={colors.primary} style={styles.checkbox} />}
           </View>
           <View style={styles.text}>
             <AppText tone={checked ? 'muted' : 'default'} style={checked && styles.checkedName}>
@@ -114,8 +110,10 @@ const useStyles = createThemedStyles(({ colors, radii, spacing }) => ({
     paddingVertical: spacing.sm,
     paddingLeft: 14,
   },
-  indicator: { pointerEvents: 'none' },
-  checkbox: { width: 22, height: 22, borderRadius: 4 },
+  // The outline is drawn here because an unchecked Checkbox is always white on the web.
+  indicator: { width: 22, height: 22, borderRadius: 6, overflow: 'hidden', pointerEvents: 'none' },
+  outline: { borderWidth: 2, borderColor: colors.textMuted },
+  checkbox: { width: 22, height: 22 },
   text: { flex: 1 },
   checkedName: { textDecorationLine: 'line-through' },
 }));
