@@ -17,10 +17,7 @@ export const accountInputSchema = v.pipe(
     name: nameSchema,
     type: v.picklist(ACCOUNT_TYPES, 'validation.selectionRequired'),
     currency: currencySchema,
-    visibility: v.optional(
-      v.picklist(ACCOUNT_VISIBILITIES, 'validation.selectionRequired'),
-      'household',
-    ),
+    visibility: v.picklist(ACCOUNT_VISIBILITIES, 'validation.selectionRequired'),
     archived: v.optional(v.boolean('validation.valueInvalid'), false),
     // An omitted value keeps the stored opening balance.
     openingBalanceMinor: v.optional(signedAmountMinorSchema),

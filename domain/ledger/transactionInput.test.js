@@ -91,7 +91,13 @@ describe('validateTransactionInput', () => {
 });
 
 describe('accountInputSchema', () => {
-  const account = { accountId: 'card', name: 'Card', type: 'card', currency: 'JPY' };
+  const account = {
+    accountId: 'card',
+    name: 'Card',
+    type: 'card',
+    currency: 'JPY',
+    visibility: 'household',
+  };
   const getErrorCode = (fields) =>
     v.safeParse(accountInputSchema, { ...account, ...fields }).issues?.[0].message;
 

@@ -49,7 +49,7 @@ test('reconciling adds a correction, after which the account can only be archive
   await confirmAction(app, 'Archive account');
   await expect(app.getByRole('button', 'Restore account')).toBeVisible();
   await expect(app.getVisible('balance-card')).toContainText('€92.60');
-  await app.navigate('/transactions?accountId=checking');
+  await app.pressButton('See all');
   await expect(app.getVisible('filter-totals')).toContainText('€0.00');
 });
 

@@ -46,6 +46,7 @@ test.beforeEach(async ({ createHousehold, openDevice }) => {
 
 test('search and filters narrow the list, its total and its export', async () => {
   await app.getByRole('searchbox', 'Search transactions').fill('CAFE');
+  await app.selectOption('Type', 'Expense');
   await expect(app.rows).toHaveText([/Café Olé/]);
   await expect(app.getVisible('filter-totals')).toContainText('-€4.50');
   await app.pressButton('Clear');
@@ -65,6 +66,11 @@ test('search and filters narrow the list, its total and its export', async () =>
   await expect(app.page.getByText('No matches')).toBeVisible();
   await app.pressButton('Show all transactions');
   await expect(app.rows).toHaveCount(3);
+
+  await app.getByRole('searchbox', 'Search transactions').fill('Lidl');
+  await app.navigate('/accounts/cash');
+  await app.pressButton('See all');
+  await expect(app.rows).toHaveText([/Garage sale/]);
 });
 
 test('a row is deleted by a swipe, restored by Undo and moved to another account', async () => {

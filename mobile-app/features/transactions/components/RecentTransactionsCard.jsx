@@ -25,8 +25,9 @@ export function RecentTransactionsCard({ month, accountId, limit = 5 }) {
   );
   if (transactions?.length === 0) return null;
 
-  const openList = () =>
-    router.navigate({ pathname: '/transactions', params: { month, accountId } });
+  const listHref = { pathname: '/transactions', params: { month, accountId } };
+  // An account's screen is above the tabs, where `navigate` would push a second tab navigator.
+  const openList = () => (accountId ? router.dismissTo(listHref) : router.navigate(listHref));
   return (
     <Section
       title={t(isFutureMonth ? 'upcoming' : 'recent')}

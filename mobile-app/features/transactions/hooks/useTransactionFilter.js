@@ -22,7 +22,12 @@ export function useTransactionFilter() {
   } = useLocalSearchParams();
   const month = v.is(monthSchema, monthParam) ? monthParam : undefined;
   const selection = { month, type, accountId, categoryId, tagId, memberId };
-  const [searchText, setSearchText] = useState('');
+  const selectionKey = JSON.stringify(selection);
+  const [search, setSearch] = useState({ searchText: '', selectionKey });
+  const setSearchText = (searchText) => setSearch({ searchText, selectionKey });
+  // A link replaces the whole filter, so an earlier search must not narrow its rows.
+  if (search.selectionKey !== selectionKey) setSearchText('');
+  const { searchText } = search;
   const query = useDeferredValue(searchText.trim());
 
   const filter = useMemo(
@@ -38,10 +43,15 @@ export function useTransactionFilter() {
     [accountId, categoryId, memberId, month, query, tagId, type],
   );
 
+  const changeSelection = useStableCallback((changes) => {
+    setSearch({ searchText, selectionKey: JSON.stringify({ ...selection, ...changes }) });
+    router.setParams(changes);
+  });
+
   const clearFilter = useStableCallback(() => {
     setSearchText('');
     router.setParams(Object.fromEntries(Object.keys(selection).map((name) => [name, undefined])));
   });
 
-  return { filter, selection, searchText, setSearchText, clearFilter };
+  return { filter, selection, changeSelection, searchText, setSearchText, clearFilter };
 }

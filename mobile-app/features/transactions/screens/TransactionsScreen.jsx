@@ -13,7 +13,8 @@ import { useTransactionFilter } from '../hooks/useTransactionFilter';
 
 export function TransactionsScreen() {
   const { t } = useTranslation('transactions');
-  const { filter, selection, searchText, setSearchText, clearFilter } = useTransactionFilter();
+  const { filter, selection, changeSelection, searchText, setSearchText, clearFilter } =
+    useTransactionFilter();
   const [isExporting, startExport] = useTransition();
   const exportFilter = () => startExport(() => exportTransactionsCsv(filter).catch(showErrorToast));
 
@@ -32,7 +33,7 @@ export function TransactionsScreen() {
     >
       <Stack gap="xs" style={styles.controls}>
         <SearchField label={t('search')} value={searchText} onChange={setSearchText} />
-        <FilterBar {...selection} />
+        <FilterBar {...selection} onChange={changeSelection} />
       </Stack>
       <TransactionList filter={filter} onClearFilter={clearFilter} />
     </Screen>

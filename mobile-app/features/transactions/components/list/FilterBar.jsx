@@ -6,7 +6,6 @@ import {
   TRANSACTION_INPUT_TYPES,
   UNCATEGORIZED_ID,
 } from '@kinpurse/domain';
-import { router } from 'expo-router';
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import { memo, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -63,7 +62,7 @@ function useFilterOptions(selectedMonth) {
 }
 
 /** One chip for each route parameter in the props. Active ones come first, to stay in view. */
-export const FilterBar = memo(function FilterBar(selection) {
+export const FilterBar = memo(function FilterBar({ onChange, ...selection }) {
   const optionsByName = useFilterOptions(selection.month);
   const names = Object.keys(optionsByName);
   const activeNames = names.filter((name) => selection[name]);
@@ -71,7 +70,7 @@ export const FilterBar = memo(function FilterBar(selection) {
   const scrollRef = useRef(null);
 
   function changeSelection(name, value) {
-    router.setParams({ [name]: value });
+    onChange({ [name]: value });
     scrollRef.current?.scrollTo({ x: 0 });
   }
 

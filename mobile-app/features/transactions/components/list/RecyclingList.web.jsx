@@ -1,43 +1,42 @@
 import { useIsFocused } from '@react-navigation/native';
 import { FlashList } from '@shopify/flash-list';
-import { useImperativeHandle, useRef, useState } from 'react';
+import { Suspense, use, useLayoutEffect, useRef } from 'react';
+import { View } from 'react-native';
+
+// The phone default. The web default of 500 mounts more than two screens of rows.
+const DRAW_DISTANCE = 250;
+
+const PENDING_PROMISE = new Promise(() => {});
 
 /**
- * A FlashList that unmounts while its screen is hidden, and returns at the same row. A hidden DOM
- * node measures zero, which makes FlashList mount every item. Its `ref` has only `scrollToTop`.
+ * A FlashList that is suspended while its screen is hidden, as `freezeOnBlur` does on phones. A
+ * hidden DOM node measures zero, and a render in that state makes FlashList mount every item.
+ * Unlike unmounting, suspending keeps the rows and the scroll offset.
  */
-export function RecyclingList({ ref, ...listProps }) {
-  const isFocused = useIsFocused();
-  const listRef = useRef(null);
-  const firstVisibleIndexRef = useRef(0);
-
-  useImperativeHandle(ref, () => ({
-    scrollToTop() {
-      firstVisibleIndexRef.current = 0;
-      listRef.current?.scrollToTop();
-    },
-  }));
-
+export function RecyclingList(listProps) {
   return (
-    isFocused && (
-      <MountedList listRef={listRef} firstVisibleIndexRef={firstVisibleIndexRef} {...listProps} />
-    )
+    <Suspense>
+      <FocusedList {...listProps} />
+    </Suspense>
   );
 }
 
-function MountedList({ listRef, firstVisibleIndexRef, data, ...listProps }) {
-  const [initialIndex] = useState(() => Math.min(firstVisibleIndexRef.current, data.length - 1));
-  return (
-    <FlashList
-      ref={listRef}
-      data={data}
-      // Index 0 would scroll the list header out of view.
-      initialScrollIndex={initialIndex > 0 ? initialIndex : undefined}
-      onScroll={() => {
-        // react-native-web emits a trailing scroll event, which can follow the unmount.
-        if (listRef.current) firstVisibleIndexRef.current = listRef.current.getFirstVisibleIndex();
-      }}
-      {...listProps}
-    />
-  );
+function FocusedList(listProps) {
+  if (!useIsFocused()) use(PENDING_PROMISE);
+  return <FlashList drawDistance={DRAW_DISTANCE} CellRendererComponent={Cell} {...listProps} />;
+}
+
+/**
+ * react-native-web calls `onLayout` from a timer, possibly after the cell was recycled or removed.
+ * FlashList's stale handler then throws if its index is beyond the current `data`.
+ */
+function Cell({ index, onLayout, ...viewProps }) {
+  const onLayoutRef = useRef(null);
+  useLayoutEffect(() => {
+    onLayoutRef.current = onLayout;
+    return () => {
+      onLayoutRef.current = null;
+    };
+  }, [onLayout]);
+  return <View onLayout={(event) => onLayoutRef.current?.(event)} {...viewProps} />;
 }
