@@ -36,3 +36,18 @@ export function listSendableEntries(entries) {
     return isSendable;
   });
 }
+
+export function hasSharedRecord(writes, otherWrites) {
+  const keys = new Set(writes.map(getRecordKey));
+  return otherWrites.some((write) => keys.has(getRecordKey(write)));
+}
+
+/** Combines two unsent batches. A record that the first creates and the second deletes is left out. */
+export function mergeWrites(earlierWrites, laterWrites) {
+  const writesByKey = new Map(earlierWrites.map((write) => [getRecordKey(write), write]));
+  for (const write of laterWrites) {
+    const { base } = writesByKey.get(getRecordKey(write)) ?? write;
+    writesByKey.set(getRecordKey(write), { ...write, base });
+  }
+  return [...writesByKey.values()].filter(({ base, data }) => base || !data.deleted);
+}

@@ -23,12 +23,14 @@ function throwAppError(cause) {
 }
 
 /** Initializes Firebase. Import this module with `import()`, so a warm start does not wait for it. */
-export async function createFirebaseClient({ options, functionsRegion, onInitialize }) {
+export async function createFirebaseClient({ options, functionsRegion, loadConfigurator }) {
+  // Auth starts its first request as soon as this task ends, so it must be configured before that.
+  const configureInstances = await loadConfigurator?.();
   const app = initializeApp(options);
   const auth = initializeAuth(app, { persistence: getAuthPersistence() });
   const { firestore, firestoreLite } = initializeFirestores(app);
   const functions = getFunctions(app, functionsRegion);
-  await onInitialize?.({ auth, firestore, firestoreLite, functions });
+  configureInstances?.({ auth, firestore, firestoreLite, functions });
 
   return {
     remote: createRemoteStore({ firestore, firestoreLite }),

@@ -41,6 +41,7 @@ async function loadPage(replica, filter, limit) {
 export function useTransactions(filter = {}, { limit: pageSize, keepPreviousData = false } = {}) {
   const filterKey = JSON.stringify(filter);
   const [extension, setExtension] = useState(null);
+  const [previous, setPrevious] = useState(null);
   const limit = extension?.filterKey === filterKey ? extension.limit : pageSize;
 
   const { data, error, retry } = useQuery(['transactions', filter, limit], {
@@ -52,10 +53,9 @@ export function useTransactions(filter = {}, { limit: pageSize, keepPreviousData
       ...listFilterCollections(filter).map((name) => state.collections[name]),
     ],
     load: (replica) => loadPage(replica, localizeFilter(filter), limit),
-    reconcile: reuseRows,
+    reconcile: (lastPage, nextPage) => reuseRows(lastPage ?? previous?.data, nextPage),
   });
 
-  const [previous, setPrevious] = useState(null);
   if (data && data !== previous?.data) setPrevious({ filterKey, data });
   const usesPreviousData = !error && (keepPreviousData || previous?.filterKey === filterKey);
   const page = data ?? (usesPreviousData && pageSize ? previous?.data : undefined);

@@ -3,6 +3,7 @@ import { useCallback, useState } from 'react';
 import { getLocale } from '../../i18n';
 import { createId } from '../createId';
 import { loadFirebaseClient } from './sessionLifecycle';
+import { getSession } from './sessionState';
 import { runtimeStore } from './stores';
 import { getToday } from './time';
 
@@ -18,6 +19,7 @@ export async function callOperation(operation, input = {}, options = {}) {
     idempotencyKey = createId(),
     timeoutMs = DEFAULT_TIMEOUT_MS,
   } = options;
+  const { userId } = getSession();
   const client = await loadFirebaseClient();
   // The SDK would send an undefined property as null.
   const jsonInput = JSON.parse(JSON.stringify(input));
@@ -26,7 +28,9 @@ export async function callOperation(operation, input = {}, options = {}) {
     { operation, input: jsonInput, idempotencyKey, today: getToday(), locale: getLocale() },
     { timeoutMs },
   );
-  if (documents.length > 0) await runtimeStore.getState().engine?.applyReply(documents);
+  if (documents.length > 0 && userId === getSession().userId) {
+    await runtimeStore.getState().engine?.applyReply(documents);
+  }
   return result;
 }
 

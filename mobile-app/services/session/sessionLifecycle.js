@@ -16,13 +16,16 @@ import { getReplica, replicaStore, runtimeStore } from './stores';
 
 let firebaseSettings = null;
 let firebaseClientPromise = null;
+let firstResultsPromise = null;
 let connectivity = null;
 let replicaFile = null;
 let unsubscribeFromAuth = null;
 
 const reportDamage = () => runtimeStore.setState({ storageFault: 'damaged' });
 
-export function loadFirebaseClient() {
+/** On a warm start this waits for the first screen's data, which Firebase would delay. */
+export async function loadFirebaseClient() {
+  await firstResultsPromise;
   firebaseClientPromise ??= import('../firebase/createFirebaseClient').then(
     ({ createFirebaseClient }) => createFirebaseClient(firebaseSettings),
     (cause) => {
@@ -89,7 +92,7 @@ async function openSession() {
     onBlocked: () => runtimeStore.setState({ storageFault: 'otherTab' }),
   });
   runtimeStore.setState({ replica: await replicaFile.open(), storageFault: null });
-  if (getSession().status === 'ready') await waitForFirstResults();
+  if (getSession().status === 'ready') firstResultsPromise = waitForFirstResults();
   connectFirebase().catch(reportOffline);
 }
 
@@ -100,7 +103,7 @@ export function reconnect() {
   else if (replica) connectFirebase().catch(reportOffline);
 }
 
-/** Opens the replica, and loads Firebase once the first screen has its data. Call it once. */
+/** Opens the replica, then connects to Firebase. Call it once. */
 export function startSession(services) {
   firebaseSettings = services.firebase;
   replicaFile = createReplicaFile({

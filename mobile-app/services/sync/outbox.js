@@ -2,6 +2,8 @@ import {
   canReadAccount,
   getNextUpdatedAt,
   getRecordKey,
+  hasSharedRecord,
+  mergeWrites,
   overridesLocalVersion,
 } from '@kinpurse/domain';
 
@@ -94,13 +96,21 @@ export async function acknowledgeEntry(draft, entry) {
   );
 }
 
-/** Marks `entry` as failed, or drops it if later pending entries rewrite all of its records. */
+/**
+ * Marks `entry` as failed. If a later entry builds on it, the two become one batch instead: sent
+ * alone, an edit of a row whose move was denied would store that row twice.
+ */
 export async function failEntry(draft, entry, failureReason) {
-  await draft.putEntry({ ...entry, failureReason });
-  const pendingWrites = indexPendingWrites(draft.state);
-  if (entry.writes.every((write) => pendingWrites.has(getRecordKey(write)))) {
-    await draft.deleteEntry(entry.id);
-  }
+  const laterEntry = selectPendingEntries(draft.state).find(
+    ({ id, writes }) => id !== entry.id && hasSharedRecord(writes, entry.writes),
+  );
+  if (!laterEntry) return draft.putEntry({ ...entry, failureReason });
+
+  await draft.deleteEntry(entry.id);
+  const writes = mergeWrites(entry.writes, laterEntry.writes);
+  return writes.length > 0
+    ? draft.putEntry({ ...laterEntry, writes })
+    : draft.deleteEntry(laterEntry.id);
 }
 
 /**

@@ -127,7 +127,7 @@ test('an edit of a deleted row fails visibly and blocks no other record', async 
   expect(await phone.listRows()).toMatchObject([{ note: 'unrelated', isPending: false }]);
 });
 
-test('two offline moves of one row do not duplicate it', async () => {
+test('two offline moves of one row do not duplicate it, even if a copy is then edited', async () => {
   const savings = await scenario.addAccount(owner);
   const { tablet, row } = await shareRow();
   tablet.network.setConnected(false);
@@ -139,6 +139,7 @@ test('two offline moves of one row do not duplicate it', async () => {
     { ...row, deleted: true },
     { ...row, id: 'second', accountId: savings.id },
   ]);
+  await tablet.commit([{ ...row, id: 'second', accountId: savings.id, note: 'edited' }]);
   await phone.waitUntilSynced();
 
   await reconnect(tablet);

@@ -22,7 +22,7 @@ import { createNodeConnection } from './nodeSqlite';
 import { waitUntil } from './waitUntil';
 
 /** Runs the real replica and sync engine for `userId` against the Firestore emulator. */
-export async function createTestDevice({ projectId, userId, configureNetwork }) {
+export async function createTestDevice({ projectId, userId, configureNetwork, databaseDump }) {
   const nodeDatabase = new Database();
   const network = createTestNetwork({ projectId, userId });
   const clock = { ...systemClock, getTime: () => Date.now() + device.clockErrorMs };
@@ -95,6 +95,9 @@ export async function createTestDevice({ projectId, userId, configureNetwork }) 
   };
 
   configureNetwork?.(network);
-  await start((draft) => switchUser(draft, { userId, deviceId: randomUUID() }));
+  if (databaseDump) nodeDatabase.exec(databaseDump);
+  await start(
+    databaseDump ? null : (draft) => switchUser(draft, { userId, deviceId: randomUUID() }),
+  );
   return device;
 }

@@ -26,6 +26,8 @@ export function createTestNetwork({ projectId, userId }) {
     readCount: 0,
     /** While true, the connection drops after an entry commits and before its acknowledgement. */
     losesAcknowledgement: false,
+    /** The paths of the tombstones that the server has committed. */
+    deletedPaths: new Set(),
     /** Awaited before each page of a first download is delivered. */
     onDownloadPage: null,
     connectivity: {
@@ -60,6 +62,8 @@ export function createTestNetwork({ projectId, userId }) {
     },
     async commitBatch(batch) {
       await remote.commitBatch(batch);
+      for (const { path, data } of batch.documents)
+        if (data.deleted) network.deletedPaths.add(path);
       if (!network.losesAcknowledgement || batch.documents[0].path.includes('/clockSyncs/')) return;
       network.losesAcknowledgement = false;
       network.setConnected(false);
