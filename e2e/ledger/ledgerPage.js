@@ -15,7 +15,6 @@ export function createLedgerPage(device) {
     pressButton,
     rows: page.getByTestId('transaction-list').getByTestId('transaction-row'),
     pressRadio: (name) => getByRole('radio', name).click(),
-    openTab: (name) => getByRole('tab', name).click(),
     fillField: (name, text) => getByRole('textbox', name).fill(text),
 
     async selectOption(fieldLabel, optionName) {

@@ -124,4 +124,9 @@ test('older pages load on scrolling, and the position survives opening a row', a
   await lastRow.click();
   await app.pressButton('Close');
   await expect(lastRow).toBeInViewport();
+
+  await app.navigate('/accounts/checking');
+  await app.pressButton('See all');
+  await expect(app.getVisible('filter-totals')).toBeInViewport();
+  await expect(app.rows.filter({ hasText: 'Lidl' })).toBeInViewport();
 });

@@ -1,7 +1,7 @@
 import { useIsFocused } from '@react-navigation/native';
 import { FlashList } from '@shopify/flash-list';
 import { Suspense, use, useLayoutEffect, useRef } from 'react';
-import { View } from 'react-native';
+import { ScrollView, View } from 'react-native';
 
 // The phone default. The web default of 500 mounts more than two screens of rows.
 const DRAW_DISTANCE = 250;
@@ -23,20 +23,42 @@ export function RecyclingList(listProps) {
 
 function FocusedList(listProps) {
   if (!useIsFocused()) use(PENDING_PROMISE);
-  return <FlashList drawDistance={DRAW_DISTANCE} CellRendererComponent={Cell} {...listProps} />;
+  return (
+    <FlashList
+      drawDistance={DRAW_DISTANCE}
+      CellRendererComponent={Cell}
+      renderScrollComponent={Scroller}
+      {...listProps}
+    />
+  );
+}
+
+function Cell({ index, onLayout, ...viewProps }) {
+  return <View onLayout={useMountedHandler(onLayout)} {...viewProps} />;
+}
+
+function Scroller({ onScroll, ...scrollViewProps }) {
+  return (
+    <ScrollView
+      scrollEventThrottle={1}
+      onScroll={useMountedHandler(onScroll)}
+      {...scrollViewProps}
+    />
+  );
 }
 
 /**
- * react-native-web calls `onLayout` from a timer, possibly after the cell was recycled or removed.
- * FlashList's stale handler then throws if its index is beyond the current `data`.
+ * Calls the latest `handler`, and none while suspended or after unmounting. react-native-web emits
+ * layout and trailing scroll events from timers. A late layout event makes FlashList throw for an
+ * index beyond `data`, and a late scroll event reports offset 0, which leaves the list blank.
  */
-function Cell({ index, onLayout, ...viewProps }) {
-  const onLayoutRef = useRef(null);
+function useMountedHandler(handler) {
+  const handlerRef = useRef(null);
   useLayoutEffect(() => {
-    onLayoutRef.current = onLayout;
+    handlerRef.current = handler;
     return () => {
-      onLayoutRef.current = null;
+      handlerRef.current = null;
     };
-  }, [onLayout]);
-  return <View onLayout={(event) => onLayoutRef.current?.(event)} {...viewProps} />;
+  }, [handler]);
+  return (event) => handlerRef.current?.(event);
 }

@@ -28,7 +28,7 @@ export const TransactionList = memo(function TransactionList({ filter, onClearFi
   const isAccountView = Boolean(filter.accountIds);
 
   useEffect(() => {
-    listRef.current?.scrollToTop();
+    listRef.current?.scrollToOffset({ offset: 0, animated: false });
   }, [filter]);
 
   const renderItem = useCallback(
