@@ -31,9 +31,9 @@ export function selectOverlappingSummaries(
   return accountSummaries.filter((summary) => {
     if (summary.kind !== 'month' || accountId) return false;
     const range = getMonthRange(summary.month);
-    const isMembers =
+    const matchesMember =
       !memberId || findAccount(accounts, summary.accountId).ownerUserId === memberId;
-    return isMembers && range.fromDate <= toDate && range.toDate >= fromDate;
+    return matchesMember && range.fromDate <= toDate && range.toDate >= fromDate;
   });
 }
 

@@ -35,7 +35,10 @@ async function interpretRequest(context, household, { text, defaultAccountId, re
   const accounts = household.usableAccounts;
   const options = {
     ...household,
-    ...{ accounts, locale, userId, recentRequests },
+    accounts,
+    locale,
+    userId,
+    recentRequests,
     defaultAccountId: (accounts.find(({ id }) => id === defaultAccountId) ?? accounts[0])?.id,
     categorizedTransactions: await listRecentTransactions(context, accounts),
   };

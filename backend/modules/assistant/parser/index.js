@@ -9,21 +9,24 @@ import { readTerms } from './terms/readTerms.js';
 import { hasTag } from './terms/termList.js';
 import { tokenize } from './terms/tokenize.js';
 
-function createContext(text, tokens, options) {
-  const {
-    locale = 'en',
-    accounts = [],
-    categories = [],
-    categorizedTransactions = [],
-    members = [],
-    goals = [],
-    shoppingLists = [],
-  } = options;
+const DEFAULT_OPTIONS = {
+  locale: 'en',
+  accounts: [],
+  categories: [],
+  categorizedTransactions: [],
+  members: [],
+  goals: [],
+  shoppingLists: [],
+};
+
+function createContext(text, tokens, givenOptions) {
+  const definedEntries = Object.entries(givenOptions).filter(([, value]) => value != null);
+  const options = { ...DEFAULT_OPTIONS, ...Object.fromEntries(definedEntries) };
   const context = {
     ...options,
-    ...{ text, locale, categories, categorizedTransactions, members, goals, shoppingLists },
-    accounts: accounts.filter((account) => !account.archived),
-    language: detectLanguage(tokens, locale),
+    text,
+    accounts: options.accounts.filter((account) => !account.archived),
+    language: detectLanguage(tokens, options.locale),
   };
   return { ...context, categoryMatcher: createCategoryMatcher(context) };
 }

@@ -37,10 +37,12 @@ export function AssistantScreen() {
   });
 
   // Other layout changes, such as confirming an earlier draft, must not move the scroll position.
-  function revealLatestTurn({ nativeEvent }) {
-    if (revealedTurnRef.current === turns.at(-1)) return;
-    revealedTurnRef.current = turns.at(-1);
-    scrollRef.current?.scrollTo({ y: nativeEvent.layout.y });
+  function revealLatestTurn({ nativeEvent: { layout } }) {
+    const turn = turns.at(-1);
+    const previous = revealedTurnRef.current;
+    revealedTurnRef.current = { turn, height: layout.height };
+    if (previous?.turn !== turn || layout.height > previous.height)
+      scrollRef.current?.scrollTo({ y: layout.y });
   }
 
   return (

@@ -8,7 +8,7 @@ import { useTranslation } from 'react-i18next';
 import { IconButton, TextField } from '../../../../components';
 import { createThemedStyles, useTheme } from '../../../../hooks';
 import { useAvailability } from '../../hooks/useAvailability';
-import { sendText } from '../../services/conversationStore';
+import { sendText, useTurns } from '../../services/conversationStore';
 
 /** The input that sends a request. Its button opens Voice while it is empty. */
 export function RequestField({ value, onChange, onSent, ...textFieldProps }) {
@@ -16,6 +16,8 @@ export function RequestField({ value, onChange, onSent, ...textFieldProps }) {
   const styles = useStyles();
   const { colors } = useTheme();
   const { isAvailable } = useAvailability();
+  // Voice takes the position of Send, and must ignore the second tap of a double tap.
+  const isSending = useTurns().at(-1)?.status === 'pending';
   const text = value.trim();
 
   function submitRequest() {
@@ -39,7 +41,7 @@ export function RequestField({ value, onChange, onSent, ...textFieldProps }) {
       variant="tinted"
       tone="primary"
       label={t('voice.title')}
-      disabled={!isAvailable}
+      disabled={!isAvailable || isSending}
       onPress={() => router.navigate('/voice')}
     />
   );
