@@ -49,7 +49,9 @@ test('an owner exports and deletes the household, and can then delete their user
   await clickButton(page, 'Delete household');
   await confirmDialog(page, 'Delete for good');
 
-  await expect(page.getByRole('button', { name: /Delete (my )?account/ })).toBeVisible();
+  await expect(page.getByRole('button', { name: 'Delete account' })).toBeVisible();
+  await clickButton(page, 'Back');
+  await expect(page).toHaveURL('/onboarding');
   await expect.poll(household.getWorkspace).toBeNull();
   await expectStoredTexts(device, ['Joint savings'], []);
 });

@@ -38,6 +38,7 @@ test('two people share a household until one is removed', async ({
   await owner.navigate('/members');
   await clickButton(owner.page, 'Remove Ben');
   await confirmDialog(owner.page, 'Remove');
+  await expect(member.page.getByTestId('toast')).toContainText('no longer in “Maple Street”');
   await expect(member.page).toHaveURL('/onboarding');
   await expectStoredTexts(member, householdTexts, []);
   await owner.restart();

@@ -1,5 +1,5 @@
 import { getAccountPath, isPrivateAccount } from '@kinpurse/domain';
-import { createOperationError, listAccounts } from '../../shared/index.js';
+import { createOperationError, listAccounts, requestSummary } from '../../shared/index.js';
 import { enqueueCleanupJob } from './cleanup/cleanupJobs.js';
 import { endMembership } from './memberships.js';
 
@@ -17,6 +17,8 @@ export async function startDeparture(context, userId) {
       getAccountPath(workspaceId, account.id),
       isPrivateAccount(account) ? { archived: true } : { ownerUserId: workspace.ownerId },
     );
+    // Archiving takes the account's schedules out of the forecast.
+    requestSummary(context, account);
   }
   endMembership(context, userId, accounts);
   enqueueCleanupJob(store, { kind: 'departure', workspaceId, userId });

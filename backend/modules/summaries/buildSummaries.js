@@ -14,8 +14,8 @@ export const getSummaryId = (accountId, suffix) => `${accountId}_${suffix}`;
 function buildMonthSummaries(rows, { fromDate, toDate }, { account, baseCurrency, rates }) {
   const rowsByMonth = {};
   for (const row of rows.filter(isIncomeOrExpense)) {
-    if (row.date >= fromDate && row.date <= toDate)
-      (rowsByMonth[getMonth(row.date)] ??= []).push(row);
+    if (row.date < fromDate || row.date > toDate) continue;
+    (rowsByMonth[getMonth(row.date)] ??= []).push(row);
   }
   return Object.entries(rowsByMonth).map(([month, monthRows]) => ({
     id: getSummaryId(account.id, month),

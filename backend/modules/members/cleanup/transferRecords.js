@@ -6,7 +6,7 @@ import {
   getWorkspacePath,
   isPrivateAccount,
 } from '@kinpurse/domain';
-import { listAccounts, requestSummary, runStoreTransaction } from '../../../shared/index.js';
+import { listAccounts, runStoreTransaction } from '../../../shared/index.js';
 
 const PAGE_SIZE = 500;
 const PER_USER_COLLECTIONS = ['aiDrafts', 'aiInsights', 'importJobs'];
@@ -30,17 +30,6 @@ async function transferCollection({ firestore, store, workspaceId, userId }, col
   }
 }
 
-/** Stops the schedules of a private account, which nobody could skip or edit any more. */
-function finishSchedules({ firestore, workspaceId }, account) {
-  return runStoreTransaction(firestore, async (store) => {
-    const schedulesPath = getSchedulesPath(workspaceId, account.id);
-    const schedules = await store.listDocuments(schedulesPath);
-    for (const { id } of schedules)
-      store.updateDocument(`${schedulesPath}/${id}`, { nextDate: null });
-    if (schedules.length > 0) requestSummary({ store, workspaceId }, account);
-  });
-}
-
 async function erasePerUserDocuments({ firestore, workspaceId, userId }) {
   for (const collectionName of PER_USER_COLLECTIONS) {
     const collection = firestore.collection(
@@ -57,14 +46,11 @@ async function erasePerUserDocuments({ firestore, workspaceId, userId }) {
  * owner, because members edit an item through documents of their own.
  */
 export async function transferRecords(context) {
-  const { workspaceId, userId } = context;
-  const accounts = await listAccounts(context);
-  for (const account of accounts.filter(isPrivateAccount)) {
-    if (account.ownerUserId === userId) await finishSchedules(context, account);
-  }
-
+  const { workspaceId } = context;
+  const householdAccounts = (await listAccounts(context)).filter(
+    (account) => !isPrivateAccount(account),
+  );
   // Schedules go first: until then, posting one creates rows that the departed member owns.
-  const householdAccounts = accounts.filter((account) => !isPrivateAccount(account));
   for (const getCollectionPath of [getSchedulesPath, getTransactionsPath]) {
     await Promise.all(
       householdAccounts.map(({ id }) =>

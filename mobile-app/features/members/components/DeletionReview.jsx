@@ -7,12 +7,12 @@ import { ExportButton } from './ExportButton';
  * A screen that lists what a deletion does, and offers an export before it.
  * @param {{ icon, tone?: string, textKey: string }[]} props.effects
  */
-export function DeletionReview({ title, subtitle, effects, isPending, onDelete, children }) {
+export function DeletionReview({ title, effects, isPending, onDelete, children, ...screenProps }) {
   const { t } = useTranslation('members');
   return (
     <Screen
       title={title}
-      subtitle={subtitle}
+      {...screenProps}
       footer={<Button variant="danger" label={title} isLoading={isPending} onPress={onDelete} />}
     >
       {children}

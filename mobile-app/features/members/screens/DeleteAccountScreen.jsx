@@ -10,6 +10,7 @@ import { DeletionReview } from '../components/DeletionReview';
 import { OwnerActions } from '../components/OwnerActions';
 import { useConfirmedOperation } from '../hooks/useConfirmedOperation';
 import { useHousehold } from '../hooks/useHousehold';
+import { navigateBackInSession } from '../services/navigateBackInSession';
 
 const EFFECTS = [
   { icon: UserX, tone: 'expense', textKey: 'deleteAccount.profile' },
@@ -22,7 +23,11 @@ export function DeleteAccountScreen() {
   const { email } = useSession();
   const { workspace, otherMembers, isOwner } = useHousehold();
   const { run, isPending } = useConfirmedOperation('deleteUser');
-  const headerProps = { title: t('deleteAccount.title'), subtitle: email };
+  const headerProps = {
+    title: t('deleteAccount.title'),
+    subtitle: email,
+    onBack: navigateBackInSession,
+  };
 
   async function deleteAccount() {
     if (await run()) await signOut().catch(showErrorToast);

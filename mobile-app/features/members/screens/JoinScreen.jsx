@@ -7,6 +7,7 @@ import { StyleSheet } from 'react-native';
 import { EmptyState, Notice, Screen } from '../../../components';
 import { useSession, useWorkspace } from '../../../services';
 import { JoinHouseholdForm } from '../components/JoinHouseholdForm';
+import { navigateBackInSession } from '../services/navigateBackInSession';
 import { setPendingInviteCode } from '../services/pendingInvite';
 
 export function JoinScreen() {
@@ -21,7 +22,7 @@ export function JoinScreen() {
 
   if (isSignedOut) return <Redirect href="/sign-in" />;
   return (
-    <Screen title={t('join.title')}>
+    <Screen title={t('join.title')} onBack={navigateBackInSession}>
       <EmptyState
         icon={HeartHandshake}
         title={t('join.heading')}
