@@ -11,7 +11,7 @@ import { startSession } from './services';
 
 /**
  * Starts the app.
- * @param services.firebase `{ options, functionsRegion, onInitialize? }`
+ * @param services.firebase `{ options, functionsRegion, loadConfigurator? }`
  * @param services.socialProviders `{ id, signIn(auth) }` for each configured provider.
  * @param services.billing The implementation of the billing interface.
  * @param [services.SignInFooter] A component drawn below the sign-in form.

@@ -12,6 +12,7 @@ const DEFAULT_SETTINGS = {
   /** Days between a bill's reminder and its due date, or null for no reminders. */
   reminderLeadDays: null,
   lastAccountId: null,
+  lastShoppingListId: null,
 };
 
 /** This device's persisted preferences. Call it with a selector. */

@@ -5,8 +5,6 @@ const DATE_STYLES = {
   full: { weekday: 'long', day: 'numeric', month: 'long', year: 'numeric' },
   weekdayDate: { weekday: 'short', day: 'numeric', month: 'short' },
   weekday: { weekday: 'short' },
-  weekdayNarrow: { weekday: 'narrow' },
-  month: { month: 'long' },
   monthShort: { month: 'short' },
   monthYear: { month: 'long', year: 'numeric' },
   dateTime: { day: 'numeric', month: 'short', hour: 'numeric', minute: '2-digit' },

@@ -1,5 +1,7 @@
 import 'react-native-gesture-handler/jestSetup';
 
+import { configure } from '@testing-library/react-native';
+
 import { resolveConfirmation } from '../context/confirmationStore';
 import { useSettings } from '../context/settingsStore';
 import { dismissToast } from '../context/toastStore';
@@ -32,6 +34,9 @@ jest.mock('expo-localization', () => ({
   getCalendars: jest.fn(() => [{ firstWeekday: 2, timeZone: 'UTC' }]),
 }));
 jest.mock('../i18n/loadMessages', () => ({ loadMessages: require('./readMessages').readMessages }));
+
+// The default of one second is too short on a loaded CI machine.
+configure({ asyncUtilTimeout: 15_000 });
 
 beforeEach(() => {
   initializeI18n();

@@ -7,7 +7,7 @@ import { OverlayHost } from '../../../components';
 import { useServices } from '../../../hooks';
 import { useSession } from '../../../services';
 import { AppLockGate } from '../../appLock';
-import { PendingInviteRedirect } from '../../members';
+import { MembershipEndToast, PendingInviteRedirect } from '../../members';
 import { RecoveryScreen } from '../../sync';
 import { AppFrame } from '../components/AppFrame';
 import { renderScreenLayout } from '../components/renderScreenLayout';
@@ -69,6 +69,7 @@ function SessionStack({ status }) {
         </Stack.Protected>
       </Stack>
       <PendingInviteRedirect />
+      <MembershipEndToast />
     </>
   );
 }
