@@ -18,7 +18,9 @@ export const test = baseTest.extend({
 
   /** The owner's device, on Home, with the household downloaded. */
   app: async ({ household, openDevice }, use) => {
-    const app = createLedgerPage(await openDevice({ user: household.owner }));
+    // A page that loads offline has no loopback address, so it needs this to reach the emulators.
+    const permissions = ['local-network-access'];
+    const app = createLedgerPage(await openDevice({ user: household.owner, permissions }));
     await expect(app.getByRole('button', /^Checking/)).toContainText('€40.00');
     await use({
       ...app,

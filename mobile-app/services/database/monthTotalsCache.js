@@ -15,6 +15,8 @@ const SUMMARY_FIELDS = [
   'amountMinor',
 ];
 
+const computedMonthsByChange = new WeakMap();
+
 export const selectConversionOptions = (state) => ({
   baseCurrency: selectWorkspace(state)?.baseCurrency ?? null,
   rates: selectDocuments(state, 'exchangeRates'),
@@ -56,31 +58,44 @@ function createRatesKeyGetter(state) {
   };
 }
 
-function computeMonth(replica, month) {
-  return replica.read(async (database, state) => {
-    const rows = await selectSummableRows(database, state, getMonthRange(month));
-    const memberTotals = [...new Set(rows.map(({ createdBy }) => createdBy))].map((memberId) => ({
-      memberId,
-      ...summarizeTransactions(
-        rows.filter(({ createdBy }) => createdBy === memberId),
-        selectConversionOptions(state),
-      ),
-    }));
-    const ratesKey = createRatesKeyGetter(state)(month);
-    return { month, ratesKey, memberTotals, transactionChange: state.transactionChange };
-  });
+async function computeMemberTotals(database, state, month) {
+  const rows = await selectSummableRows(database, state, getMonthRange(month));
+  return [...new Set(rows.map(({ createdBy }) => createdBy))].map((memberId) => ({
+    memberId,
+    ...summarizeTransactions(
+      rows.filter(({ createdBy }) => createdBy === memberId),
+      selectConversionOptions(state),
+    ),
+  }));
 }
 
-function storeMonths(replica, computedMonths) {
-  return replica.read((database, state) => {
-    const values = computedMonths
-      .filter(({ transactionChange }) => transactionChange === state.transactionChange)
-      .map(({ month, ratesKey, memberTotals }) => [month, ratesKey, memberTotals]);
-    return database.run(
-      'REPLACE INTO monthTotals SELECT value ->> 0, value ->> 1, value -> 2 FROM json_each(?)',
-      [JSON.stringify(values)],
-    );
-  });
+/** Returns the months computed since the transactions last changed, which queries share. */
+function getComputedMonths({ transactionChange }) {
+  if (!computedMonthsByChange.has(transactionChange)) {
+    computedMonthsByChange.set(transactionChange, new Map());
+  }
+  return computedMonthsByChange.get(transactionChange);
+}
+
+async function computeMonth(database, state, month) {
+  const computedMonths = getComputedMonths(state);
+  const ratesKey = createRatesKeyGetter(state)(month);
+  if (computedMonths.get(month)?.ratesKey !== ratesKey) {
+    const memberTotals = await computeMemberTotals(database, state, month);
+    computedMonths.set(month, { month, ratesKey, memberTotals, isStored: false });
+  }
+  return computedMonths.get(month);
+}
+
+async function storeComputedMonths(database, state) {
+  const newMonths = [...getComputedMonths(state).values()].filter(({ isStored }) => !isStored);
+  if (newMonths.length === 0) return;
+  await database.run(
+    `REPLACE INTO monthTotals
+     SELECT value ->> 'month', value ->> 'ratesKey', value -> 'memberTotals' FROM json_each(?)`,
+    [JSON.stringify(newMonths)],
+  );
+  for (const computedMonth of newMonths) computedMonth.isStored = true;
 }
 
 /**
@@ -101,13 +116,12 @@ export async function readMemberTotalsByMonth(replica, { fromMonth, toMonth }) {
     (month) => cachedMonths[month]?.ratesKey !== getRatesKey(month),
   );
   // One month a task, so that input and other queries run in between.
-  for (const month of staleMonths) cachedMonths[month] = await computeMonth(replica, month);
-  if (staleMonths.length > 0) {
-    // The result does not wait for the cache, and a failed write only costs a recomputation.
-    storeMonths(
-      replica,
-      staleMonths.map((month) => cachedMonths[month]),
-    ).catch(() => {});
+  for (const month of staleMonths) {
+    cachedMonths[month] = await replica.read((database, state) =>
+      computeMonth(database, state, month),
+    );
   }
+  // The result does not wait for the cache, and a failed write only costs a recomputation.
+  replica.read(storeComputedMonths).catch(() => {});
   return months.map((month) => ({ month, memberTotals: cachedMonths[month].memberTotals }));
 }

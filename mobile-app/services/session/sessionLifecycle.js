@@ -1,11 +1,14 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { deleteDatabaseAsync, openDatabaseAsync } from 'expo-sqlite';
+import pLimit from 'p-limit';
 import { AppState } from 'react-native';
 
 import { createAppError } from '../appError';
 import { createId } from '../createId';
 import { acquireDatabaseLock } from '../database/databaseLock';
 import { createReplicaFile } from '../database/replicaFile';
+import { selectIsRangeLoaded } from '../database/selectors';
+import { readAllTimeTotals } from '../database/totalsQueries';
 import { waitForFirstResults } from '../queries/queryCache';
 import { startSyncEngine } from '../sync/startSyncEngine';
 import { systemClock } from '../sync/systemClock';
@@ -13,6 +16,9 @@ import { eraseUser, expireSignIn, switchUser } from '../sync/userChanges';
 import { createConnectivity } from './connectivity';
 import { getSession } from './sessionState';
 import { getReplica, replicaStore, runtimeStore } from './stores';
+
+// Returning from a provider's sign-in page reconnects and changes the user at the same moment.
+const runExclusively = pLimit(1);
 
 let firebaseSettings = null;
 let firebaseClientPromise = null;
@@ -77,14 +83,23 @@ function disconnectFirebase() {
   stopEngine();
 }
 
-async function connectFirebase() {
-  const client = await loadFirebaseClient();
-  disconnectFirebase();
-  // Auth takes 30 s or more to give up on a dead connection, and the engine notices it sooner.
-  if (getSession().userId) startEngine(client);
-  unsubscribeFromAuth = client.subscribeToAuthUser((authUser) =>
-    handleAuthUser(client, authUser).catch(reportOffline),
-  );
+function connectFirebase() {
+  return runExclusively(async () => {
+    const client = await loadFirebaseClient();
+    disconnectFirebase();
+    // Auth takes 30 s or more to give up on a dead connection, and the engine notices it sooner.
+    if (getSession().userId) startEngine(client);
+    unsubscribeFromAuth = client.subscribeToAuthUser((authUser) =>
+      runExclusively(() => handleAuthUser(client, authUser)).catch(reportOffline),
+    );
+  }).catch(reportOffline);
+}
+
+/** Fills the month cache when a download ends, so that no screen has to. */
+function precomputeTotals(state, previousState) {
+  if (selectIsRangeLoaded(state) && !selectIsRangeLoaded(previousState) && getReplica()) {
+    readAllTimeTotals(getReplica()).catch(() => {});
+  }
 }
 
 async function openSession() {
@@ -93,14 +108,14 @@ async function openSession() {
   });
   runtimeStore.setState({ replica: await replicaFile.open(), storageFault: null });
   if (getSession().status === 'ready') firstResultsPromise = waitForFirstResults();
-  connectFirebase().catch(reportOffline);
+  connectFirebase();
 }
 
 /** Connects again at once, without waiting for the backoff. */
 export function reconnect() {
   const { replica, engine } = runtimeStore.getState();
   if (engine) engine.reconnect();
-  else if (replica) connectFirebase().catch(reportOffline);
+  else if (replica) connectFirebase();
 }
 
 /** Opens the replica, then connects to Firebase. Call it once. */
@@ -112,6 +127,7 @@ export function startSession(services) {
     store: replicaStore,
     onCorruption: reportDamage,
   });
+  replicaStore.subscribe(precomputeTotals);
   connectivity = createConnectivity();
   connectivity.subscribe(() => {
     if (runtimeStore.getState().engine) return;

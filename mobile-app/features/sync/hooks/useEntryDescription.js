@@ -1,6 +1,6 @@
 import { getSignedAmountMinor, isTransactionRecord, mergeShoppingItem } from '@kinpurse/domain';
 import ArrowLeftRight from 'lucide-react-native/icons/arrow-left-right';
-import Receipt from 'lucide-react-native/icons/receipt';
+import ReceiptText from 'lucide-react-native/icons/receipt-text';
 import ShoppingCart from 'lucide-react-native/icons/shopping-cart';
 import Target from 'lucide-react-native/icons/target';
 import { useTranslation } from 'react-i18next';
@@ -26,7 +26,7 @@ export function useEntryDescription({ writes }) {
     const row = (transactionWrites.find(({ data }) => !data.deleted) ?? transactionWrites[0]).data;
     const isTransfer = row.type === 'transfer';
     return {
-      icon: isTransfer ? ArrowLeftRight : Receipt,
+      icon: isTransfer ? ArrowLeftRight : ReceiptText,
       title: row.note || categories.get(row.categoryId)?.name || t(`entry.types.${row.type}`),
       changeKind: getChangeKind(transactionWrites),
       context: accounts.get(row.accountId)?.name,

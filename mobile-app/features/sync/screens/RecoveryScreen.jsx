@@ -31,7 +31,7 @@ export function RecoveryScreen() {
   }));
 
   return (
-    <Screen>
+    <Screen title={t('common:appName')} leading="none">
       <EmptyState
         role="alert"
         icon={icon}
