@@ -61,5 +61,6 @@ test('an offline contribution syncs, and only its owner can remove it', async ({
   await expect(ben.page.getByRole('button', { name: /^Remove the contribution/ })).toHaveCount(0);
 
   await ana.page.getByRole('button', { name: /^Remove the contribution/ }).click();
+  await ana.page.getByRole('button', { name: 'Remove', exact: true }).click();
   await expect(partnerOverview).toContainText(/^0%/);
 });

@@ -139,3 +139,25 @@ test('two members who check out the same items are both told', async ({
   await expect(getConflict(ana)).toBeHidden();
   await expect.poll(listExpenses).toMatchObject([{ createdBy: household.owner.userId }]);
 });
+
+test('an item that is added again during a check-out stays on both lists', async ({
+  createHousehold,
+  openDevice,
+}) => {
+  const { devices } = await openSharedList({ createHousehold, openDevice }, [
+    ['rice', 1, 250, true],
+    ['soap', 1, 100, true],
+  ]);
+  const [ana, ben] = devices;
+  await getButton(ana, 'Check out 2 items').click();
+  await expect(ana.page.getByRole('textbox', { name: 'Amount' })).toHaveValue('3.50');
+  await ben.page.getByLabel('New item').fill('rice');
+  await getButton(ben, 'Add to list').click();
+  await getButton(ben, 'Raise to 2').click();
+  await getButton(ana, 'Save').click();
+
+  for (const device of devices) {
+    await expect(device.page.getByText('0 of 1 checked')).toBeVisible();
+    await expect(getItem(device, 'rice ×2')).toBeVisible();
+  }
+});

@@ -76,3 +76,13 @@ export function listGoalBalances(goal, contributions, { today }) {
     savedMinor: sumAmounts(history.filter(({ date }) => getMonth(date) <= month)),
   }));
 }
+
+/** Returns each contributor's net `{ userId, totalMinor }`, largest first. */
+export function listContributorTotals(contributions) {
+  return [...new Set(contributions.map(({ createdBy }) => createdBy))]
+    .map((userId) => ({
+      userId,
+      totalMinor: sumAmounts(contributions.filter(({ createdBy }) => createdBy === userId)),
+    }))
+    .sort((left, right) => right.totalMinor - left.totalMinor);
+}

@@ -1,8 +1,11 @@
 import { foldText } from '../ledger/index.js';
 
-const UNPURCHASED_VALUES = { checked: false, removed: false, checkoutId: null, assigneeId: null };
+/** The values that put an item on its list, whatever happened to it before. */
+export const UNPURCHASED_ITEM_VALUES = { checked: false, removed: false, checkoutId: null };
+
 const DEFAULT_VALUES = {
-  ...UNPURCHASED_VALUES,
+  ...UNPURCHASED_ITEM_VALUES,
+  assigneeId: null,
   name: '',
   qty: 1,
   estPrice: null,
@@ -46,7 +49,18 @@ export function groupShoppingChanges(changes) {
   return changesByItemId;
 }
 
-export const isItemOnList = (item) => !item.removed && !item.checkoutId && item.name !== '';
+/**
+ * A check-out clears an item only while it is checked, so an item that another device unchecked or
+ * added again in the meantime stays on the list.
+ */
+export const isItemOnList = (item) =>
+  !item.removed && !(item.checkoutId && item.checked) && item.name !== '';
+
+/** Returns the values that invert a listed item's check mark and drop a superseded `checkoutId`. */
+export const getToggledValues = (item) => ({
+  ...(item.checkoutId && UNPURCHASED_ITEM_VALUES),
+  checked: !item.checked,
+});
 
 /** Every addition writes `removed`, so its timestamp is when a listed item was added. */
 export const getItemAddedAt = (item) => item.updatedAtByField.removed ?? 0;
@@ -87,9 +101,17 @@ export function buildShoppingChange(item, values, { changes, deviceId, userId, n
   };
 }
 
+// Each pasted line searches the same items, and folding dominates that search.
+const foldedNamesByItem = new WeakMap();
+
+function getFoldedName(item) {
+  if (!foldedNamesByItem.has(item)) foldedNamesByItem.set(item, foldText(item.name));
+  return foldedNamesByItem.get(item);
+}
+
 export function findItemByName(items, name) {
   const foldedName = foldText(name);
-  return items.find((item) => foldText(item.name) === foldedName);
+  return items.find((item) => getFoldedName(item) === foldedName);
 }
 
 /**
@@ -97,15 +119,17 @@ export function findItemByName(items, name) {
  * name, which keeps its price and stops weekly shopping from adding documents without bound.
  * `options` is that of `buildShoppingChange`, plus the merged `items` and an unused `newItemId`.
  */
-export function buildShoppingAddition({ listId, name, qty, estPrice, assigneeId }, options) {
+export function buildShoppingAddition({ listId, name, qty, estPrice, assigneeId = null }, options) {
   const earlierItems = options.items.filter(
     (item) => item.listId === listId && !isItemOnList(item),
   );
   const item = findItemByName(earlierItems, name) ?? { id: options.newItemId, listId };
-  const optionalValues = { ...(estPrice && { estPrice }), ...(assigneeId && { assigneeId }) };
-  return buildShoppingChange(
-    item,
-    { ...UNPURCHASED_VALUES, name, qty, ...optionalValues },
-    options,
-  );
+  const values = {
+    ...UNPURCHASED_ITEM_VALUES,
+    name,
+    qty,
+    assigneeId,
+    ...(estPrice && { estPrice }),
+  };
+  return buildShoppingChange(item, values, options);
 }

@@ -123,6 +123,17 @@ test('concurrent check-outs conflict until the item is removed, and successive o
   assert.deepEqual(listCheckoutConflicts(successive), []);
 });
 
+test('an item that is added again during a check-out stays on the list', () => {
+  const checked = editItem(addItem([], 'c', 1, { name: 'rice' }), 'c', 2, 'rice', {
+    checked: true,
+  });
+  const increased = editItem(checked, 'b', 20, 'rice', { qty: 3, checked: false });
+  const checkedOut = editItem(checked, 'a', 30, 'rice', { checkoutId: 'first' });
+
+  assert.equal(isItemOnList(mergeShoppingItem(checkedOut)), false);
+  assert.equal(isItemOnList(mergeShoppingItem(upsertChanges(increased, checkedOut))), true);
+});
+
 test('the estimate rounds each line once and counts unpriced items', () => {
   const items = [
     { qty: 1.5, estPrice: EURO_PRICE },

@@ -15,6 +15,10 @@ for (const [text, name, qty] of [
   ['500g flour x2', '500g flour', 2],
   ['2 κιλά πατάτες', '2 κιλά πατάτες', 1],
   ['2% milk', '2% milk', 1],
+  ['1 1/2 cups flour', '1 1/2 cups flour', 1],
+  ['2 ½ cups sugar', '2 ½ cups sugar', 1],
+  ['1,000 napkins', '1,000 napkins', 1],
+  ['18650 battery', '18650 battery', 1],
   ['7up', '7up', 1],
   ['Xbox 360', 'Xbox 360', 1],
   ['2. bread', 'bread', 1],
@@ -26,9 +30,10 @@ for (const [text, name, qty] of [
 }
 
 test('each non-blank pasted line is an item', () => {
-  assert.deepEqual(parseShoppingText('• rice\r\n\r\n• 2 soap\n-\n'), [
+  assert.deepEqual(parseShoppingText('• rice\r\n\r\n• 2 soap\n-\u2028tea'), [
     { name: 'rice', qty: 1 },
     { name: 'soap', qty: 2 },
+    { name: 'tea', qty: 1 },
   ]);
 });
 

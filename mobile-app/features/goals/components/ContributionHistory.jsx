@@ -1,9 +1,15 @@
-import { getMonthRange, listGoalBalances, listGoalContributions } from '@kinpurse/domain';
+import {
+  getMonthRange,
+  listContributorTotals,
+  listGoalBalances,
+  listGoalContributions,
+} from '@kinpurse/domain';
 import Trash from 'lucide-react-native/icons/trash';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import {
+  AppText,
   Avatar,
   Badge,
   Button,
@@ -15,9 +21,16 @@ import {
   Section,
 } from '../../../components';
 import { LineChart } from '../../../components/charts';
-import { showErrorToast, useFormatAmount, useFormatDate, useMemberName } from '../../../hooks';
+import {
+  requestConfirmation,
+  showErrorToast,
+  useFormatAmount,
+  useFormatDate,
+  useMemberName,
+} from '../../../hooks';
 import { useDocuments, useSession, useToday } from '../../../services';
 import { removeContribution } from '../services/contributions';
+import { DetailRow } from './DetailRow';
 import { getGoalTone } from './GoalStatusBadge';
 
 const PAGE_SIZE = 12;
@@ -27,10 +40,29 @@ function ContributionRow({ contribution, currency }) {
   const { userId } = useSession();
   const date = useFormatDate()(contribution.date, 'medium');
   const memberName = useMemberName()(contribution.createdBy);
+  const amount = useFormatAmount()(contribution.amountMinor, currency, { showSign: true });
+
+  // Without a confirmation, a double tap would also remove the row that moves up.
+  async function confirmRemoval() {
+    const isConfirmed = await requestConfirmation({
+      title: t('history.removeTitle'),
+      message: `${amount} · ${date}`,
+      confirmLabel: t('common:actions.remove'),
+      isDestructive: true,
+    });
+    if (isConfirmed) await removeContribution(contribution).catch(showErrorToast);
+  }
+
   return (
     <ListRow
-      title={useFormatAmount()(contribution.amountMinor, currency, { showSign: true })}
-      subtitle={`${memberName} · ${date}`}
+      title={amount}
+      subtitle={
+        <AppText
+          variant="bodySmall"
+          tone="muted"
+          numberOfLines={2}
+        >{`${date} · ${memberName}`}</AppText>
+      }
       leading={<Avatar name={memberName} />}
       trailing={
         contribution.ownerUserId === userId && (
@@ -39,7 +71,7 @@ function ContributionRow({ contribution, currency }) {
             iconSize={18}
             tone="muted"
             label={t('history.remove', { date })}
-            onPress={() => removeContribution(contribution).catch(showErrorToast)}
+            onPress={confirmRemoval}
           />
         )
       }
@@ -50,6 +82,24 @@ function ContributionRow({ contribution, currency }) {
         </Row>
       )}
     </ListRow>
+  );
+}
+
+function MemberTotals({ contributions, currency }) {
+  const formatAmount = useFormatAmount();
+  const getMemberName = useMemberName();
+  const totals = listContributorTotals(contributions);
+  if (totals.length < 2) return null;
+  return (
+    <Card testID="member-totals">
+      {totals.map(({ userId, totalMinor }) => (
+        <DetailRow
+          key={userId}
+          label={getMemberName(userId)}
+          value={formatAmount(totalMinor, currency)}
+        />
+      ))}
+    </Card>
   );
 }
 
@@ -77,6 +127,7 @@ export function ContributionHistory({ goal }) {
         </Card>
       </Section>
       <Section title={t('history.title')}>
+        <MemberTotals contributions={contributions} currency={goal.currency} />
         <Card variant="list">
           {contributions.slice(0, rowCount).map((contribution) => (
             <ContributionRow

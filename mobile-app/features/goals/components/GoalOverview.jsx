@@ -3,18 +3,8 @@ import { CircularProgress } from 'react-native-circular-progress';
 
 import { AmountText, AppText, Card, Divider, Row, Stack } from '../../../components';
 import { useFormatAmount, useFormatDate, useFormatPercent, useTheme } from '../../../hooks';
+import { DetailRow } from './DetailRow';
 import { getGoalTone, GoalStatusBadge } from './GoalStatusBadge';
-
-function DetailRow({ label, value }) {
-  return (
-    <Row wrap justify="space-between" gap="xs">
-      <AppText variant="bodySmall" tone="secondary">
-        {label}
-      </AppText>
-      <AppText variant="label">{value}</AppText>
-    </Row>
-  );
-}
 
 export function GoalOverview({ goal }) {
   const { t } = useTranslation('goals');

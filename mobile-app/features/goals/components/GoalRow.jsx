@@ -24,7 +24,7 @@ export function GoalRow({ goal, showsStatus = false }) {
       tone={tone}
       showChevron={false}
       style={styles.row}
-      onPress={() => router.push(`/goals/${goal.id}`)}
+      onPress={() => router.navigate(`/goals/${goal.id}`)}
     >
       <Row style={styles.line}>
         <ProgressBar label={goal.name} progress={goal.progress} tone={tone} style={styles.bar} />

@@ -17,7 +17,7 @@ export function GoalsCard() {
   return (
     <Section
       title={t('title')}
-      action={{ label: t('common:actions.seeAll'), onPress: () => router.push('/goals') }}
+      action={{ label: t('common:actions.seeAll'), onPress: () => router.navigate('/goals') }}
     >
       <Card variant="list">
         {shownGoals.map((goal) => (

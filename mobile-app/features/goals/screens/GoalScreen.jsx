@@ -23,7 +23,7 @@ function GoalDetail({ goal }) {
         <IconButton
           icon={Pencil}
           label={t('edit')}
-          onPress={() => router.push(`/goals/edit?id=${goal.id}`)}
+          onPress={() => router.navigate(`/goals/edit?id=${goal.id}`)}
         />
       }
       footer={

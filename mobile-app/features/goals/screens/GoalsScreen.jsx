@@ -17,7 +17,7 @@ export function GoalsScreen() {
   const { t } = useTranslation('goals');
   const goals = useGoals();
   const archivedGoals = goals?.filter((goal) => goal.archived) ?? [];
-  const addAction = { icon: Plus, label: t('add'), onPress: () => router.push('/goals/new') };
+  const addAction = { icon: Plus, label: t('add'), onPress: () => router.navigate('/goals/new') };
   return (
     <Screen
       title={t('title')}

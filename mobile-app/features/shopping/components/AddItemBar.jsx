@@ -1,23 +1,20 @@
-import {
-  foldText,
-  formatDecimal,
-  parseShoppingText,
-  planShoppingAdditions,
-} from '@kinpurse/domain';
+import { foldText, parseShoppingText, planShoppingAdditions } from '@kinpurse/domain';
 import Plus from 'lucide-react-native/icons/plus';
 import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { Platform, StyleSheet } from 'react-native';
 
-import { Chip, ChipRow, IconButton, Notice, Stack, TextField } from '../../../components';
-import { getErrorMessage, showErrorToast, useFormatAmount, useLocale } from '../../../hooks';
-import { addItems, updateItems } from '../services/shoppingItems';
+import { Chip, ChipRow, IconButton, Stack, TextField } from '../../../components';
+import { getErrorMessage, showErrorToast, useFormatAmount } from '../../../hooks';
+import { addItems } from '../services/shoppingItems';
+import { QuantityOffer } from './QuantityOffer';
 
 const MAX_SUGGESTION_COUNT = 8;
 
+const splitLines = (text) => text.split('\n');
+
 export function AddItemBar({ listId, listedItems, suggestions }) {
   const { t } = useTranslation('shopping');
-  const locale = useLocale();
   const formatAmount = useFormatAmount();
   const inputRef = useRef(null);
   const [text, setText] = useState('');
@@ -27,6 +24,7 @@ export function AddItemBar({ listId, listedItems, suggestions }) {
   const matches = suggestions
     .filter(({ foldedName }) => foldedName.includes(query))
     .slice(0, MAX_SUGGESTION_COUNT);
+  const hasOffer = plan.increases?.some((item) => item.listId === listId);
 
   /** `typedText` stays in the field unless every entry is accepted. */
   async function addEntries(entries, typedText) {
@@ -48,18 +46,16 @@ export function AddItemBar({ listId, listedItems, suggestions }) {
   }
 
   // A single-line input drops the line breaks of pasted text, so this one is multiline. A new line
-  // break, from Enter or from a paste, submits it.
+  // break, from a paste or from Enter in a browser, submits it.
   function handleChange(nextText) {
-    const isEnterKey = nextText.length === text.length + 1;
-    if (nextText.split('\n').length > text.split('\n').length)
-      return submitText(isEnterKey ? text : nextText);
-    setText(nextText);
-    setPlan({});
-  }
-
-  function raiseQuantities() {
-    updateItems(plan.increases, ({ qty }) => ({ qty, checked: false })).catch(showErrorToast);
-    setPlan({});
+    const [lines, nextLines] = [text, nextText].map(splitLines);
+    if (nextLines.length > lines.length) {
+      const isEnterKey = nextLines.join('') === lines.join('');
+      submitText(isEnterKey ? text : nextText);
+    } else {
+      setText(nextText);
+      setPlan({});
+    }
   }
 
   return (
@@ -70,7 +66,10 @@ export function AddItemBar({ listId, listedItems, suggestions }) {
         placeholder={t('add.placeholder')}
         isLabelHidden
         multiline
-        rows={Math.min(4, text.split('\n').length)}
+        rows={Platform.select({ web: 1 })}
+        returnKeyType="done"
+        submitBehavior="submit"
+        onSubmitEditing={({ nativeEvent }) => submitText(nativeEvent.text)}
         value={text}
         onChange={handleChange}
         error={plan.errorCode && `${plan.name}: ${getErrorMessage(plan.errorCode)}`}
@@ -101,28 +100,13 @@ export function AddItemBar({ listId, listedItems, suggestions }) {
           ))}
         </ChipRow>
       )}
-      {plan.increases?.length > 0 && (
-        <Notice
-          role="status"
-          message={t('add.alreadyListed', {
-            names: plan.increases.map(({ name }) => name).join(', '),
-          })}
-          action={{
-            label:
-              plan.increases.length === 1
-                ? t('add.raiseTo', {
-                    quantity: formatDecimal(String(plan.increases[0].qty), { locale }),
-                  })
-                : t('add.raiseAll'),
-            onPress: raiseQuantities,
-          }}
-        />
-      )}
+      {hasOffer && <QuantityOffer increases={plan.increases} onClose={() => setPlan({})} />}
     </Stack>
   );
 }
 
 const styles = StyleSheet.create({
   box: { paddingRight: 2 },
-  input: { minHeight: 0 },
+  // `fieldSizing` makes a browser's textarea grow with its text, as a phone's input does.
+  input: { alignSelf: 'center', minHeight: 0, maxHeight: 112, fieldSizing: 'content' },
 });

@@ -1,4 +1,4 @@
-import { isPrivateAccount, listCheckoutConflicts } from '@kinpurse/domain';
+import { isItemOnList, isPrivateAccount, listCheckoutConflicts } from '@kinpurse/domain';
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -32,7 +32,7 @@ function CheckoutConflict({ conflict: { checkouts, items } }) {
 
   const resolveConflict = useSingleRun(async (deletesOwnExpense) => {
     if (deletesOwnExpense && !(await deleteTransaction(ownExpense))) return false;
-    await updateItems(items, () => ({ removed: true }));
+    await updateItems(items, (item) => ({ removed: !isItemOnList(item) }));
   });
 
   if (!ownExpense || !otherCheckout) return null;

@@ -1,11 +1,12 @@
 import { FlashList } from '@shopify/flash-list';
 import ShoppingBasket from 'lucide-react-native/icons/shopping-basket';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { Platform, StyleSheet } from 'react-native';
 
 import { AppText, EmptyState, ProgressBar, Row, Stack } from '../../../components';
 import { spacing } from '../../../constants/theme';
 import { useBottomClearance, useFormatAmount } from '../../../hooks';
+import { useWorkspace } from '../../../services';
 import { useItemOrder } from '../hooks/useItemOrder';
 import { useShoppingEstimate } from '../hooks/useShoppingItems';
 import { CheckoutConflicts } from './CheckoutConflicts';
@@ -17,7 +18,8 @@ const VISIBLE_POSITION_OPTIONS = { disabled: true };
 function ListSummary({ items }) {
   const { t } = useTranslation('shopping');
   const formatAmount = useFormatAmount();
-  const { totalMinor, currency } = useShoppingEstimate(items);
+  const { baseCurrency } = useWorkspace();
+  const { totalMinor } = useShoppingEstimate(items, baseCurrency);
   const checkedCount = items.filter((item) => item.checked).length;
   const progressText = t('summary.checked', { checkedCount, itemCount: items.length });
   return (
@@ -26,7 +28,7 @@ function ListSummary({ items }) {
         <AppText variant="label">{progressText}</AppText>
         {totalMinor > 0 && (
           <AppText variant="label" tone="secondary">
-            {t('summary.estimate', { amount: formatAmount(totalMinor, currency) })}
+            {t('summary.estimate', { amount: formatAmount(totalMinor, baseCurrency) })}
           </AppText>
         )}
       </Row>
@@ -35,10 +37,14 @@ function ListSummary({ items }) {
   );
 }
 
-/** @param props.footer An element after the last row. */
-export function ItemList({ items, footer, onEditItem }) {
+/**
+ * @param props.footer An element after the last row.
+ * @param props.reachesTabBar False when the screen's own footer is below the list.
+ */
+export function ItemList({ items, footer, reachesTabBar, onEditItem }) {
   const { t } = useTranslation('shopping');
   const { orderedItems, lockOrder, unlockOrder } = useItemOrder(items);
+  const bottomClearance = useBottomClearance();
   return (
     <FlashList
       data={orderedItems}
@@ -53,7 +59,12 @@ export function ItemList({ items, footer, onEditItem }) {
       )}
       maintainVisibleContentPosition={VISIBLE_POSITION_OPTIONS}
       keyboardShouldPersistTaps="handled"
-      contentContainerStyle={{ paddingHorizontal: spacing.md, paddingBottom: useBottomClearance() }}
+      // The return key adds an item, and iOS has no other key that closes the keyboard.
+      keyboardDismissMode={Platform.select({ ios: 'on-drag' })}
+      contentContainerStyle={{
+        paddingHorizontal: spacing.md,
+        paddingBottom: reachesTabBar ? bottomClearance : spacing.md,
+      }}
       ListHeaderComponent={
         <Stack gap="sm" style={styles.header}>
           <CheckoutConflicts />

@@ -1,4 +1,4 @@
-import { computeItemTotalMinor, formatDecimal } from '@kinpurse/domain';
+import { computeItemTotalMinor, formatDecimal, getToggledValues } from '@kinpurse/domain';
 import { Checkbox } from 'expo-checkbox';
 import isDeepEqual from 'fast-deep-equal';
 import EllipsisVertical from 'lucide-react-native/icons/ellipsis-vertical';
@@ -31,7 +31,7 @@ export const ShoppingItemRow = memo(function ShoppingItemRow({ item, onEdit, ...
 
   function toggleItem() {
     playSelectionHaptic();
-    updateItems([item], () => ({ checked: !checked })).catch(showErrorToast);
+    updateItems([item], getToggledValues).catch(showErrorToast);
   }
 
   const deleteAction = {
@@ -55,29 +55,31 @@ export const ShoppingItemRow = memo(function ShoppingItemRow({ item, onEdit, ...
           <View inert aria-hidden style={[styles.indicator, !checked && styles.outline]}>
             {checked && <Checkbox value color={colors.primary} style={styles.checkbox} />}
           </View>
-          <View style={styles.text}>
-            <AppText tone={checked ? 'muted' : 'default'} style={checked && styles.checkedName}>
-              {name}
-              {qty !== 1 && (
-                <AppText variant="label" tone={checked ? 'muted' : 'primary'}>
-                  {` ×${formatDecimal(String(qty), { locale })}`}
+          <View style={[styles.content, !caption && styles.captionSpace]}>
+            <View style={styles.text}>
+              <AppText tone={checked ? 'muted' : 'default'} style={checked && styles.checkedName}>
+                {name}
+                {qty !== 1 && (
+                  <AppText variant="label" tone={checked ? 'muted' : 'primary'}>
+                    {` ×${formatDecimal(String(qty), { locale })}`}
+                  </AppText>
+                )}
+              </AppText>
+              {caption && (
+                <AppText variant="caption" tone="muted" numberOfLines={1}>
+                  {caption}
                 </AppText>
               )}
-            </AppText>
-            {caption && (
-              <AppText variant="caption" tone="muted" numberOfLines={1}>
-                {caption}
-              </AppText>
+            </View>
+            {estPrice && (
+              <AmountText
+                amountMinor={computeItemTotalMinor(item)}
+                currency={estPrice.currency}
+                variant="bodySmall"
+                tone="secondary"
+              />
             )}
           </View>
-          {estPrice && (
-            <AmountText
-              amountMinor={computeItemTotalMinor(item)}
-              currency={estPrice.currency}
-              variant="bodySmall"
-              tone="secondary"
-            />
-          )}
         </Touchable>
         <IconButton
           icon={EllipsisVertical}
@@ -91,7 +93,7 @@ export const ShoppingItemRow = memo(function ShoppingItemRow({ item, onEdit, ...
   );
 }, isDeepEqual);
 
-const useStyles = createThemedStyles(({ colors, radii, spacing }) => ({
+const useStyles = createThemedStyles(({ colors, radii, spacing, typography }) => ({
   card: {
     marginBottom: 6,
     borderRadius: radii.control,
@@ -105,8 +107,6 @@ const useStyles = createThemedStyles(({ colors, radii, spacing }) => ({
     flexDirection: 'row',
     alignItems: 'center',
     gap: 12,
-    // Tall enough for a caption, so that checking a one-line item does not change its height.
-    minHeight: 54,
     paddingVertical: spacing.sm,
     paddingLeft: 14,
   },
@@ -114,6 +114,17 @@ const useStyles = createThemedStyles(({ colors, radii, spacing }) => ({
   indicator: { width: 22, height: 22, borderRadius: 6, overflow: 'hidden', pointerEvents: 'none' },
   outline: { borderWidth: 2, borderColor: colors.textMuted },
   checkbox: { width: 22, height: 22 },
-  text: { flex: 1 },
+  // A wide price wraps to its own line instead of leaving the name no room.
+  content: {
+    flex: 1,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'flex-end',
+    columnGap: spacing.sm,
+  },
+  // Checking an item adds a caption, which must not change the row's height.
+  captionSpace: { paddingVertical: typography.caption.lineHeight / 2 },
+  text: { flexGrow: 1, flexShrink: 1, flexBasis: 120 },
   checkedName: { textDecorationLine: 'line-through' },
 }));

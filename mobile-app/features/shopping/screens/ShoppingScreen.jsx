@@ -21,7 +21,7 @@ import {
   Stack,
 } from '../../../components';
 import { spacing } from '../../../constants/theme';
-import { showErrorToast } from '../../../hooks';
+import { showErrorToast, updateSettings, useSettings } from '../../../hooks';
 import { createId, useDocuments, useIsCollectionLoaded } from '../../../services';
 import { ShoppingSuggestions } from '../../assistant';
 import { AddItemBar } from '../components/AddItemBar';
@@ -30,6 +30,8 @@ import { ItemSheet } from '../components/ItemSheet';
 import { ListSheet } from '../components/ListSheet';
 import { useShoppingItems } from '../hooks/useShoppingItems';
 import { removeItems } from '../services/shoppingItems';
+
+const selectList = (lastShoppingListId) => updateSettings({ lastShoppingListId });
 
 function CheckoutBar({ listId, checkedItems }) {
   const { t } = useTranslation('shopping');
@@ -58,7 +60,7 @@ export function ShoppingScreen() {
   const lists = useDocuments('shoppingLists');
   const areListsLoaded = useIsCollectionLoaded('shoppingLists');
   const isLoaded = useIsCollectionLoaded('shoppingItems') && areListsLoaded;
-  const [selectedListId, setSelectedListId] = useState(null);
+  const selectedListId = useSettings((settings) => settings.lastShoppingListId);
   const [listEditor, setListEditor] = useState(null);
   const [itemEditor, setItemEditor] = useState(null);
 
@@ -77,6 +79,8 @@ export function ShoppingScreen() {
     <>
       <Screen
         title={list && lists.length === 1 ? list.name : t('title')}
+        // The selected list's chip may be scrolled out of view.
+        subtitle={lists.length > 1 ? list?.name : undefined}
         scroll={!list}
         actions={
           list && (
@@ -114,7 +118,7 @@ export function ShoppingScreen() {
                     role="radio"
                     label={name}
                     isSelected={id === listId}
-                    onPress={() => setSelectedListId(id)}
+                    onPress={() => selectList(id)}
                   />
                 ))}
               </ChipRow>
@@ -128,13 +132,12 @@ export function ShoppingScreen() {
             key={listId}
             items={listedItems}
             footer={<ShoppingSuggestions listId={listId} />}
+            reachesTabBar={checkedItems.length === 0}
             onEditItem={editItem}
           />
         )}
       </Screen>
-      {listEditor && (
-        <ListSheet key={listEditor.key} list={listEditor.list} onSaved={setSelectedListId} />
-      )}
+      {listEditor && <ListSheet key={listEditor.key} list={listEditor.list} onSaved={selectList} />}
       {itemEditor && <ItemSheet key={itemEditor.key} item={itemEditor.item} />}
     </>
   );

@@ -1,4 +1,11 @@
-import { buildShoppingAddition, buildShoppingChange, mergeShoppingItems } from '@kinpurse/domain';
+import {
+  buildShoppingAddition,
+  buildShoppingChange,
+  findItemByName,
+  isItemOnList,
+  mergeShoppingItems,
+} from '@kinpurse/domain';
+import pLimit from 'p-limit';
 
 import { showErrorToast, showToast } from '../../../hooks';
 import { i18n } from '../../../i18n';
@@ -12,34 +19,49 @@ import {
 } from '../../../services';
 import { buildTransactionWrites } from '../../transactions';
 
-const getChangeOptions = () => ({
-  changes: getDocuments('shoppingItems'),
-  deviceId: getDeviceId(),
-  userId: getSession().userId,
-  now: getCorrectedTime(),
-});
+const enqueue = pLimit(1);
 
 const toWrite = (change) => ({ collectionName: 'shoppingItems', id: change.id, data: change });
 
-function buildItemWrites(items, getValues) {
-  const options = getChangeOptions();
-  return items.map((item) => toWrite(buildShoppingChange(item, getValues(item), options)));
+/**
+ * Commits `buildChanges(options)` and `otherWrites` in one batch. A change replaces the device's
+ * whole document for its item, so it is built only after the previous commit has been stored.
+ */
+function commitChanges(buildChanges, otherWrites = []) {
+  return enqueue(() => {
+    const changes = buildChanges({
+      changes: getDocuments('shoppingItems'),
+      deviceId: getDeviceId(),
+      userId: getSession().userId,
+      now: getCorrectedTime(),
+    });
+    return commitWrites([...otherWrites, ...changes.map(toWrite)]);
+  });
 }
 
-/** Applies `getValues(item)` to each of `items`, in one batch. */
-export const updateItems = (items, getValues) => commitWrites(buildItemWrites(items, getValues));
-
-export function addItems(listId, inputs) {
-  const { now, ...options } = getChangeOptions();
-  const items = mergeShoppingItems(options.changes);
-  // A list shows its newest addition first, so decreasing timestamps keep the order of `inputs`.
-  const changes = inputs.map((input, index) =>
-    buildShoppingAddition(
-      { ...input, listId },
-      { ...options, items, newItemId: createId(), now: now - index },
-    ),
+/** Applies `getValues(item)` to each of `items`, in one batch with `otherWrites`. */
+export function updateItems(items, getValues, otherWrites) {
+  return commitChanges(
+    (options) => items.map((item) => buildShoppingChange(item, getValues(item), options)),
+    otherWrites,
   );
-  return commitWrites(changes.map(toWrite));
+}
+
+/** Skips the `inputs` whose name is already listed, so that a double tap adds one item. */
+export function addItems(listId, inputs) {
+  return commitChanges(({ now, ...options }) => {
+    const items = mergeShoppingItems(options.changes.filter((change) => change.listId === listId));
+    const listedItems = items.filter(isItemOnList);
+    // A list shows its newest addition first, so decreasing timestamps keep the order of `inputs`.
+    return inputs
+      .filter(({ name }) => !findItemByName(listedItems, name))
+      .map((input, index) =>
+        buildShoppingAddition(
+          { ...input, listId },
+          { ...options, items, newItemId: createId(), now: now - index },
+        ),
+      );
+  });
 }
 
 export async function removeItems(items) {
@@ -56,8 +78,9 @@ export async function removeItems(items) {
 /** Saves the expense `transactionInput` and clears `items` in the same batch. */
 export function checkOutItems(items, transactionInput) {
   const checkoutId = createId();
-  return commitWrites([
-    ...buildTransactionWrites(transactionInput, { checkoutId }),
-    ...buildItemWrites(items, (item) => ({ checkoutId, purchaseCount: item.purchaseCount + 1 })),
-  ]);
+  return updateItems(
+    items,
+    (item) => ({ checkoutId, purchaseCount: item.purchaseCount + 1 }),
+    buildTransactionWrites(transactionInput, { checkoutId }),
+  );
 }
