@@ -32,9 +32,14 @@ function findEarliestDate(dates) {
 }
 
 /** Tells whether `transaction` is a payment of the same bill from before `schedule` existed. */
-function precedesSchedule(transaction, { template, startDate, deleted }) {
+function precedesSchedule(
+  transaction,
+  { template, startDate, deleted, accountId = template.accountId },
+) {
   return (
     !deleted &&
+    // A transfer stored under its private destination is unknown to the other members.
+    accountId === template.accountId &&
     transaction.date < startDate &&
     transaction.accountId === template.accountId &&
     (transaction.categoryId ?? null) === (template.categoryId ?? null) &&

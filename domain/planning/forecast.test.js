@@ -116,3 +116,16 @@ test("a summary from last month keeps its history but not that month's schedules
     [0, 0, 0, 0],
   );
 });
+
+test("a private transfer out of a shared account does not change one member's forecast", () => {
+  const transactions = [createExpense({ date: '2027-03-01' })];
+  const privateSchedule = createSchedule({
+    accountId: 'personal',
+    startDate: '2027-03-20',
+    template: { type: 'transfer', toAccountId: 'personal' },
+  });
+  assert.deepEqual(
+    computeTerms({ transactions, schedules: [privateSchedule] }),
+    computeTerms({ transactions }),
+  );
+});

@@ -1,7 +1,7 @@
 // An occurrence is resolved once it is posted or skipped. A schedule's progress is:
 // - `nextDate`: the first unresolved occurrence, or `null` once finished.
 // - `lastResolvedDate`: the last resolved occurrence before `nextDate`, or `null`.
-// - `resolvedDates`: occurrences after `nextDate` that were resolved out of order.
+// - `resolvedDates`: the dates of occurrences that were resolved out of order.
 import { endOfISOWeek } from 'date-fns/endOfISOWeek';
 import { addDays, fromLocalDate, getMonth, getMonthRange, toLocalDate } from '../dates/index.js';
 import { findOccurrence, findOccurrenceAfter, FREQUENCIES, listOccurrences } from './recurrence.js';
@@ -92,8 +92,10 @@ export function resumeProgress(schedule, recurrence) {
       ? findOccurrenceAfter(recurrence, getPeriodRange(periodFrequency, lastResolvedDate).toDate)
       : recurrence.startDate,
     lastResolvedDate,
-    resolvedDates: resolvedDates.flatMap((date) =>
-      listOccurrences(recurrence, getPeriodRange(periodFrequency, date)),
-    ),
+    resolvedDates: resolvedDates.flatMap((date) => {
+      const periodDates = listOccurrences(recurrence, getPeriodRange(periodFrequency, date));
+      // A later edit may give this period an occurrence again.
+      return periodDates.length > 0 ? periodDates : [date];
+    }),
   });
 }

@@ -81,6 +81,16 @@ test('a month resolved out of order stays resolved when the day changes', () => 
   ]);
 });
 
+test('a month resolved out of order survives an edit that has no occurrence in it', () => {
+  const schedule = resolveDates(createSchedule({ startDate: '2027-03-01' }), ['2027-04-01']);
+  const quarterlySchedule = editSchedule(schedule, { interval: 3 });
+  const monthlySchedule = editSchedule(quarterlySchedule, { interval: 1, startDate: '2027-03-10' });
+  assert.deepEqual(listUnresolvedDates(monthlySchedule, { toDate: '2027-05-31' }), [
+    '2027-03-10',
+    '2027-05-10',
+  ]);
+});
+
 test('a finished schedule continues when its endDate is removed', () => {
   const schedule = resolveDates(
     createSchedule({ startDate: '2027-03-01', endDate: '2027-03-31' }),

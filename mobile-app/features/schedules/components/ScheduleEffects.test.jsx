@@ -69,6 +69,12 @@ test("a day's bills share one reminder, which has no amount and no private name"
   );
 });
 
+test("an autoPost request names its date, so a retry cannot replay an earlier day's reply", async () => {
+  await openScheduleHousehold([]);
+  renderWithProviders(<SignedInEffects />);
+  await waitFor(() => expect(mockPostDueSchedules).toHaveBeenCalledWith({ today: getToday() }));
+});
+
 test('reminders stay within the iOS limit, and turning them off cancels them', async () => {
   await renderEffects([
     { note: 'Cleaner', dayOffset: 3, frequency: 'weekly' },

@@ -2,7 +2,7 @@ import { useEffect, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { showToast, useAppForeground, useStableCallback } from '../../../hooks';
-import { useIsOnline, useOperation, useToday } from '../../../services';
+import { getToday, useIsOnline, useOperation, useToday } from '../../../services';
 
 /** Posts due autoPost schedules when the app opens or returns, and when the date changes. */
 export function useAutoPost() {
@@ -16,9 +16,11 @@ export function useAutoPost() {
     lastRunDateRef.current = null;
     if (!isOnline) return;
     // After a failure the occurrences stay listed as due, and the next trigger tries again.
-    const result = await run().catch(() => null);
+    // The date in the input keeps that retry from reusing an earlier day's idempotency key.
+    const input = { today: getToday() };
+    const result = await run(input).catch(() => null);
     if (!result) return;
-    lastRunDateRef.current = today;
+    lastRunDateRef.current = input.today;
     if (result.postedCount > 0)
       showToast({ message: t('autoPosted', { count: result.postedCount }) });
   });
