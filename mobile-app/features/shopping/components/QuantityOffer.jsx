@@ -1,7 +1,9 @@
 import { formatDecimal, UNPURCHASED_ITEM_VALUES } from '@kinpurse/domain';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 
 import { Button, Notice, Row } from '../../../components';
+import { spacing } from '../../../constants/theme';
 import { showErrorToast, useLocale } from '../../../hooks';
 import { updateItems } from '../services/shoppingItems';
 
@@ -25,15 +27,12 @@ export function QuantityOffer({ increases, onClose }) {
 
   return (
     <Notice role="status" message={t('add.alreadyListed', params)}>
-      <Row wrap>
-        <Button
-          variant="secondary"
-          size="small"
-          label={t('add.raise', params)}
-          onPress={raiseQuantities}
-        />
+      <Row wrap style={styles.buttons}>
+        <Button size="small" label={t('add.raise', params)} onPress={raiseQuantities} />
         <Button variant="text" size="small" label={t('add.decline')} onPress={onClose} />
       </Row>
     </Notice>
   );
 }
+
+const styles = StyleSheet.create({ buttons: { marginTop: spacing.xs } });
