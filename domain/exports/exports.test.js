@@ -43,10 +43,14 @@ test('a split is a line a part, and deleted categories and tags are left blank',
 });
 
 test('text that a spreadsheet would evaluate is escaped, and amounts stay numbers', () => {
-  for (const note of ['=1+1', '+1', '-1', '@SUM(A1)', '\t=1', ' =1', '=A1\n+B1']) {
+  for (const note of ['=1+1', '+1', '-1', '@SUM(A1)', '\t=1', ' =1']) {
     const [cells] = buildLines({ note });
     assert.deepEqual([cells[3], cells[7]], ['-12.50', `'${note}`]);
   }
+});
+
+test('a formula after a semicolon or a line break is escaped too', () => {
+  assert.equal(buildLines({ note: '=A1\n+B1;@C1;D1' })[0][7], "'=A1\n'+B1;'@C1;D1");
 });
 
 test('accounts with the same name stay distinct', () => {

@@ -16,9 +16,13 @@ export const TRANSACTION_CSV_COLUMNS = {
   splitId: 'Split ID',
 };
 
-/** A leading apostrophe keeps a spreadsheet from running the text. The importer removes it. */
+/**
+ * An apostrophe keeps a spreadsheet from running the text, and the importer removes it. Where Excel
+ * expects semicolons, it ignores the quotes and also starts a cell after a `;` or a line break.
+ */
 function escapeFormula(text = '') {
-  return /^[\s']*[=+\-@]|^[\t\r]/.test(text) ? `'${text}` : text;
+  const escapedText = text.replace(/([;\r\n])(?=[ '"]*[=+\-@])/g, "$1'");
+  return /^[\s']*[=+\-@]|^[\t\r]/.test(text) ? `'${escapedText}` : escapedText;
 }
 
 function getTransactionKind({ type, isRefund, isOpeningBalance }) {

@@ -39,7 +39,7 @@ async function seedLedger({ owner, addAccount, addTransaction }) {
   const entries = [
     [checking, { type: 'income', amountMinor: 240000, categoryId: 'salary', date: '2027-01-31' }],
     [checking, { type: 'income', categoryId: 'received', note: 'Opening balance' }],
-    [checking, { categoryId: 'gifts', note: '=HYPERLINK("x")', tagIds: ['trip'] }],
+    [checking, { categoryId: 'gifts', note: '=HYPERLINK("x");-1', tagIds: ['trip'] }],
     [checking, { note: "'+30 Καφές", date: '2027-06-01' }],
     [checking, { type: 'transfer', toAccountId: card.id, amountMinor: 25000, date: '2027-02-01' }],
     [checking, { type: 'transfer', toAccountId: yen.id, amountMinor: 18300, toAmountMinor: 30000 }],

@@ -86,7 +86,7 @@ test('a transfer is paired across two files, and undo separates it again', async
       .filter(({ importId }) => importId)
       .map(({ type, note }) => [type, note]);
   const checkingFile = createBankFile(['2027-02-01,Transfer 881,-200.00']);
-  const savingsFile = createBankFile(['2027-02-02,Ring fund,200.00']);
+  const savingsFile = createFile(['Date,Description,Credit', '2027-02-02,Ring fund,200.00']);
 
   await importFile(checkingFile, { account });
   const savingsResult = await importFile(savingsFile, { account: savings });

@@ -1,5 +1,6 @@
-import chardet from 'chardet';
+import { LIMITS } from '@kinpurse/domain';
 import iconv from 'iconv-lite';
+import { chardet } from 'jschardet';
 
 import { readDelimitedSheets } from './formats/delimitedText.js';
 import { readOfxStatement } from './formats/ofx.js';
@@ -7,6 +8,11 @@ import { readQifStatement } from './formats/qif.js';
 import { StatementError } from './statementError.js';
 import { readTableStatement } from './table/readTableStatement.js';
 
+/** What Excel and banks write. */
+const STATEMENT_ENCODINGS = [
+  ...['utf-8', 'utf-16', 'utf-16-le', 'utf-16-be', 'utf-32', 'cp932', 'gb18030'],
+  ...[1252, 1250, 1251, 1253, 1254, 1257].map((codePage) => `windows-${codePage}`),
+];
 const SIGNATURE_LENGTH = 4096;
 const BINARY_SIGNATURES = [
   { format: 'xlsx', pattern: /^504b0304/ },
@@ -16,9 +22,9 @@ const BINARY_SIGNATURES = [
   { format: 'gzip', pattern: /^1f8b/ },
 ];
 const TEXT_SIGNATURES = [
-  { format: 'ofx', pattern: /OFXHEADER|<OFX[\s>]/i },
+  { format: 'ofx', pattern: /OFXHEADER ?[:=]|(^|>)[ \t]*<OFX[\s>]/im },
   { format: 'camt', pattern: /<(\w{1,20}:)?BkToCstmr/ },
-  { format: 'qif', pattern: /^ {0,8}(!(Type:|Account|Option:)|\^ {0,8}$)/im },
+  { format: 'qif', pattern: /^ {0,8}!(Type:|Account|Option:)|^D ?\d[^]*^\^/im },
   { format: 'markup', pattern: /^\s*<(\?xml|!doctype|html|table|meta|head|style|div)/i },
 ];
 
@@ -41,11 +47,12 @@ function createFormatError(format, fileName) {
 }
 
 function decodeText(buffer, fileName) {
-  try {
-    return iconv.decode(buffer, chardet.detect(buffer));
-  } catch {
-    throw createFormatError('binary', fileName);
-  }
+  const { encoding } = chardet.detect(buffer, {
+    includeEncodings: STATEMENT_ENCODINGS,
+    maxBytes: LIMITS.importBytes,
+  });
+  if (!encoding) throw createFormatError('binary', fileName);
+  return iconv.decode(buffer, encoding);
 }
 
 /**

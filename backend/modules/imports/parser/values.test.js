@@ -225,8 +225,7 @@ test('a statement formatted for any locale reads back exactly', () => {
       amountFormat.format(`${item.amountMinor}e-2`),
     ]);
     const text = Papa.unparse({ fields: ['Date', 'Description', 'Amount'], data }, csvOptions);
-    // Without a byte order mark, a file this short can be detected as Windows-1252.
-    const statement = await parseLines([`\uFEFF${text}`], { importMapping: { dateOrder: 'dmy' } });
+    const statement = await parseLines([text], { importMapping: { dateOrder: 'dmy' } });
     assert.deepEqual(
       listRowValues(statement),
       rows.map((item) => [item.instant.toISOString().slice(0, 10), item.amountMinor, item.note]),

@@ -9,10 +9,13 @@ const DELIMITERS = ['\t', ';', ',', '|'];
 const SAMPLE_LENGTH = 32_768;
 const FORMULA_STRING_PATTERN = /^(?:="([^"]*)"|"")$/;
 const ESCAPED_CELL_PATTERN = /^'(?='*[=+\-@]|\d[\d.,/-]*$)/;
+const ESCAPED_FRAGMENT_PATTERN = /([;\n])'(?=[ '"]*[=+\-@])/g;
 
 /** Removes the `="…"` wrapper and the apostrophe that keep a spreadsheet from evaluating a cell. */
 function cleanCell(cell) {
-  return cleanText(cell).replace(FORMULA_STRING_PATTERN, '$1').replace(ESCAPED_CELL_PATTERN, '');
+  return cleanText(cell.replace(ESCAPED_FRAGMENT_PATTERN, '$1'))
+    .replace(FORMULA_STRING_PATTERN, '$1')
+    .replace(ESCAPED_CELL_PATTERN, '');
 }
 
 /** A quote opens a field only as its first character, but some banks write `a, "b, c"`. */
@@ -46,7 +49,13 @@ function splitRows(sourceText, delimiter) {
       const lineTexts = text.slice(offset, meta.cursor).replace(/\n$/, '').split('\n');
       offset = meta.cursor;
       // An unbalanced quote would otherwise absorb the following rows into one cell.
-      if (errors.length === 0) addRow(data, lineTexts.length);
+      const isWholeRow = (lineText) => {
+        const cells = splitSingleLine(lineText, delimiter);
+        return cells.length === data.length && isDataRow(cells);
+      };
+      const hasUnbalancedQuote =
+        errors.length > 0 || (lineTexts.length > 1 && lineTexts.filter(Boolean).every(isWholeRow));
+      if (!hasUnbalancedQuote) addRow(data, lineTexts.length);
       else lineTexts.forEach((lineText) => addRow(splitSingleLine(lineText, delimiter), 1));
     },
   });

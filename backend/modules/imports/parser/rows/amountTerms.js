@@ -34,20 +34,28 @@ function findUsualSign(terms, direction) {
  * value. That function returns null where the file does not say which way the money went.
  */
 export function createSignResolver(terms) {
-  const mainTerms = terms.filter(({ isFee, amount }) => !isFee && /[1-9]/.test(amount.digits));
+  const isNonZero = ({ amount }) => /[1-9]/.test(amount.digits);
+  const mainTerms = terms.filter((term) => !term.isFee && isNonZero(term));
   const directions = new Set(mainTerms.map(({ direction }) => direction).filter(Boolean));
   // Without debits beside it, a credit column with negative values is a signed amount column.
   const creditSign = directions.has(-1) ? findUsualSign(mainTerms, 1) : 1;
   const usualSigns = { [-1]: findUsualSign(mainTerms, -1), 1: creditSign };
+  const usualFeeSign = findUsualSign(
+    terms.filter((term) => term.isFee && isNonZero(term)),
+    -1,
+  );
   const isSigned =
     directions.size === 0 ||
     usualSigns[-1] < 0 ||
     mainTerms.some(({ amount, direction }) => amount.isNegative && !direction);
 
   return (term, writtenMinor, directionText) => {
-    if (term.isFee || writtenMinor === 0) return -writtenMinor;
+    if (writtenMinor === 0) return 0;
+    if (term.isFee) return -usualFeeSign * writtenMinor;
     if (term.sign !== undefined) return term.sign ? term.sign * Math.abs(writtenMinor) : null;
     if (term.direction) return term.direction * usualSigns[term.direction] * writtenMinor;
+    // Beside positive debits, the sign of a row of an unknown type could mean either direction.
+    if (directionText && directions.has(-1) && usualSigns[-1] > 0) return null;
     if (isSigned) return writtenMinor;
     // Card statements mark the credits only, so an unmarked amount goes the other way.
     return directions.size === 1 && !directionText ? -[...directions][0] * writtenMinor : null;

@@ -2,12 +2,12 @@ import { getAmountRange } from '@kinpurse/domain';
 
 import { parseAmountText, resolveAmountMinor } from '../values/amountText.js';
 import { parseDateText } from '../values/dateText.js';
-import { isBalanceLabel, isKeyword } from '../values/keywordText.js';
 import { createSignResolver, parseAmountTerms } from './amountTerms.js';
 import { decideAmountSign, invertRow } from './decideAmountSign.js';
 import { decideDateOrder } from './decideDateOrder.js';
 import { decideDecimalSeparator } from './decideDecimalSeparator.js';
 import { mergeSplitRows } from './mergeSplitRows.js';
+import { createTotalDetector, hasSummaryLabel, isSummaryDate } from './summaryRows.js';
 
 const MAX_SKIPPED_TEXT_LENGTH = 160;
 
@@ -18,8 +18,7 @@ function describeSkippedRecord({ line, sheetName = null, cells }, reason) {
 
 function findUnreadableReason(record, { readings, terms }) {
   if (!readings) {
-    if (record.cells.some((cell) => isKeyword('total', cell) || isBalanceLabel(cell)))
-      return 'summary';
+    if (hasSummaryLabel(record)) return 'summary';
     return record.dateText ? 'invalidDate' : 'missingDate';
   }
   if (!terms) return 'invalidAmount';
@@ -36,7 +35,7 @@ function parseRecords(records, defaultCurrency) {
       datesByText.set(text, {
         line,
         text,
-        readings: parseDateText(text, { allowBareNumber: true }),
+        readings: isSummaryDate(text) ? null : parseDateText(text, { allowBareNumber: true }),
       });
     }
     const { readings } = datesByText.get(text);
@@ -108,32 +107,39 @@ function resolveEntry(
  * Turns a reader's records into rows. Formats are decided from whole columns, and every record
  * ends up in either `rows` or `skippedRows`.
  */
-export function buildRows({ records, defaults, isSignUncertain }, { currency, importMapping }) {
+export function buildRows(statement, { currency, importMapping }) {
+  const { records, defaults } = statement;
   const { entries, dates } = parseRecords(records, currency);
   const readableEntries = entries.filter(({ skipReason }) => !skipReason);
   const terms = readableEntries.flatMap((entry) => entry.terms);
   const { dateOrder, ambiguity: dateAmbiguity } = decideDateOrder(dates, {
     chosenOrder: importMapping.dateOrder,
     defaultOrder: defaults.dateOrder,
+    otherDateTexts: statement.otherDateTexts,
+    hasDecimalComma: terms.some(({ amount }) => amount.decimalSeparator === ','),
   });
   const { decimalSeparator, ambiguity: decimalAmbiguity } = decideDecimalSeparator(terms, {
     chosenSeparator: importMapping.decimalSeparator,
     defaultSeparator: defaults.decimalSeparator,
+    balanceTexts: statement.balanceTexts,
   });
   const conventions = { dateOrder, decimalSeparator, resolveSign: createSignResolver(terms) };
 
   const rows = [];
   const skippedRows = [];
+  const isTotalRow = createTotalDetector();
   for (const entry of entries) {
     const { row, skipReason } = entry.skipReason ? entry : resolveEntry(entry, conventions);
-    if (row) rows.push(row);
-    else skippedRows.push(describeSkippedRecord(entry.record, skipReason));
+    if (row && !isTotalRow(row)) rows.push(row);
+    else skippedRows.push(describeSkippedRecord(entry.record, skipReason ?? 'summary'));
   }
 
   const { amountSign, ambiguity: signAmbiguity } = decideAmountSign(rows, {
-    knownSign: importMapping.amountSign ?? defaults.amountSign,
+    chosenSign: importMapping.amountSign,
+    defaultSign: defaults.amountSign,
     hasDirections: terms.some(({ direction }) => direction),
-    isSignUncertain,
+    hasRunningBalance: statement.hasRunningBalance,
+    isSignUncertain: statement.isSignUncertain,
   });
   return {
     rows: mergeSplitRows(amountSign === 'inverted' ? rows.map(invertRow) : rows),

@@ -1,39 +1,58 @@
 import { AMOUNT_SIGNS } from '@kinpurse/domain';
 
-import { containsKeyword } from '../values/keywordText.js';
+import { countMatches } from '../../collections.js';
+import { containsKeyword, isKeyword } from '../values/keywordText.js';
 import { createAmbiguity } from './ambiguity.js';
 
-const MIN_UNSIGNED_ROW_COUNT = 2;
 const SHORT_FILE_ROW_COUNT = 8;
+const EXAMINED_NOTE_COUNT = 200;
 
-function mayBeInverted(rows, positiveCount) {
-  const isCardRepayment = ({ signedAmountMinor, note }) =>
-    signedAmountMinor < 0 && containsKeyword('cardRepayment', note);
-  const suspiciousShare = rows.length <= SHORT_FILE_ROW_COUNT ? 0.8 : 0.6;
-  return (
-    positiveCount >= Math.max(rows.length * suspiciousShare, MIN_UNSIGNED_ROW_COUNT) ||
-    (positiveCount >= rows.length / 2 && rows.some(isCardRepayment))
-  );
+const isIncomeNote = (note) => containsKeyword('income', note);
+const isRepaymentNote = (note) => containsKeyword('cardRepayment', note);
+const isCardCreditNote = (note) => containsKeyword('refund', note) || isKeyword('payment', note);
+const listNotes = (rows) => rows.slice(0, EXAMINED_NOTE_COUNT).map(({ note }) => note);
+
+function mayBeInverted(positiveRows, negativeRows, hasRunningBalance) {
+  if (positiveRows.length < negativeRows.length) return false;
+  const [positiveNotes, negativeNotes] = [positiveRows, negativeRows].map(listNotes);
+  if (negativeRows.length === 0) return !positiveNotes.every(isIncomeNote);
+  if (negativeNotes.some(isRepaymentNote)) return true;
+  if (countMatches(positiveNotes, isIncomeNote) >= positiveNotes.length / 3) return false;
+  // Few card statements have a running balance, and only payments and refunds lower theirs.
+  if (hasRunningBalance) {
+    return negativeNotes.every(
+      (note) => containsKeyword('payment', note) || isCardCreditNote(note),
+    );
+  }
+
+  const rowCount = positiveRows.length + negativeRows.length;
+  const suspiciousShare = rowCount <= SHORT_FILE_ROW_COUNT ? 0.7 : 0.6;
+  return positiveRows.length >= rowCount * suspiciousShare || negativeNotes.some(isCardCreditNote);
 }
 
 /**
- * Card statements and home-made expense lists write spending as positive amounts. Nothing in such a
- * file tells it from a savings account, so mostly positive rows without a direction are a question.
+ * Card statements and home-made expense lists write spending as positive amounts. Only the notes tell
+ * such a file from a savings account, so mostly positive rows that do not read as income are a question.
  */
-export function decideAmountSign(rows, { knownSign, hasDirections, isSignUncertain }) {
-  if (knownSign) return { amountSign: knownSign };
+export function decideAmountSign(
+  rows,
+  { chosenSign, defaultSign, hasDirections, hasRunningBalance, isSignUncertain },
+) {
+  if (chosenSign) return { amountSign: chosenSign };
 
   const positiveRows = rows.filter(({ signedAmountMinor }) => signedAmountMinor > 0);
-  if (!isSignUncertain && (hasDirections || !mayBeInverted(rows, positiveRows.length))) {
-    return { amountSign: 'asWritten' };
-  }
+  const negativeRows = rows.filter(({ signedAmountMinor }) => signedAmountMinor < 0);
+  const amountSign = defaultSign ?? 'asWritten';
+  const isAmbiguous = defaultSign
+    ? defaultSign === 'inverted' && negativeRows.length > positiveRows.length + 1
+    : isSignUncertain ||
+      (!hasDirections && mayBeInverted(positiveRows, negativeRows, hasRunningBalance));
+  if (!isAmbiguous) return { amountSign };
 
-  const examples = (isSignUncertain ? rows : positiveRows).map((row) => ({
-    ...row,
-    text: row.note,
-  }));
+  const exampleRows = isSignUncertain || defaultSign ? rows : positiveRows;
+  const examples = exampleRows.map((row) => ({ ...row, text: row.note }));
   return {
-    amountSign: 'asWritten',
+    amountSign,
     ambiguity: createAmbiguity('amountSign', AMOUNT_SIGNS, examples, (row, option) =>
       option === 'inverted' ? -row.signedAmountMinor : row.signedAmountMinor,
     ),

@@ -1,6 +1,7 @@
 import { DATE_ORDERS } from '@kinpurse/domain';
 
 import { countMatches } from '../../collections.js';
+import { parseDateText } from '../values/dateText.js';
 import { createAmbiguity } from './ambiguity.js';
 
 function measureSpan(dates, order) {
@@ -25,21 +26,31 @@ function listPossibleOrders(dates) {
   return [best, ...others.filter(isRival)].map(({ order }) => order);
 }
 
+/** Keeps the orders that also read the file's other date column, if any order does. */
+function narrowOrders(orders, otherDateTexts) {
+  const otherReadings = otherDateTexts.flatMap((text) => parseDateText(text) ?? []);
+  const fittingOrders = orders.filter((order) => otherReadings.every((item) => item[order]));
+  return fittingOrders.length > 0 ? fittingOrders : orders;
+}
+
 /** Decides the field order from all of a column's distinct `{ text, readings }` dates. */
-export function decideDateOrder(allDates, { chosenOrder, defaultOrder }) {
+export function decideDateOrder(
+  allDates,
+  { chosenOrder, defaultOrder, otherDateTexts = [], hasDecimalComma },
+) {
   const dates = allDates.filter(({ readings }) => readings && !readings.isFixed);
   if (dates.length === 0) return { dateOrder: null };
   if (chosenOrder) return { dateOrder: chosenOrder };
 
-  const possibleOrders = listPossibleOrders(dates);
+  let options = listPossibleOrders(dates);
   const readsAllDates = (order) => dates.every(({ readings }) => readings[order]);
-  if (possibleOrders.includes(defaultOrder) && readsAllDates(defaultOrder)) {
-    return { dateOrder: defaultOrder };
+  if (options.every(readsAllDates)) options = narrowOrders(options, otherDateTexts);
+  const fitsColumn = (order) => options.includes(order) && readsAllDates(order);
+  if (fitsColumn(defaultOrder)) return { dateOrder: defaultOrder };
+  if (fitsColumn('dmy') && fitsColumn('mdy') && dates.every(({ readings }) => readings.isDotted)) {
+    // A few programs write the month first with dots, but no locale with a decimal comma does.
+    options = options.filter((order) => order !== 'mdy').concat(hasDecimalComma ? [] : 'mdy');
   }
-  // No country writes the month first with dots.
-  const excludesMonthFirst =
-    readsAllDates('dmy') && dates.every(({ readings }) => readings.isDotted);
-  const options = possibleOrders.filter((order) => !(excludesMonthFirst && order === 'mdy'));
   if (options.length === 1) return { dateOrder: options[0] };
 
   const examples = dates.filter(({ readings }) => readings[options[0]] !== readings[options[1]]);

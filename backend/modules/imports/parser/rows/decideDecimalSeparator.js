@@ -1,6 +1,6 @@
 import { getCurrencyDigits } from '@kinpurse/domain';
 
-import { isAmountAmbiguous, resolveAmountMinor } from '../values/amountText.js';
+import { isAmountAmbiguous, parseAmountText, resolveAmountMinor } from '../values/amountText.js';
 import { createAmbiguity } from './ambiguity.js';
 
 const getOtherSeparator = (separator) => (separator === '.' ? ',' : '.');
@@ -9,13 +9,18 @@ const getOtherSeparator = (separator) => (separator === '.' ? ',' : '.');
  * Decides how to read amounts such as `1.234` from all `{ amount, currency }` terms of the file.
  * An amount that shows its own decimal separator is always read by it.
  */
-export function decideDecimalSeparator(terms, { chosenSeparator, defaultSeparator }) {
+export function decideDecimalSeparator(
+  terms,
+  { chosenSeparator, defaultSeparator, balanceTexts = [] },
+) {
   const ambiguousTerms = terms.filter(({ amount }) => isAmountAmbiguous(amount));
   if (ambiguousTerms.length === 0) return { decimalSeparator: null };
   if (chosenSeparator) return { decimalSeparator: chosenSeparator };
 
-  const evidentSeparators = new Set(terms.flatMap(({ amount }) => amount.decimalSeparator ?? []));
-  if (evidentSeparators.size === 1) return { decimalSeparator: [...evidentSeparators][0] };
+  const evidentSeparators = [terms.map(({ amount }) => amount), balanceTexts.map(parseAmountText)]
+    .map((amounts) => new Set(amounts.flatMap((amount) => amount?.decimalSeparator ?? [])))
+    .find(({ size }) => size > 0);
+  if (evidentSeparators?.size === 1) return { decimalSeparator: [...evidentSeparators][0] };
 
   const [{ amount, currency }] = ambiguousTerms;
   const writtenSeparator = amount.digits.includes('.') ? '.' : ',';

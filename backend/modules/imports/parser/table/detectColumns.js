@@ -1,7 +1,9 @@
-import { memoize } from '../../collections.js';
+import { countMatches, memoize } from '../../collections.js';
+import { parseAmountText } from '../values/amountText.js';
 import { isKeyword, parseDirectionText } from '../values/keywordText.js';
 import { detectAmountColumns } from './detectAmountColumns.js';
 import { findExactColumn, listColumnsByRole } from './profileColumns.js';
+import { isFeeAdditional, isRunningBalance } from './runningBalance.js';
 
 const MAX_NOTE_COLUMN_COUNT = 5;
 const MAX_UNNAMED_NOTE_COLUMN_COUNT = 2;
@@ -22,11 +24,34 @@ function listDateColumns(profiles) {
       ({ fillShare, roles }) => fillShare >= 0.5 && !('amount' in roles || 'description' in roles),
     ),
   ]);
-  return [...rankedProfiles];
+  // Some banks repeat the statement's own date on every row.
+  const hasVaryingDates = dateProfiles.some((profile) => countDistinctValues(profile) > 3);
+  const isStatementDate = (profile) =>
+    hasVaryingDates && countDistinctValues(profile) === 1 && !findExactColumn([profile], 'date');
+  return [...rankedProfiles].filter((profile) => !isStatementDate(profile));
+}
+
+/** True if most debits are already negative and some signs disagree, as a refund's does. */
+function contradictsSignedAmounts(directionProfile, amountProfile) {
+  const signs = amountProfile.cells
+    .map((cell, rowIndex) => ({
+      direction: parseDirectionText(directionProfile.cells[rowIndex]),
+      writtenSign: parseAmountText(cell)?.isNegative ? -1 : 1,
+    }))
+    .filter(({ direction }) => direction);
+  const isConsistent = ({ direction, writtenSign }) => direction === writtenSign;
+  const debitSigns = signs.filter(({ direction }) => direction < 0);
+  return (
+    countMatches(debitSigns, isConsistent) >= Math.max(debitSigns.length / 2, 1) &&
+    !signs.every(isConsistent)
+  );
 }
 
 function findDirectionColumn(profiles, amountProfile) {
   return [...listColumnsByRole(profiles, 'direction'), ...profiles].find((profile) => {
+    if ('paymentMethod' in profile.roles || contradictsSignedAmounts(profile, amountProfile)) {
+      return false;
+    }
     const directions = profile.cells.filter(Boolean).map(parseDirectionText);
     const knownShare = directions.filter(Boolean).length / directions.length;
     const hasBothDirections = directions.includes(-1) && directions.includes(1);
@@ -91,6 +116,14 @@ export function detectColumns(profiles, rows) {
   const amount = claimColumn(profiles[amountColumns.amount]);
   const debit = claimColumn(profiles[amountColumns.debit]);
   const credit = claimColumn(profiles[amountColumns.credit]);
+  const findNumericColumn = (role) =>
+    listColumnsByRole(freeProfiles, role).find(({ amountShare }) => amountShare >= 0.5);
+  const balance = claimColumn(findNumericColumn('balance'));
+  const feeIndex = claimColumn(findNumericColumn('fee'));
+  const balanceIndexes = { balanceIndex: balance, amountIndexes: [amount] };
+  const hasAdditionalFee =
+    ![amount, balance, feeIndex].includes(null) &&
+    isFeeAdditional(rows, { ...balanceIndexes, feeIndex });
   const isNotCompleted = memoize((status) => isKeyword('notCompleted', status));
   const mayNameStatus = (profile) =>
     ('status' in profile.roles || (isUnnamed(profile) && countDistinctValues(profile) <= 2)) &&
@@ -104,6 +137,8 @@ export function detectColumns(profiles, rows) {
     amount,
     debit,
     credit,
+    balance,
+    fee: hasAdditionalFee ? feeIndex : null,
     direction:
       amount === null ? null : claimColumn(findDirectionColumn(freeProfiles, profiles[amount])),
     currency: claimColumn(findCurrencyColumn(profiles, amount ?? debit ?? credit)),
@@ -115,5 +150,5 @@ export function detectColumns(profiles, rows) {
     tags: claimColumn(findExactColumn(freeProfiles, 'tags')),
     note: listNoteColumns(freeProfiles).map(({ index }) => index),
   };
-  return { columns, ...uncertainties };
+  return { columns, hasRunningBalance: isRunningBalance(rows, balanceIndexes), ...uncertainties };
 }

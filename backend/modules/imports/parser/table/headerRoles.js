@@ -6,7 +6,7 @@ const MAX_HEADER_LENGTH = 80;
 const MIN_WORD_LENGTH = 4;
 const MIN_COMPOUND_PART_LENGTH = 5;
 /** A header that contains a synonym of one of these roles has no other role. */
-export const EXCLUDING_ROLES = ['balance', 'foreignAmount', 'otherAmount', 'identifier'];
+export const EXCLUDING_ROLES = ['balance', 'foreignAmount', 'fee', 'otherAmount', 'identifier'];
 
 /** Added to the rank of a header that only contains a synonym. */
 export const PARTIAL_MATCH_RANK = 1000;

@@ -42,7 +42,7 @@ function profileColumn(index, header, cells) {
 export function profileColumns({ headers, rows }) {
   const sampleRows = sampleEvenly(rows);
   const dataRows = sampleRows.filter(({ cells }) => isDataRow(cells));
-  const profiledRows = dataRows.length > sampleRows.length / 4 ? dataRows : sampleRows;
+  const profiledRows = dataRows.length > Math.min(sampleRows.length / 4, 1) ? dataRows : sampleRows;
   const columnCount = Math.max(headers.length, ...profiledRows.map(({ cells }) => cells.length));
   return Array.from({ length: Math.min(columnCount, MAX_COLUMN_COUNT) }, (_, index) =>
     profileColumn(

@@ -5,6 +5,7 @@ import { findCurrencyInHeader, parseCurrencyText } from '../values/currencyText.
 import { isBalanceLabel, isKeyword, parseDirectionText } from '../values/keywordText.js';
 import { joinNoteParts } from '../values/text.js';
 import { isBlankCell } from './profileColumns.js';
+import { inferSignsFromBalance } from './runningBalance.js';
 
 function parseTagNames(text) {
   const [names = []] = Papa.parse(text, { delimiter: ',' }).data;
@@ -19,35 +20,15 @@ function applyRules(rules, cells) {
   return null;
 }
 
-/** An unquoted `1,250.00` or `12,50` becomes two cells, and the first alone reads as an amount. */
-function hasSplitAmount(cells, rowWidth, amountIndexes) {
-  return (
-    cells.length > rowWidth &&
-    amountIndexes.some(
-      (index) =>
-        /^\D*\d+(\.\d{3})*$/.test(cells[index]) && /^\d{1,3}(\.\d+)?\W*$/.test(cells[index + 1]),
-    )
-  );
-}
-
-/** The cell count of a well-formed row. Some banks end each row, but not the header, with a delimiter. */
-function findRowWidth(rows, headers) {
-  if (headers.length === 0) return Infinity;
-  const hasTrailingDelimiter = rows.every(
-    ({ cells }) => cells.length < headers.length || cells[headers.length] === '',
-  );
-  return headers.length + (hasTrailingDelimiter ? 1 : 0);
-}
-
-function createRowReader({ headers, rowWidth, columns, layout, isUnsigned, sign }) {
-  const amountIndexes = [columns.amount, columns.debit, columns.credit].filter(Number.isInteger);
-  const headerCurrency = findCurrencyInHeader(headers[amountIndexes[0]] ?? '');
+function createRowReader({ headers, columns, layout, isUnsigned, getSign }) {
+  const amountIndex = columns.amount ?? columns.debit ?? columns.credit;
+  const headerCurrency = findCurrencyInHeader(headers[amountIndex] ?? '');
   const getCurrency = memoize(parseCurrencyText);
   const getDirection = memoize(parseDirectionText);
   const getTagNames = memoize(parseTagNames);
   const isNotCompleted = memoize((status) => isKeyword('notCompleted', status));
 
-  return ({ line, sheetName, cells }) => {
+  return ({ line, sheetName, cells, skipReason }, rowIndex) => {
     const getCell = (index) => cells[index] ?? '';
     const getValue = (index) => (isBlankCell(cells[index]) ? undefined : cells[index]);
     const note = joinNoteParts(columns.note.map(getValue));
@@ -59,8 +40,7 @@ function createRowReader({ headers, rowWidth, columns, layout, isUnsigned, sign 
 
     function findSkipReason() {
       if (isNotCompleted(getCell(columns.status))) return 'notCompleted';
-      if (isBalanceLabel(note)) return 'summary';
-      if (hasSplitAmount(cells, rowWidth, amountIndexes)) return 'extraColumns';
+      if (note ? isBalanceLabel(note) : cells.some(isBalanceLabel)) return 'summary';
       return !currency && /^[A-Z]{3,5}$/.test(currencyText) ? 'unknownCurrency' : null;
     }
 
@@ -68,13 +48,13 @@ function createRowReader({ headers, rowWidth, columns, layout, isUnsigned, sign 
       line,
       sheetName,
       cells,
-      skipReason: findSkipReason(),
+      skipReason: skipReason ?? findSkipReason(),
       dateText: getValue(columns.date) ?? getValue(columns.fallbackDate) ?? '',
       amountText: getValue(columns.amount),
       debitText: getValue(columns.debit),
       creditText: getValue(columns.credit),
       feeText: getValue(columns.fee),
-      sign: layout.isAmountUnsigned ? direction : sign,
+      sign: layout.isAmountUnsigned ? direction : getSign(rowIndex),
       direction,
       directionText,
       currency,
@@ -91,14 +71,18 @@ function createRowReader({ headers, rowWidth, columns, layout, isUnsigned, sign 
 
 /** Turns table rows into records, whose dates and amounts are still text. */
 export function readRecords(rows, { headers, columns, layout, isUnsigned }) {
-  const tableFormat = {
-    headers,
-    columns,
-    layout,
-    isUnsigned,
-    rowWidth: findRowWidth(rows, headers),
-  };
-  const readRow = createRowReader(tableFormat);
+  const tableFormat = { headers, columns, layout, isUnsigned };
+  const balanceSigns =
+    isUnsigned && columns.direction === null
+      ? inferSignsFromBalance(rows, {
+          balanceIndex: columns.balance,
+          amountIndexes: [columns.amount],
+        })
+      : null;
+  const readRow = createRowReader({
+    ...tableFormat,
+    getSign: (rowIndex) => balanceSigns?.[rowIndex],
+  });
   if (!layout.sides) return rows.map(readRow);
 
   const sideReaders = layout.sides.map((side) => ({
@@ -106,7 +90,7 @@ export function readRecords(rows, { headers, columns, layout, isUnsigned }) {
     readRow: createRowReader({
       ...tableFormat,
       columns: { ...columns, ...side.columns },
-      sign: side.sign,
+      getSign: () => side.sign,
     }),
   }));
   return rows.flatMap((row) => {

@@ -3,22 +3,22 @@ import { hasAmountColumn, IMPORT_COLUMN_ROLES } from '@kinpurse/domain';
 import { countMatches, findHighestScoring } from '../../collections.js';
 import { createAmbiguity } from '../rows/ambiguity.js';
 import { StatementError } from '../statementError.js';
-import { isDataRow, isHeaderRow } from './classifyRows.js';
+import { isDataRow, isHeaderRow, MAX_COLUMN_COUNT } from './classifyRows.js';
 import { detectColumns } from './detectColumns.js';
 import { findTables } from './findTables.js';
 import { matchLayout } from './matchLayout.js';
 import { profileColumns, sampleEvenly } from './profileColumns.js';
 import { readRecords } from './readRecords.js';
-import { rejoinSplitNotes } from './rejoinSplitNotes.js';
+import { repairWideRows } from './repairWideRows.js';
 
 const EXAMPLE_COUNT = 3;
 const MAX_LABEL_LENGTH = 60;
 
-function estimateDataRowCount({ rows }) {
+/** The estimated number of data rows. The wider table wins a tie with a summary above it. */
+function scoreTable({ headers, rows }) {
   const sampleRows = sampleEvenly(rows);
-  return (
-    (countMatches(sampleRows, ({ cells }) => isDataRow(cells)) / sampleRows.length) * rows.length
-  );
+  const dataShare = countMatches(sampleRows, ({ cells }) => isDataRow(cells)) / sampleRows.length;
+  return dataShare * rows.length + headers.length / MAX_COLUMN_COUNT;
 }
 
 function describeColumn({ index, header, values }) {
@@ -67,8 +67,7 @@ export function readTableStatement(sheets, importMapping) {
     throw new StatementError('emptyFile', 'The file has no statement header and no rows.');
   }
 
-  const table =
-    tables[importMapping.tableIndex] ?? findHighestScoring(tables, estimateDataRowCount);
+  const table = tables[importMapping.tableIndex] ?? findHighestScoring(tables, scoreTable);
   const profiles = profileColumns(table);
   const layout = matchLayout(table.headers);
   const detection = detectColumns(profiles, table.rows);
@@ -98,7 +97,7 @@ export function readTableStatement(sheets, importMapping) {
         preambleRows.filter(({ cells }) => isDataRow(cells)),
         'outsideTable',
       ),
-      ...readRecords(rejoinSplitNotes(table, columns), {
+      ...readRecords(repairWideRows(table, columns), {
         headers: table.headers,
         columns,
         layout,
@@ -107,9 +106,12 @@ export function readTableStatement(sheets, importMapping) {
       ...skipRows(otherRows, 'outsideTable'),
     ],
     defaults: layout.defaults,
+    otherDateTexts: profiles[columns.fallbackDate]?.values,
+    balanceTexts: profiles[columns.balance]?.values,
     layoutName: layout.name,
     table: tableDescription,
     ambiguities: isDetected ? listColumnAmbiguities(table, detection) : [],
+    hasRunningBalance: detection.hasRunningBalance,
     isSignUncertain: isDetected && detection.isSignUncertain && columns.direction === null,
   };
 }

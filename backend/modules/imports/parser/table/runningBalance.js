@@ -1,3 +1,4 @@
+import { countMatches, findHighestScoring } from '../../collections.js';
 import { parseAmountText, resolveAmountMinor } from '../values/amountText.js';
 
 const COMPARED_ROW_COUNT = 200;
@@ -5,23 +6,53 @@ const MIN_AGREEMENT_SHARE = 0.6;
 // Any currency with three decimals: the figures are only compared with each other.
 const COMPARISON_FORMAT = { currency: 'KWD', decimalSeparator: '.' };
 
-function readFigures(rows, columnIndex) {
-  return rows.slice(0, COMPARED_ROW_COUNT).map(({ cells }) => {
-    const amount = parseAmountText(cells[columnIndex] ?? '');
-    return amount && resolveAmountMinor(amount, COMPARISON_FORMAT);
-  });
+function readFigure(cell = '') {
+  const amount = parseAmountText(cell);
+  return amount ? resolveAmountMinor(amount, COMPARISON_FORMAT) * (amount.direction || 1) : NaN;
 }
 
-/** True if one column changes from row to row by the other, whether oldest or newest is first. */
-export function isRunningBalance(rows, { balanceIndex, amountIndex }) {
-  const balances = readFigures(rows, balanceIndex);
-  const amounts = readFigures(rows, amountIndex);
-  return [-1, 1].some((previousOffset) => {
-    const agreements = amounts.flatMap((amount, index) => {
-      const previousBalance = balances[index + previousOffset] ?? null;
-      if (!amount || balances[index] === null || previousBalance === null) return [];
-      return Math.abs(balances[index] - previousBalance) === Math.abs(amount);
-    });
-    return agreements.filter(Boolean).length > agreements.length * MIN_AGREEMENT_SHARE;
-  });
+/**
+ * For each row, -1 or 1 if the balance fell or rose by the row's amount, 0 if it changed by another
+ * figure, and null if there is nothing to compare. The rows may be oldest or newest first.
+ */
+function listBalanceSigns(rows, { balanceIndex, amountIndexes, feeIndex }) {
+  const balances = rows.map(({ cells }) => readFigure(cells[balanceIndex]));
+  const amounts = rows.map(
+    ({ cells }) =>
+      amountIndexes.map((index) => readFigure(cells[index])).find(Boolean) -
+      Math.abs(readFigure(cells[feeIndex]) || 0),
+  );
+  const signLists = [-1, 1].map((previousOffset) =>
+    amounts.map((amount, index) => {
+      const change = balances[index] - balances[index + previousOffset];
+      if (!amount || Number.isNaN(change)) return null;
+      return Math.abs(change) === Math.abs(amount) ? Math.sign(change) : 0;
+    }),
+  );
+  return findHighestScoring(signLists, (signs) => countMatches(signs, Boolean));
+}
+
+/** True if one column changes from row to row by the others, and by `sign` if that is given. */
+export function isRunningBalance(rows, { sign, ...indexes }) {
+  const signs = listBalanceSigns(rows.slice(0, COMPARED_ROW_COUNT), indexes);
+  return (
+    countMatches(signs, (rowSign) => (sign ? rowSign === sign : rowSign)) >
+    countMatches(signs, (rowSign) => rowSign !== null) * MIN_AGREEMENT_SHARE
+  );
+}
+
+/** True if the balance shows that the fee comes on top of the amount. */
+export function isFeeAdditional(rows, { feeIndex, ...indexes }) {
+  const countAgreements = (options) => countMatches(listBalanceSigns(rows, options), Boolean);
+  return countAgreements({ ...indexes, feeIndex }) > countAgreements(indexes);
+}
+
+/**
+ * The sign of each unsigned amount as the balance shows it, with 0 where it does not. Returns null
+ * unless the balance both falls and rises, because one answer from the user then fits every row.
+ */
+export function inferSignsFromBalance(rows, indexes) {
+  if (!isRunningBalance(rows, indexes)) return null;
+  const signs = listBalanceSigns(rows, indexes);
+  return signs.includes(-1) && signs.includes(1) ? signs.map((sign) => sign ?? 0) : null;
 }

@@ -23,5 +23,8 @@ export function parseDirectionText(text) {
 
 /** True for `Closing balance` and `Beginning balance as of 01/02/2026`. */
 export function isBalanceLabel(text) {
-  return isKeyword('balance', text.replace(/ (as of|as at|on|am|au|al) \d.*$/i, ''));
+  return isKeyword(
+    'balance',
+    text.replace(/ ((as of|as at|at|on|am|vom|per|au|al?|em) .*\d.*|[\d./-]{8,10})$/i, ''),
+  );
 }
