@@ -8,6 +8,8 @@ const MINUTE_MS = 60_000;
  * Counts one request for `key` in a fixed window, and throws 'resource-exhausted' past `maxCount`.
  * The count commits on its own, so a failed operation does not roll it back. Incrementing before
  * reading admits at most `maxCount` parallel requests without a lock.
+ *
+ * Returns a function that refunds the request, for a limit that counts only failures.
  */
 export async function enforceRateLimit({ firestore, now }, { key, maxCount, windowMs }) {
   const windowEnd = now - (now % windowMs) + windowMs;
@@ -22,4 +24,5 @@ export async function enforceRateLimit({ firestore, now }, { key, maxCount, wind
       retryAfterMinutes: Math.ceil((windowEnd - now) / MINUTE_MS),
     });
   }
+  return () => counter.update({ requestCount: FieldValue.increment(-1) });
 }

@@ -136,6 +136,16 @@ describe('a code', () => {
     assert.deepEqual(await joinWorkspace(code), { workspaceId });
   });
 
+  test('that works does not count toward the limit on guesses', async () => {
+    const { createCode, workspaceId } = await createHousehold();
+    const client = backend.createClient();
+    for (let attempt = 0; attempt < 9; attempt += 1) {
+      await assertRejectsWithReason(joinWorkspace('00000000', client), 'members.inviteNotFound');
+    }
+    assert.deepEqual(await joinWorkspace(await createCode(), client), { workspaceId });
+    await assertRejectsWithReason(joinWorkspace('00000000', client), 'members.inviteNotFound');
+  });
+
   test('cannot be guessed more than ten times an hour', async () => {
     const { createCode, workspaceId } = await createHousehold();
     const code = await createCode();

@@ -11,18 +11,22 @@ import { saveUser } from '../workspaces/index.js';
 import { discardEmptyWorkspace } from './discardEmptyWorkspace.js';
 import { getInviteIndexPath, getInvitePath } from './invitePaths.js';
 
-const ATTEMPT_WINDOW_MS = 60 * 60 * 1000;
-const MAX_ATTEMPTS_PER_USER = 10;
-const MAX_ATTEMPTS_PER_ADDRESS = 100;
+const FAILURE_WINDOW_MS = 60 * 60 * 1000;
+const MAX_FAILURES_PER_USER = 10;
+const MAX_FAILURES_PER_ADDRESS = 100;
 
-// Counted before the lookup, so parallel guesses cannot all pass the limit.
-async function limitAttempts(context) {
+// Counted first and refunded on success, so parallel guesses cannot all pass the limit.
+async function limitFailures(context, attemptJoin) {
+  const refunds = [];
   for (const [key, maxCount] of [
-    [`joinWorkspace:user:${context.userId}`, MAX_ATTEMPTS_PER_USER],
-    [`joinWorkspace:address:${context.clientAddress}`, MAX_ATTEMPTS_PER_ADDRESS],
+    [`failedJoin:user:${context.userId}`, MAX_FAILURES_PER_USER],
+    [`failedJoin:address:${context.clientAddress}`, MAX_FAILURES_PER_ADDRESS],
   ]) {
-    await enforceRateLimit(context, { key, maxCount, windowMs: ATTEMPT_WINDOW_MS });
+    refunds.push(await enforceRateLimit(context, { key, maxCount, windowMs: FAILURE_WINDOW_MS }));
   }
+  const result = await attemptJoin();
+  await Promise.all(refunds.map((refundRequest) => refundRequest()));
+  return result;
 }
 
 /** Returns the id of the workspace that `code` admits the caller to, or throws the reason. */
@@ -79,12 +83,11 @@ export const joinWorkspace = defineOperation({
   inputSchema: joinInputSchema,
   isAtomic: false,
   async handle(context, input) {
-    await limitAttempts(context);
-    // An interrupted departure must not resume after its member has returned.
-    await finishCleanupJobs(context, context.userId);
-    const result = await context.commit((transactionContext) =>
-      admitCaller(transactionContext, input),
-    );
+    const result = await limitFailures(context, async () => {
+      // An interrupted departure must not resume after its member has returned.
+      await finishCleanupJobs(context, context.userId);
+      return context.commit((transactionContext) => admitCaller(transactionContext, input));
+    });
     if (context.membership) await finishCleanupJobs(context, context.userId);
     return result;
   },
