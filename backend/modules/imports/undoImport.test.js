@@ -143,3 +143,14 @@ test('parallel imports of one file store each row once', async () => {
     [2, OPENING_BALANCE_MINOR],
   );
 });
+
+test("a departing member's import jobs are erased, and the imported rows stay", async () => {
+  const { member, workspaceId, account, importFile, listDocuments, listRows } =
+    await createHouseholdWithAccount();
+  await importFile(createBankFile(['2027-02-03,Metro,-1.20']), { client: member, account });
+  assert.equal((await listDocuments('importJobs')).length, 1);
+
+  await member.call('leaveWorkspace', { workspaceId });
+  assert.deepEqual(await listDocuments('importJobs'), []);
+  assert.ok((await listRows(account)).some(({ note }) => note === 'Metro'));
+});
