@@ -63,10 +63,11 @@ module.exports = {
       monochromeImage: getAssetPath('adaptive-icon.png'),
       backgroundColor: BRAND_COLOR,
     },
-    // Libraries declare these, but the app uses only the document picker and the share sheet.
+    // Libraries and the project template declare these, but the app uses none of them.
     blockedPermissions: [
       'android.permission.READ_EXTERNAL_STORAGE',
       'android.permission.READ_MEDIA_IMAGES',
+      'android.permission.SYSTEM_ALERT_WINDOW',
       'android.permission.WRITE_EXTERNAL_STORAGE',
     ],
   },
@@ -82,7 +83,7 @@ module.exports = {
         dark: { backgroundColor: PAGE_COLORS.dark },
       },
     ],
-    ['expo-localization', { supportedLocales: Object.keys(PERMISSION_TEXTS) }],
+    ['expo-localization', { supportedLocales: Object.keys(PERMISSION_TEXTS), supportsRTL: false }],
     [
       'expo-audio',
       {

@@ -1,6 +1,9 @@
 import { create } from 'zustand';
 
+import { durations } from '../constants/theme';
 import { i18n } from '../i18n';
+
+const DISMISSAL_DURATION_MS = durations.sheetOutMs + 100;
 
 export const useConfirmationStore = create(() => ({ request: null }));
 
@@ -8,13 +11,18 @@ export const useConfirmationStore = create(() => ({ request: null }));
  * Asks a question in a sheet, and resolves to whether the user confirmed.
  * @param {{ title: string, message?: string, confirmLabel?: string, cancelLabel?: string,
  *   isDestructive?: boolean }} options
+ * @param [options.waitsForDismissal] Resolves only after the sheet is gone. Set it when the next step
+ *   presents a native picker or unmounts an enclosing sheet: otherwise iOS dismisses the wrong view
+ *   controller, and leaves an invisible one that blocks every touch.
  * @returns {Promise<boolean>}
  */
-export function requestConfirmation(options) {
+export async function requestConfirmation({ waitsForDismissal = false, ...options }) {
   resolveConfirmation(false);
-  return new Promise((resolve) => {
+  const isConfirmed = await new Promise((resolve) => {
     useConfirmationStore.setState({ request: { ...options, resolve } });
   });
+  if (waitsForDismissal) await new Promise((resolve) => setTimeout(resolve, DISMISSAL_DURATION_MS));
+  return isConfirmed;
 }
 
 export function resolveConfirmation(isConfirmed) {
@@ -24,8 +32,9 @@ export function resolveConfirmation(isConfirmed) {
 }
 
 /** Resolves to whether the user agrees to lose unsaved input. */
-export function confirmDiscard() {
+export function confirmDiscard({ waitsForDismissal } = {}) {
   return requestConfirmation({
+    waitsForDismissal,
     title: i18n.t('common:discard.title'),
     message: i18n.t('common:discard.message'),
     confirmLabel: i18n.t('common:actions.discard'),

@@ -2,4 +2,12 @@ export { capitalizeText } from './capitalizeText';
 export { formatDate } from './formatDate';
 export { getCurrencyLabel, getCurrencyName } from './getCurrencyName';
 export { getErrorMessage } from './getErrorMessage';
-export { getLanguage, getLocale, i18n, initializeI18n, useLanguage, useLocale } from './instance';
+export {
+  getLanguage,
+  getLocale,
+  i18n,
+  initializeI18n,
+  refreshLocale,
+  useLanguage,
+  useLocale,
+} from './instance';

@@ -31,6 +31,12 @@ function applyLanguage(preferredLanguage) {
   i18n.changeLanguage(language);
 }
 
+/** Applies a change of the device's language, for which Android does not restart the app. */
+export function refreshLocale() {
+  const { language } = getSettings();
+  if (resolveLocale(language, getLocales()).locale !== getLocale()) applyLanguage(language);
+}
+
 /** Starts i18next synchronously, and makes it follow the language setting. */
 export function initializeI18n() {
   if (i18n.isInitialized) return;

@@ -29,6 +29,7 @@ export function Skeleton({ width = '100%', height = 16, radius = radii.sm, style
 
   return (
     <Animated.View
+      testID="skeleton"
       style={[
         { width, height, opacity, borderRadius: radius, backgroundColor: colors.track },
         style,

@@ -1,4 +1,5 @@
-import { View } from 'react-native';
+import { useEffect } from 'react';
+import { AccessibilityInfo, View } from 'react-native';
 
 import { createThemedStyles } from '../../hooks';
 import { AppText } from '../display/AppText';
@@ -6,6 +7,12 @@ import { AppText } from '../display/AppText';
 /** The label above a form control, and its `error` or `hint` below. All three are translated text. */
 export function FieldFrame({ label, error, hint, style, children }) {
   const styles = useFieldStyles();
+
+  // Only a browser announces the alert role.
+  useEffect(() => {
+    if (error) AccessibilityInfo.announceForAccessibility(error);
+  }, [error]);
+
   return (
     <View style={[styles.frame, style]}>
       {Boolean(label) && (

@@ -39,6 +39,8 @@ const useStyles = createThemedStyles(({ colors, radii, shadows, spacing }) => ({
   default: { padding: spacing.md, gap: 12 },
   list: { paddingVertical: 6, overflow: 'hidden' },
   gradient: {
+    // Without a stacking context, Fabric draws the fill behind the card's background.
+    isolation: 'isolate',
     padding: 20,
     gap: 12,
     borderWidth: 0,

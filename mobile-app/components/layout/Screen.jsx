@@ -1,11 +1,12 @@
 import { useContext } from 'react';
-import { KeyboardAvoidingView, Platform, ScrollView, View } from 'react-native';
+import { Platform, ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { spacing } from '../../constants/theme';
 import { TabScreenContext } from '../../context/TabScreenContext';
 import { createThemedStyles, useBottomClearance } from '../../hooks';
 import { OfflineBanner } from '../feedback/OfflineBanner';
+import { KeyboardSafeView } from './KeyboardSafeView';
 import { ScreenHeader } from './ScreenHeader';
 
 const FOOTER_PADDING = 12;
@@ -42,10 +43,8 @@ export function Screen({
   const obscuredHeight = bottomClearance - spacing.lg;
 
   return (
-    <KeyboardAvoidingView
-      behavior="padding"
-      // The keyboard covers the home bar and the tab bar, so their clearance is not added to it.
-      keyboardVerticalOffset={-obscuredHeight}
+    <KeyboardSafeView
+      bottomInset={obscuredHeight}
       testID={testID}
       style={[styles.screen, { paddingTop: insets.top }]}
     >
@@ -81,7 +80,7 @@ export function Screen({
           {footer}
         </View>
       )}
-    </KeyboardAvoidingView>
+    </KeyboardSafeView>
   );
 }
 

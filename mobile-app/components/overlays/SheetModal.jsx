@@ -4,7 +4,6 @@ import { createContext, useContext, useEffect, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import {
   Animated,
-  KeyboardAvoidingView,
   Modal,
   Platform,
   Pressable,
@@ -19,6 +18,7 @@ import { durations, HAS_NATIVE_ANIMATION_DRIVER, spacing } from '../../constants
 import { createThemedStyles } from '../../hooks';
 import { IconButton } from '../controls/IconButton';
 import { AppText } from '../display/AppText';
+import { KeyboardSafeView } from '../layout/KeyboardSafeView';
 
 const HEADER_HEIGHT = 72;
 const ENTER_ANIMATION = { duration: durations.sheetInMs };
@@ -82,11 +82,7 @@ export function SheetModal({
         <Animated.View style={[styles.backdrop, { opacity: backdropOpacity }]}>
           <Pressable aria-hidden tabIndex={-1} style={styles.root} onPress={onRequestClose} />
         </Animated.View>
-        <KeyboardAvoidingView
-          behavior="padding"
-          keyboardVerticalOffset={-insets.bottom}
-          style={styles.column}
-        >
+        <KeyboardSafeView bottomInset={insets.bottom} style={styles.column}>
           <View
             style={[styles.column, { marginTop: topMargin }]}
             onLayout={(event) => setContainerHeight(event.nativeEvent.layout.height)}
@@ -111,7 +107,7 @@ export function SheetModal({
               </BottomSheet>
             </HeaderContext>
           </View>
-        </KeyboardAvoidingView>
+        </KeyboardSafeView>
         {/* Absorbs the second press of a double tap during the exit animation. */}
         {!isOpen && <View collapsable={false} style={StyleSheet.absoluteFill} />}
         {overlay}

@@ -1,7 +1,8 @@
-import { useEffect, useId, useLayoutEffect } from 'react';
+import { useContext, useEffect, useId, useLayoutEffect } from 'react';
 import { create } from 'zustand';
 
 import { durations } from '../../constants/theme';
+import { AppLockContext } from '../../context/AppLockContext';
 
 /** The presented sheets from bottom to top, as `{ id, isClosing, hostsOverlays }`. */
 const useLayerStore = create(() => ({ layers: [] }));
@@ -23,13 +24,17 @@ const setLayerClosing = (id, isClosing) =>
 
 /**
  * Registers a sheet in the layer stack, and keeps it there during its exit animation. It enters only
- * when no other sheet is closing, because iOS cannot present two modals from one view controller.
+ * when no other sheet is closing, because iOS cannot present two modals from one view controller,
+ * and only when the app is unlocked, because a later modal is drawn above the lock screen.
  */
 export function useLayer({ isOpen, hostsOverlays }) {
   const id = useId();
+  const isAppLocked = useContext(AppLockContext);
   const isPresented = useLayerStore(({ layers }) => layers.some((layer) => layer.id === id));
   const isCovered = useLayerStore(({ layers }) => isPresented && layers.at(-1)?.id !== id);
-  const shouldEnter = useLayerStore(({ layers }) => isOpen && canAddLayer(layers, id));
+  const shouldEnter = useLayerStore(
+    ({ layers }) => isOpen && !isAppLocked && canAddLayer(layers, id),
+  );
 
   useEffect(() => {
     if (shouldEnter) addLayer({ id, isClosing: false, hostsOverlays });

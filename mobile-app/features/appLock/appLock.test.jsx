@@ -4,7 +4,7 @@ import * as screenCapture from 'expo-screen-capture';
 import { useState } from 'react';
 import { AppState, Platform } from 'react-native';
 
-import { TextField } from '../../components';
+import { AppText, Sheet, TextField } from '../../components';
 import { getSettings, updateSettings } from '../../hooks';
 import { renderWithProviders } from '../../testing';
 import { AppLockGate, AppLockSettingsRow } from './index';
@@ -154,4 +154,30 @@ test('refuses to turn the setting on without a device passcode', async () => {
   await userEvent.press(screen.getByRole('switch', { name: 'App lock' }));
   expect(getSettings().appLock).toBe(false);
   expect(screen.getByText(/Set a passcode/)).toBeOnTheScreen();
+});
+
+test('presents a sheet that opens while locked only after authentication', async () => {
+  authenticateAsync.mockResolvedValueOnce({ success: false, error: 'user_cancel' });
+  updateSettings({ appLock: true });
+  renderWithProviders(
+    <AppLockGate>
+      <Sheet title="Draft">
+        <AppText>Rent</AppText>
+      </Sheet>
+    </AppLockGate>,
+  );
+  await act(async () => {});
+  expect(screen.queryByText('Rent', { includeHiddenElements: true })).toBeNull();
+
+  await userEvent.press(screen.getByRole('button', { name: 'Unlock' }));
+  expect(screen.getByText('Rent')).toBeOnTheScreen();
+});
+
+test('covers the whole iOS window while the app is inactive', async () => {
+  await renderApp({ appLock: true });
+  await emitAppState('inactive');
+  expect(screen.queryByTestId('app-switcher-cover') !== null).toBe(Platform.OS === 'ios');
+
+  await emitAppState('active');
+  expect(screen.queryByTestId('app-switcher-cover')).toBeNull();
 });

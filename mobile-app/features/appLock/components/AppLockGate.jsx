@@ -1,14 +1,17 @@
-import { StyleSheet, View } from 'react-native';
+import { Platform, StyleSheet, View } from 'react-native';
 
+import { AppLockContext } from '../../../context/AppLockContext';
 import { useSettings } from '../../../hooks';
 import { useAppSwitcherProtection } from '../hooks/useAppSwitcherProtection';
 import { useLockState } from '../hooks/useLockState';
+import { AppSwitcherCover } from './AppSwitcherCover';
 import { LockScreen } from './LockScreen';
 
 /** Hides `children` while the app is locked. They stay mounted, so unsaved input survives. */
 export function AppLockGate({ children }) {
   const { isLocked, error, requestUnlock } = useLockState();
-  useAppSwitcherProtection(useSettings((settings) => settings.appLock));
+  const isEnabled = useSettings((settings) => settings.appLock);
+  useAppSwitcherProtection(isEnabled);
   return (
     <>
       <View
@@ -16,9 +19,10 @@ export function AppLockGate({ children }) {
         collapsable={false}
         style={[styles.content, isLocked && styles.hidden]}
       >
-        {children}
+        <AppLockContext value={isLocked}>{children}</AppLockContext>
       </View>
       {isLocked && <LockScreen error={error} onUnlock={requestUnlock} />}
+      {isEnabled && !isLocked && Platform.OS === 'ios' && <AppSwitcherCover />}
     </>
   );
 }

@@ -1,10 +1,10 @@
 import { LinearGradient } from 'expo-linear-gradient';
 import { StatusBar } from 'expo-status-bar';
 import { useTranslation } from 'react-i18next';
-import { KeyboardAvoidingView, ScrollView, View } from 'react-native';
+import { ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { AppText, Card, Logo, Stack } from '../../../components';
+import { AppText, Card, KeyboardSafeView, Logo, Stack } from '../../../components';
 import { createThemedStyles, useTheme } from '../../../hooks';
 
 /** The brand on the violet gradient, above a card that holds `children`. */
@@ -21,7 +21,7 @@ export function SignInFrame({ footer, children }) {
   return (
     <LinearGradient colors={colors.gradient} start={[0, 1]} end={[0.4, 0]} style={styles.fill}>
       <StatusBar style="light" />
-      <KeyboardAvoidingView behavior="padding" style={styles.fill}>
+      <KeyboardSafeView bottomInset={insets.bottom} style={styles.fill}>
         <ScrollView
           keyboardShouldPersistTaps="handled"
           contentContainerStyle={[styles.content, safePadding]}
@@ -40,7 +40,7 @@ export function SignInFrame({ footer, children }) {
           <Card style={styles.card}>{children}</Card>
           {footer}
         </ScrollView>
-      </KeyboardAvoidingView>
+      </KeyboardSafeView>
     </LinearGradient>
   );
 }
