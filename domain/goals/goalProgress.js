@@ -13,7 +13,10 @@ const divideRoundingUp = (amountMinor, count) =>
 export function listGoalContributions(goal, contributions) {
   return contributions
     .filter(({ goalId }) => goalId === goal.id)
-    .sort((left, right) => right.date.localeCompare(left.date) || right.createdAt - left.createdAt);
+    .sort((left, right) => {
+      if (left.date !== right.date) return left.date > right.date ? -1 : 1;
+      return right.createdAt - left.createdAt;
+    });
 }
 
 function computePace(goal, contributions, { today, savedMinor }) {

@@ -52,5 +52,5 @@ export function listLowBalanceWarnings({ today, accounts, balances, transactions
       const shortfall = findShortfall(balances.get(account.id), dailyChanges);
       return shortfall ? [{ account, ...shortfall }] : [];
     })
-    .sort((left, right) => left.date.localeCompare(right.date));
+    .sort((left, right) => (left.date < right.date ? -1 : Number(left.date > right.date)));
 }

@@ -75,7 +75,7 @@ export function BudgetSheet({ isOpen, onClose, month, category, status, proposal
   }
 
   async function openTransactions() {
-    if (isDirty && !(await confirmDiscard())) return;
+    if (isDirty && !(await confirmDiscard({ waitsForDismissal: true }))) return;
     onClose();
     router.dismissTo({ pathname: '/transactions', params: { month, categoryId: category.id } });
   }

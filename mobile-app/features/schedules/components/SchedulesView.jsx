@@ -14,7 +14,9 @@ export function SchedulesView({ schedules, accounts, actions }) {
   const groups = {
     active: schedules
       .filter(isActive)
-      .sort((left, right) => left.nextDate.localeCompare(right.nextDate)),
+      .sort((left, right) =>
+        left.nextDate < right.nextDate ? -1 : Number(left.nextDate > right.nextDate),
+      ),
     inactive: schedules.filter((schedule) => !isActive(schedule)),
   };
   return Object.entries(groups)
