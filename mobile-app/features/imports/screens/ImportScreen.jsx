@@ -27,6 +27,7 @@ export function ImportScreen() {
 
   async function resumeJob({ id: importId, fileName }) {
     const isConfirmed = await requestConfirmation({
+      waitsForDismissal: true,
       title: t('history.resumeTitle'),
       message: t('history.resumeMessage', { fileName }),
       confirmLabel: t('history.resumeConfirm'),
