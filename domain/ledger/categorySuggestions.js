@@ -44,7 +44,8 @@ function listPhrases(note) {
 }
 
 function compareUsages(left, right) {
-  return right.useCount - left.useCount || right.lastDate.localeCompare(left.lastDate);
+  if (left.useCount !== right.useCount) return right.useCount - left.useCount;
+  return Number(left.lastDate < right.lastDate) - Number(left.lastDate > right.lastDate);
 }
 
 /**

@@ -1,4 +1,4 @@
-import { allocateAmount, convertToBase } from '../money/index.js';
+import { allocateAmount, convertToBase, getRateIndex } from '../money/index.js';
 import { canReadAccount } from './accounts.js';
 
 /** The `categoryTotals` key of rows that have no category, or whose category was deleted. */
@@ -58,7 +58,8 @@ function createTotalsAccumulator(categoryIds) {
  *
  * Returns `{ incomeMinor, expenseMinor, missingRateCount, categoryTotals }`.
  */
-export function summarizeTransactions(transactions, { categoryIds, ...conversionOptions }) {
+export function summarizeTransactions(transactions, { baseCurrency, rates = [], categoryIds }) {
+  const conversionOptions = { baseCurrency, rates: getRateIndex(rates) };
   const { addAmount, buildTotals } = createTotalsAccumulator(categoryIds);
   let missingRateCount = 0;
   for (const transaction of transactions) {

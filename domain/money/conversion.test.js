@@ -78,6 +78,20 @@ describe('convertToBase', () => {
     });
   });
 
+  it('follows changes to an array of rates that it has already seen', () => {
+    const transaction = { amountMinor: 1000, currency: 'USD', date: DATE };
+    const rates = [createRate('USD', 'EUR', '0.9')];
+    const convertTransaction = () =>
+      convertToBase(transaction, { baseCurrency: 'EUR', rates }).amountBaseMinor;
+    assert.equal(convertTransaction(), 900);
+    rates[0] = createRate('USD', 'EUR', '0.8');
+    assert.equal(convertTransaction(), 800);
+    rates[0].rate = '0.7';
+    assert.equal(convertTransaction(), 700);
+    rates[0].date = '2027-03-11';
+    assert.equal(convertTransaction(), null);
+  });
+
   it('converts JPY 1280 at 0.0061 to EUR 7.81', () => {
     const options = { baseCurrency: 'EUR', rates: [createRate('JPY', 'EUR', '0.0061')] };
     assert.equal(

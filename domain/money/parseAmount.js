@@ -14,6 +14,15 @@ const ABBREVIATION_PERIOD_PATTERN = /[a-z]\.\d/i;
 // French price notation puts the symbol at the decimal separator: 12€50.
 const INFIX_SYMBOL_PATTERN = /^([^.,]*\d)\s?€\s?(\d{2})$/;
 
+// A dash stands for no fraction in Swiss, German and Indian prices: 12.–, 12,- and 500/-.
+const WHOLE_AMOUNT_MARK_PATTERN = /(\d)[.,/][-–—]+(?=\D*$)/;
+
+// Copied text often carries zero-width and bidirectional control characters.
+const INVISIBLE_CHARACTER_PATTERN = /[\u200b\u200e\u200f\u202a-\u202e\u2066-\u2069]/g;
+
+// Everyday abbreviations that CLDR lacks.
+const INFORMAL_LABELS = { CHF: ['Fr.'], INR: ['Rs.'] };
+
 const normalizeLabel = (label) => label.toUpperCase().replace(/\s|S?\.?$/g, '');
 
 function isCurrencyLabel(label, currency, locale) {
@@ -23,7 +32,7 @@ function isCurrencyLabel(label, currency, locale) {
     ),
   );
   const regionalSymbol = currency.slice(0, 2) + getCurrencySymbol(currency, 'en', 'narrowSymbol');
-  return [currency, regionalSymbol, ...knownLabels].some(
+  return [currency, regionalSymbol, ...knownLabels, ...(INFORMAL_LABELS[currency] ?? [])].some(
     (knownLabel) => normalizeLabel(knownLabel) === normalizeLabel(label),
   );
 }
@@ -38,7 +47,9 @@ function getLabelError(labels, currency, locale) {
 
 /** Splits `text` into its sign, its number and the currency labels before and after the number. */
 function tokenizeAmount(text) {
-  const match = AMOUNT_PATTERN.exec(text.replace(INFIX_SYMBOL_PATTERN, '$1,$2€'));
+  const match = AMOUNT_PATTERN.exec(
+    text.replace(INFIX_SYMBOL_PATTERN, '$1,$2€').replace(WHOLE_AMOUNT_MARK_PATTERN, '$1'),
+  );
   if (!match) return null;
   const [prefix, numberText, suffix] = match.slice(1).map((token) => token.trim());
   const sign = SIGN_PATTERN.exec(prefix)?.[0] ?? '+';
@@ -57,7 +68,9 @@ function tokenizeAmount(text) {
  */
 export function parseAmount(text, { currency, locale = 'en', allowNegative, allowZero }) {
   if (!isSupportedCurrency(currency)) return { errorCode: 'validation.currencyInvalid' };
-  const trimmedText = String(text ?? '').trim();
+  const trimmedText = String(text ?? '')
+    .replace(INVISIBLE_CHARACTER_PATTERN, '')
+    .trim();
   if (!trimmedText) return { errorCode: 'validation.amountRequired' };
 
   const tokens = tokenizeAmount(trimmedText);

@@ -10,18 +10,21 @@ const INTEGER_PATTERNS = [
   /^[1-9]\d?(,\d{2})+,\d{3}$/,
 ];
 
-// "1,234" and "1.234" are well-formed both as a grouped integer and as a fraction.
+// In "1,234" and "1500.000", the last three digits could be a group or a fraction.
+const THREE_DIGIT_SUFFIX_PATTERN = /^0*[1-9][\d ']*[.,]\d{3}$/;
 const SINGLE_GROUP_PATTERN = /^[1-9]\d{0,2}[.,]\d{3}$/;
 
 /** Returns the role of `separator`, the last `.` or `,` in `text`, or `null` if it is ambiguous. */
 function getSeparatorRole(text, separator, { locale, maxFractionDigits }) {
   if (text.indexOf(separator) !== text.lastIndexOf(separator)) return 'group';
-  if (!SINGLE_GROUP_PATTERN.test(text)) return 'decimal';
+  if (!THREE_DIGIT_SUFFIX_PATTERN.test(text)) return 'decimal';
 
   const { groupSeparator, decimalSeparator } = getNumberSeparators(locale);
   if (maxFractionDigits >= 3) return separator === groupSeparator ? null : 'decimal';
-  if (separator === groupSeparator) return 'group';
-  return separator === decimalSeparator && maxFractionDigits > 0 ? 'decimal' : null;
+  if (separator === groupSeparator) return SINGLE_GROUP_PATTERN.test(text) ? 'group' : null;
+  // As a fraction, "1.000" would pass the precision check, at a thousandth of its other reading.
+  if (text.endsWith('0') || maxFractionDigits === 0) return null;
+  return separator === decimalSeparator ? 'decimal' : null;
 }
 
 /**

@@ -19,15 +19,30 @@ function compareQuotes(left, right) {
   return Number(left.record.source === 'manual') - Number(right.record.source === 'manual');
 }
 
+function copyRecord({ fromCurrency, toCurrency, rate, date, source, deleted }) {
+  return { fromCurrency, toCurrency, rate, date, source, deleted };
+}
+
+function isSameRecord(left, right) {
+  return (
+    left.fromCurrency === right.fromCurrency &&
+    left.toCurrency === right.toCurrency &&
+    left.rate === right.rate &&
+    left.date === right.date &&
+    left.source === right.source &&
+    left.deleted === right.deleted
+  );
+}
+
 /** Indexes each rate in both directions: source currency → target currency → sorted quotes. */
-function buildRateIndex(rates) {
+function buildRateIndex(records) {
   const quotesByPair = new Map();
   const addQuote = (fromCurrency, toCurrency, quote) =>
     getOrCreate(getOrCreate(quotesByPair, fromCurrency, createMap), toCurrency, () => []).push(
       quote,
     );
 
-  for (const record of rates) {
+  for (const record of records) {
     if (record.deleted) continue;
     addQuote(record.fromCurrency, record.toCurrency, { record, isInverse: false });
     addQuote(record.toCurrency, record.fromCurrency, { record, isInverse: true });
@@ -35,13 +50,20 @@ function buildRateIndex(rates) {
   for (const quotesByTarget of quotesByPair.values()) {
     for (const quotes of quotesByTarget.values()) quotes.sort(compareQuotes);
   }
-  return { rateCount: rates.length, quotesByPair, resolvedRates: new Map() };
+  return { records, quotesByPair, resolvedRates: new Map() };
 }
 
-function getRateIndex(rates) {
-  if (rateIndexes.get(rates)?.rateCount !== rates.length) {
-    rateIndexes.set(rates, buildRateIndex(rates));
-  }
+/**
+ * Returns the cached index of `rates`, rebuilt if the array or an element has changed. That check
+ * is linear, so a loop of conversions passes the index in place of `rates`.
+ */
+export function getRateIndex(rates) {
+  if (!Array.isArray(rates)) return rates;
+  const records = rateIndexes.get(rates)?.records;
+  const isCurrent =
+    records?.length === rates.length &&
+    records.every((record, index) => isSameRecord(record, rates[index]));
+  if (!isCurrent) rateIndexes.set(rates, buildRateIndex(rates.map(copyRecord)));
   return rateIndexes.get(rates);
 }
 
@@ -101,8 +123,6 @@ function findCrossRate(quotesByPair, fromCurrency, toCurrency, date) {
  * Finds the latest rate on or before `date`, in either direction, or else through one common
  * currency. Returns `{ rate, date, numerator, denominator }`, or `null`. The BigInt fraction is
  * exact. `rate` is for display, and is rounded for an inverse or a cross rate.
- *
- * Lookups are cached by the identity of `rates`, so its elements must not be mutated.
  */
 export function findRate(rates, { fromCurrency, toCurrency, date }) {
   if (fromCurrency === toCurrency) return { rate: '1', date, numerator: 1n, denominator: 1n };
