@@ -19,10 +19,12 @@ export const reconcileAccount = defineOperation({
   async handle(context, { accountId, actualBalanceMinor, expectedBalanceMinor }) {
     const { store, workspaceId, userId, today, now } = context;
     const account = await requireReadableAccount(context, accountId);
+    // A member in a later time zone may have dated their adjustment after this caller's today.
+    const date = account.reconciledDate > today ? account.reconciledDate : today;
     // Reading and writing the account serializes parallel calls, so the later one finds no difference.
-    store.updateDocument(getAccountPath(workspaceId, accountId), { reconciledDate: today });
+    store.updateDocument(getAccountPath(workspaceId, accountId), { reconciledDate: date });
 
-    const balanceMinor = await queryBalance(context, accountId);
+    const balanceMinor = await queryBalance({ ...context, today: date }, accountId);
     const differenceMinor = actualBalanceMinor - balanceMinor;
     if (differenceMinor === 0) return { differenceMinor };
 
@@ -35,7 +37,7 @@ export const reconcileAccount = defineOperation({
     if (rangeError) throw createOperationError('invalid-argument', rangeError);
 
     const row = buildAdjustmentRow(
-      { account, amountMinor: differenceMinor, date: today },
+      { account, amountMinor: differenceMinor, date },
       { id: randomUUID(), userId, now },
     );
     writeTransactionRows(context, [row], [account]);

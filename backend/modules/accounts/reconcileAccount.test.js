@@ -50,6 +50,14 @@ test('writes one adjustment when two members reconcile at once', async () => {
   assert.equal((await listRows(account)).length, 1);
 });
 
+test('writes one adjustment when the second member is a calendar day behind', async () => {
+  const account = await addAccount(owner);
+  const input = { accountId: account.id, actualBalanceMinor: 4200, expectedBalanceMinor: 0 };
+  await owner.call('reconcileAccount', input, { today: '2027-03-16' });
+  assert.deepEqual(await member.call('reconcileAccount', input), { differenceMinor: 0 });
+  assert.equal((await listRows(account)).length, 1);
+});
+
 test("refuses when the device's balance differs from the server's", async () => {
   const account = await addAccount(owner);
   await assertRejectsWithReason(

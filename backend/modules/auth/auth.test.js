@@ -142,10 +142,11 @@ describe('verifySignInCode', () => {
     await assertRejectsWithReason(verifyCode(code), 'auth.codeExpired');
   });
 
-  test('answers a retry of the redeeming request', async () => {
+  test('issues no second token for a replay of the redeeming request', async () => {
     const code = await requestCode();
-    const userId = await verifyCode(code, { idempotencyKey: 'repeated' });
-    assert.equal(await verifyCode(code, { idempotencyKey: 'repeated' }), userId);
+    const options = { idempotencyKey: 'repeated' };
+    await verifyCode(code, options);
+    await assertRejectsWithReason(verifyCode(code, options), 'auth.codeExpired');
   });
 
   test('accepts the right code as the fifth attempt', async () => {

@@ -27,7 +27,6 @@ export async function issueCode(context, email) {
     codeHash: computeKeyedHash(context, email, code),
     attemptCount: 0,
     issuedBy: requestHash,
-    redeemedBy: null,
     expiresAt,
     purgeAt: Timestamp.fromMillis(expiresAt),
   });
@@ -38,27 +37,19 @@ export function revokeCode(context, email) {
   context.store.eraseDocument(getCodePath(context, email));
 }
 
-/**
- * Returns null on success, or an error code. It does not throw, because the attempt count must
- * commit. Only a retry of the redeeming request, whose reply was lost, may present a used code.
- */
+/** Returns null on success, or an error code. Throwing would roll the attempt count back. */
 export async function redeemCode(context, { email, code }) {
   const path = getCodePath(context, email);
-  const requestHash = computeKeyedHash(context, context.idempotencyKey);
-  const updateRecord = (changes) =>
-    context.store.setUnsyncedDocument(path, changes, { merge: true });
-
   const record = await context.store.getDocument(path);
   if (!record || record.expiresAt <= context.now) return 'auth.codeExpired';
-  if (record.redeemedBy && record.redeemedBy !== requestHash) return 'auth.codeExpired';
   if (record.attemptCount >= MAX_ATTEMPT_COUNT) return 'auth.tooManyAttempts';
 
   const codeHash = computeKeyedHash(context, email, code);
   if (!timingSafeEqual(Buffer.from(codeHash), Buffer.from(record.codeHash))) {
     const attemptCount = record.attemptCount + 1;
-    updateRecord({ attemptCount });
+    context.store.setUnsyncedDocument(path, { attemptCount }, { merge: true });
     return attemptCount < MAX_ATTEMPT_COUNT ? 'auth.wrongCode' : 'auth.tooManyAttempts';
   }
-  updateRecord({ redeemedBy: requestHash });
+  revokeCode(context, email);
   return null;
 }
