@@ -1,4 +1,4 @@
-import { screen, userEvent } from '@testing-library/react-native';
+import { screen, userEvent, waitFor } from '@testing-library/react-native';
 import { getDocumentAsync } from 'expo-document-picker';
 
 import { updateSettings } from '../../hooks';
@@ -156,7 +156,10 @@ test('an unfinished import resumes under its own id', async () => {
   renderScreen({ jobs: [JOB] });
   await pressControl('button', 'Resume');
   await pressControl('button', 'Choose the file');
-  expect(runOperation).toHaveBeenCalledWith('runImport', { importId: 'job', file: FILE });
+  await waitFor(
+    () => expect(runOperation).toHaveBeenCalledWith('runImport', { importId: 'job', file: FILE }),
+    { timeout: 5000 },
+  );
 });
 
 test('offline, the history shows and nothing can start', () => {
