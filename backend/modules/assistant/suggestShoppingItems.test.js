@@ -14,8 +14,8 @@ test('suggests what was bought before and is neither listed nor drafted', async 
   const estPrice = { amountMinor: 120, currency: 'EUR' };
   await owner.call('saveShoppingList', { listId, name: 'Weekly' });
   for (const values of [
-    { name: 'Rice', purchaseCount: 1, checkoutId: 'checkout' },
-    { name: 'Milk', purchaseCount: 4, checkoutId: 'checkout', qty: 2, estPrice },
+    { name: 'Rice', purchaseCount: 1, checked: true, checkoutId: 'checkout' },
+    { name: 'Milk', purchaseCount: 4, checked: true, checkoutId: 'checkout', qty: 2, estPrice },
     { name: 'Soap', purchaseCount: 9 },
     { name: 'Caviar', removed: true },
   ]) {

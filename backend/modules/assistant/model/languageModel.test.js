@@ -95,6 +95,12 @@ test('an amount that the request does not state is blank and flagged', async () 
   assert.deepEqual([payload.amountMinor, flaggedFields], [null, ['amountMinor']]);
 });
 
+test('a count that the model takes for the amount is blank', async () => {
+  server.reply = replyWithTransaction({ amount: '2' });
+  const { draftIds } = await fixture.sendText('bought 2 coffees');
+  assert.equal((await fixture.getDraft(draftIds[0])).payload.amountMinor, null);
+});
+
 const FAILURES = [
   ['a refusal', replyWithChoice({ content: null, refusal: 'No.' }), 'refused'],
   ['HTTP 429', replyWithJson({ error: { message: 'Rate limited' } }, 429), 'busy'],

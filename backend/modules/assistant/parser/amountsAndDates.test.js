@@ -23,6 +23,22 @@ test('reads amounts as people type and say them', () =>
     'είκοσι πέντε ευρώ ταξί': 2500,
   }));
 
+test('reads multipliers, and numbers that mix digits and words', () =>
+  assertField('amountMinor', {
+    'rent 1.5 lac': 15_000_000,
+    'house 1.2m': 120_000_000,
+    'rent two and a half grand': 250_000,
+    'rent two point five k': 250_000,
+    'rent 3 hundred and 20': 32_000,
+    'taxi two fifty rupees': 25_000,
+    'gum 150 cents': 150,
+    'spent 20 dollars and 40 on lunch': 2040,
+    'gasté dos mil 500 en luz': 250_000,
+    'coche un millón y medio': 150_000_000,
+    'café quatre dollars cinquante cents': 450,
+    'ενοίκιο οχτακόσια είκοσι ευρώ': 82_000,
+  }));
+
 test('does not take a count, a time or a label for the amount', () =>
   assertField('amountMinor', {
     '2 coffees 7.40': 740,
@@ -34,6 +50,14 @@ test('does not take a count, a time or a label for the amount', () =>
     'un café 1,20': 120,
     'taxi 20 at 11': 2000,
     'rent march 1 950': 95_000,
+    'dinner for 2 45': 4500,
+    'flight BA249 80': 8000,
+    'lunch 15 card ending 1234': 1500,
+    '80 for 2025 taxes': 8000,
+    'uber to 221 baker street 80': 8000,
+    'spent $80 on 2 $40 shirts': 8000,
+    'shoes $80 instead of $120': 8000,
+    'gym 80/month': 8000,
   }));
 
 test('leaves an unreadable amount blank', () =>
@@ -44,6 +68,11 @@ test('leaves an unreadable amount blank', () =>
     'coffee 0': null,
     '¥12.5 ramen': null,
     'house 9999999999': null,
+    'had lunch at 12': null,
+    'lunch 10-20 euros': null,
+    'lunch $20 or $30': null,
+    'spent a few hundred on shoes': null,
+    'payé entre 10 et 20 euros': null,
   }));
 
 test('reads back any formatted amount', () =>
@@ -129,6 +158,10 @@ test('reads dates', async () => {
     'anteayer gasolina 45': '2027-03-15',
     'cena 60 el 26 de febrero': '2027-02-26',
     'il y a trois jours essence 50': '2027-03-14',
+    'spent 20 on shoes on May 2': '2026-05-02',
+    'paid 900 rent for April 1': '2027-04-01',
+    '1/2 kg cheese 8': '2027-03-17',
+    'coffee 4 hier': '2027-03-16',
     'καφές 3,50 προχθές': '2027-03-15',
   });
   await assertField('date', { 'lunch 12 on 3/2': '2027-02-03' }, { locale: 'en-GB' });

@@ -1,12 +1,17 @@
 import { LIMITS } from '@kinpurse/domain';
-import { AMOUNT_RANK, containsAmount, readAmountMinor } from './entries/amounts.js';
+import { AMOUNT_RANK, containsAmount, rankAmount, readAmountMinor } from './entries/amounts.js';
 import { createCategoryMatcher } from './entries/categories.js';
 import { parseEntries } from './entries/parseEntries.js';
-import { isPhrasedAsQuestion, parseQuestion } from './parseQuestion.js';
+import { parseQuestion } from './parseQuestion.js';
 import { isShoppingRequest, parseShoppingItems } from './parseShoppingItems.js';
+import {
+  isCertainQuestion,
+  isListAddition,
+  isPhrasedAsQuestion,
+  isUnsupportedCommand,
+} from './sentenceForm.js';
 import { detectLanguage } from './terms/languages.js';
 import { readTerms } from './terms/readTerms.js';
-import { hasTag } from './terms/termList.js';
 import { tokenize } from './terms/tokenize.js';
 
 const DEFAULT_OPTIONS = {
@@ -18,6 +23,21 @@ const DEFAULT_OPTIONS = {
   goals: [],
   shoppingLists: [],
 };
+
+/** Also turns the markers of a numbered list into line breaks, so that they are not amounts. */
+function normalizeRequest(text) {
+  const request = String(text ?? '')
+    .slice(0, LIMITS.assistantRequestLength)
+    .normalize('NFC');
+  let position = 1;
+  return /^\s*1[.)]\s/.test(request)
+    ? request.replace(/(?<!\S)(\d+)[.)](?=\s)/g, (marker, digits) => {
+        if (Number(digits) !== position) return marker;
+        position += 1;
+        return '\n';
+      })
+    : request;
+}
 
 function createContext(text, tokens, givenOptions) {
   const definedEntries = Object.entries(givenOptions).filter(([, value]) => value != null);
@@ -32,13 +52,9 @@ function createContext(text, tokens, givenOptions) {
 }
 
 function parseDrafts(terms, context) {
-  const firstTerm = terms.find((term) => !hasTag(term, 'filler'));
-  if (hasTag(firstTerm, 'unsupported')) return [];
-  if (
-    isPhrasedAsQuestion(terms) &&
-    (hasTag(firstTerm, 'interrogative') || !containsAmount(terms, AMOUNT_RANK.bare))
-  )
-    return [];
+  if (isUnsupportedCommand(terms) || isCertainQuestion(terms, context)) return [];
+  const isActionable = containsAmount(terms, AMOUNT_RANK.bare) || isListAddition(terms);
+  if (!isActionable && isPhrasedAsQuestion(terms, context)) return [];
   return isShoppingRequest(terms)
     ? parseShoppingItems(terms, context)
     : parseEntries(terms, context);
@@ -54,9 +70,7 @@ function parseDrafts(terms, context) {
  * @returns `{ drafts: [{ kind, payload, flaggedFields }], reportQuery }`
  */
 export async function parseUtterance(text, options) {
-  const requestText = String(text ?? '')
-    .slice(0, LIMITS.assistantRequestLength)
-    .normalize('NFC');
+  const requestText = normalizeRequest(text);
   const tokens = tokenize(requestText);
   const context = createContext(requestText, tokens, options);
   const { periodPatterns, datePatterns } = context.language;
@@ -71,13 +85,13 @@ export async function parseUtterance(text, options) {
   };
 }
 
-/** Lists every amount that `text` states, in minor units of `currency`. */
+/** Lists every amount that `text` states, in minor units of `currency`. A count is not one. */
 export function listStatedAmounts(text, { currency, ...options }) {
   const tokens = tokenize(text);
   const context = createContext(text, tokens, options);
   const terms = readTerms(tokens, context, []);
   return terms
-    .filter((term) => hasTag(term, 'number'))
+    .filter((_, index) => rankAmount(terms, index) > AMOUNT_RANK.none)
     .flatMap((term) =>
       [[term], terms].map((scope) => readAmountMinor(scope, term, { ...context, currency })),
     )

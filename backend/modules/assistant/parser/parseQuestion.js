@@ -2,8 +2,10 @@ import { buildReportQuery } from '@kinpurse/domain';
 import { containsAmount } from './entries/amounts.js';
 import { rankSubjects } from './entries/categories.js';
 import { resolveMonthPeriod, resolvePeriod } from './resolvePeriod.js';
+import { isCertainQuestion, isPhrasedAsQuestion } from './sentenceForm.js';
 import { findPreposition } from './terms/accounts.js';
 import { containsTag, findTagValue, hasTag, isUnknownWord, sliceText } from './terms/termList.js';
+import { INCOME_CONCEPTS } from './vocabulary/concepts.js';
 
 // From the most specific cue to the least: "how much did we spend of the budget" is about the budget.
 const REPORT_PRIORITY = [
@@ -22,14 +24,6 @@ const REPORT_PRIORITY = [
 ];
 
 const isYear = (term) => /^20\d\d$/.test(term.key);
-
-export function isPhrasedAsQuestion(terms) {
-  const firstTerm = terms.find(
-    (term) => hasTag(term, 'question') || !hasTag(term, 'filler', 'date', 'and'),
-  );
-  const isRequest = containsTag(terms, 'add', 'record');
-  return hasTag(firstTerm, 'question') || (/^[?;]$/.test(terms.at(-1)?.key) && !isRequest);
-}
 
 function findPeriods(terms, { language, today }) {
   const year = terms.find(isYear)?.key;
@@ -56,7 +50,12 @@ function selectPeriod(kind, terms, context) {
 }
 
 function selectKind(terms, { categoryId, accountId }) {
-  const cue = REPORT_PRIORITY.find((name) => terms.some((term) => term.tags.report === name));
+  // "What purchases have I made" is about spending, although "made" alone means income.
+  const cue = [terms.filter((term) => !hasTag(term, 'lightVerb')), terms]
+    .flatMap((scope) =>
+      REPORT_PRIORITY.filter((name) => scope.some(({ tags }) => tags.report === name)),
+    )
+    .at(0);
   if (
     containsTag(terms, 'goalId') &&
     !['spending', 'budget', 'largest', 'comparison', 'due'].includes(cue)
@@ -66,6 +65,7 @@ function selectKind(terms, { categoryId, accountId }) {
   if (cue === 'remaining' || cue === 'safeToSpend') return categoryId ? 'budget' : 'safeToSpend';
   if (cue || !containsTag(terms, 'howMuch')) return cue;
   if (containsTag(terms, 'saving')) return 'goals';
+  if (terms.some(({ tags }) => INCOME_CONCEPTS.has(tags.concept))) return 'income';
   return (categoryId && 'spending') || (accountId && 'balance');
 }
 
@@ -82,14 +82,31 @@ function findSearchText(terms, { text, language }) {
   return term ? term.text : null;
 }
 
+/** Tells whether only an everyday word points to a report: "who made you", "how to make soup". */
+function isOffTopic(terms, { language }) {
+  const isAboutFigures = terms.some(
+    (term) =>
+      hasTag(term, 'howMuch', 'account', 'goalId') ||
+      (hasTag(term, 'report') && !hasTag(term, 'weakReport', 'lightVerb')),
+  );
+  return (
+    !isAboutFigures &&
+    terms.some((term) => isUnknownWord(term, language) || hasTag(term, 'offTopic', 'list'))
+  );
+}
+
 /** Returns the report query that `terms` ask for, or null if they are not such a question. */
 export function parseQuestion(terms, context) {
-  const isQuestion = isPhrasedAsQuestion(terms);
+  if (isOffTopic(terms, context)) return null;
+  const isQuestion = isPhrasedAsQuestion(terms, context);
   const isRowCount = (index) =>
     terms[index - 1]?.tags.report === 'largest' && terms[index + 1]?.tags.report === 'spending';
   const hasAmount = containsAmount(
     terms.filter((term, index) => !(isQuestion && isYear(term)) && !isRowCount(index)),
   );
+  // The entry in "spent 20 on lunch, how much is left?" must not be lost to the question.
+  if (hasAmount && containsTag(terms, 'pastTense') && !isCertainQuestion(terms, context))
+    return null;
   const isTopic = terms.some(
     (term) =>
       hasTag(term, 'report') &&

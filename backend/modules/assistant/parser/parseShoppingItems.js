@@ -8,12 +8,14 @@ import {
   isContentTerm,
   isSeparator,
   sliceText,
+  splitBefore,
   splitTerms,
   trimTerms,
 } from './terms/termList.js';
 
 const PRODUCT_CONCEPTS = ['groceries', 'supplies', 'toiletries', 'alcohol', 'snacks'];
 const MIN_UNPUNCTUATED_ITEM_COUNT = 3;
+const MAX_NAME_WORD_COUNT = 3;
 const MAX_MEASURED_QUANTITY = 20;
 
 const isProduct = (term) =>
@@ -49,6 +51,21 @@ export function isShoppingRequest(terms) {
   );
 }
 
+/** With no list named, "need" and "add" must govern short noun phrases: not "I need to call Sam". */
+function isAboutShopping(terms, runs) {
+  if (containsTag(terms, 'otherList')) return false;
+  if (containsTag(terms, 'list')) return true;
+  const governsClause = (term, index) =>
+    hasTag(term, 'need') &&
+    hasTag(terms[index + 1], 'to', 'offTopic') &&
+    !containsTag(terms.slice(index + 1), 'need', 'add');
+  const isItemName = (run) =>
+    !containsTag(run, 'offTopic') &&
+    (run.some(isProduct) ||
+      (run.filter(isContentTerm).length <= MAX_NAME_WORD_COUNT && !containsTag(run, 'to')));
+  return !terms.some(governsClause) && runs.every(isItemName);
+}
+
 /** Splits a dictated run such as "milk eggs bread", which has no separators. */
 function splitProductRun(terms) {
   const isRun = terms.length >= MIN_UNPUNCTUATED_ITEM_COUNT && terms.every(isProduct);
@@ -80,17 +97,38 @@ function listTargetTerms(terms) {
   );
 }
 
+/** Lists the items of one verb. What follows the list's name is a remark, unless "and" joins it. */
+function readPhraseRuns(phrase, targetTerms) {
+  return splitTerms(phrase, (term) => targetTerms.includes(term))
+    .filter((part) => part.some(isContentTerm))
+    .filter((part, index) => index === 0 || hasTag(part[0], 'and') || isProduct(part[0]))
+    .flatMap((part) => splitTerms(part, (term) => isSeparator(term) || hasTag(term, 'date')))
+    .filter((run) => run.some(isContentTerm))
+    .map((run) => trimTerms(run, (term) => isContentTerm(term) || hasTag(term, 'number')))
+    .flatMap(splitProductRun);
+}
+
+/** Lists the objects of "add" and "need", or else what precedes them: "is milk on the list? Add it". */
+function listItemRuns(terms, targetTerms) {
+  const [preamble, ...phrases] = splitBefore(terms, (term) =>
+    hasTag(term, 'add', 'need', 'removal', 'condition'),
+  );
+  const preambleRuns = readPhraseRuns(preamble, targetTerms);
+  const runs = phrases
+    .filter(([verb]) => hasTag(verb, 'add', 'need'))
+    .flatMap((phrase) => readPhraseRuns(phrase, targetTerms));
+  return runs.length > 0
+    ? [...preambleRuns.filter((run) => run.every(isProduct)), ...runs]
+    : preambleRuns;
+}
+
 /** Returns one shopping item draft for each thing that `terms` name. */
 export function parseShoppingItems(terms, context) {
   const targetTerms = listTargetTerms(terms);
   const listId = findTagValue(targetTerms, 'listId') ?? context.shoppingLists[0]?.id;
-  const isDelimiter = (term) =>
-    isSeparator(term) || targetTerms.includes(term) || hasTag(term, 'need', 'date');
-  const conditionIndex = terms.findIndex((term) => hasTag(term, 'condition'));
-  return splitTerms(conditionIndex > 0 ? terms.slice(0, conditionIndex) : terms, isDelimiter)
-    .filter((run) => run.some(isContentTerm))
-    .map((run) => trimTerms(run, (term) => isContentTerm(term) || hasTag(term, 'number')))
-    .flatMap(splitProductRun)
+  const runs = listItemRuns(terms, targetTerms);
+  if (!isAboutShopping(terms, runs)) return [];
+  return runs
     .map((run) => readItem(run, context))
     .map(({ name, qty }) => buildShoppingItemDraft({ listId, name: capitalizeText(name), qty }));
 }

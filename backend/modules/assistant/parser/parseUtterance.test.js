@@ -68,6 +68,19 @@ test('splits several entries, and shares their date and account', () =>
       'expense 1000 03-16 visa out | expense 3000 03-16 visa car',
   }));
 
+test('drafts only the money that moved', async () => {
+  const coffeeAndTaxi = 'expense 300 03-17 main out | expense 1200 03-17 main car';
+  await assertDrafts({
+    'spent 20 on lunch, no wait, 25': 'expense 2500 03-17 main out',
+    'dinner 40, Sam owes me 20': 'expense 4000 03-17 main out',
+    "I didn't buy the shoes for 80 but paid 12 for lunch": 'expense 1200 03-17 main out',
+    'spent 20 on lunch, how much is left?': 'expense 2000 03-17 main out',
+    'coffee 3 and taxi 12, total 15': coffeeAndTaxi,
+    'spent 15: 3 on coffee and 12 on a taxi': coffeeAndTaxi,
+    '1. coffee 3 2. taxi 12': coffeeAndTaxi,
+  });
+});
+
 test('keeps the descriptive words as the note', () =>
   assertField('note', {
     'I spent 12 on lunch with Sam yesterday by card': 'Lunch with Sam',
@@ -80,6 +93,10 @@ test('reads shopping items', () =>
       'item 1 milk | item 12 eggs | item 1 500 g flour',
     "we're out of coffee": 'item 1 coffee',
     'ajoute du lait et des œufs à la liste': 'item 1 lait | item 1 œufs',
+    'add eggs to my list and remove cheese': 'item 1 eggs',
+    'remove wine from the list and add beer': 'item 1 beer',
+    'do me a favor and put rice on the list, we used the last of it': 'item 1 rice',
+    'take carrots off the list': '',
     'add 20 for taxi': 'expense 2000 03-17 main car',
   }));
 
@@ -96,6 +113,9 @@ test('reads questions as report queries', async () => {
       fromDate: '2026-12-01',
       toDate: '2026-12-31',
     },
+    'what purchases have I made': { kind: 'spending' },
+    'when do I have to pay the phone bill': { kind: 'due' },
+    'do I have more than $100 in my wallet': { kind: 'balance', accountId: 'cash' },
     'spending in the last 30 days': { fromDate: '2027-02-16', toDate: '2027-03-17' },
     'top 5 expenses in january': { kind: 'largest', fromDate: '2027-01-01' },
     'are we spending more than last month': { kind: 'comparison', fromDate: '2027-03-01' },
@@ -122,6 +142,21 @@ test('returns nothing for a request that is not about money', async () => {
     'what is 2 plus 2',
     'remove milk from the list',
     'I ran 5 miles',
+    "I didn't spend 20 on lunch",
+    'no gasté 20 en comida',
+    "je n'ai pas payé 20 euros",
+    'δεν πλήρωσα 20 ευρώ',
+    'should I buy a laptop for 900',
+    'remind me to pay rent 1200',
+    'budget 500 for groceries and 200 for fuel',
+    'Sam owes me 20',
+    'I have 500 in my account',
+    'see you at 5',
+    'either one',
+    'I love pizza',
+    'I need to call Sam',
+    'add laundry to my to do list',
+    'who made you',
   ]) {
     assert.deepEqual(await parseText(text), { drafts: [], reportQuery: null }, text);
   }

@@ -7,12 +7,16 @@ export const AMOUNT_RANK = {
   doubtful: 1,
   bare: 2,
   introduced: 3,
-  decimal: 4,
-  currency: 5,
+  spent: 4,
+  decimal: 5,
+  currency: 6,
+  spentCurrency: 7,
 };
 
 const MAX_ITEM_COUNT = 6;
 const MAX_HOUR = 24;
+const MAX_SPOKEN_HOUR = 12;
+const YEAR_PATTERN = /^20[1-3]\d$/;
 
 // With no account and no stated currency, an amount is read in hundredths.
 const TWO_DIGIT_CURRENCY = 'EUR';
@@ -26,29 +30,62 @@ function startsPluralNoun(terms, index) {
     .some((term) => /([^s]s|ux|εσ|ια)( |$)/.test(term.key) && !hasTag(term, 'uncountable'));
 }
 
-export function rankAmount(terms, index) {
+const isSpendingVerb = (term) => hasTag(term, 'price') && hasTag(term, 'expense');
+
+const isStreetNumber = (terms, index) =>
+  hasTag(terms[index - 1], 'preposition', 'from', 'to') &&
+  isContentTerm(terms[index + 1]) &&
+  hasTag(terms[index + 2], 'street');
+
+/** Tells whether the number may be a time: "at 5" or "at nine thirty", but not "at 4 each". */
+function isClockTime(terms, index, maxHour) {
+  const [, hour] = /^(\d\d?)(\.[0-5]\d)?$/.exec(terms[index].tags.number.text) ?? [];
+  return (
+    hasTag(terms[index - 1], 'clock') && Number(hour) <= maxHour && !containsTag(terms, 'each')
+  );
+}
+
+function rankInteger(terms, index) {
   const [previousTerm, term, nextTerm] = [terms[index - 1], terms[index], terms[index + 1]];
-  const { number } = term.tags;
-  if (!number) return AMOUNT_RANK.none;
-  if (number.currencies) return AMOUNT_RANK.currency;
-  if (hasTag(nextTerm, 'measure', 'counter') || hasTag(previousTerm, 'label'))
-    return AMOUNT_RANK.none;
-  if (number.integer === null) return AMOUNT_RANK.decimal;
-  if (hasTag(nextTerm, 'times')) return AMOUNT_RANK.none;
+  const { integer, isSpelled } = term.tags.number;
+  const isIntroduced = hasTag(previousTerm, 'price');
+  if (hasTag(nextTerm, 'times') || isStreetNumber(terms, index)) return AMOUNT_RANK.none;
+  if (isSpendingVerb(previousTerm))
+    return isContentTerm(nextTerm) ? AMOUNT_RANK.introduced : AMOUNT_RANK.spent;
 
   const isBeforePlural = startsPluralNoun(terms, index + 1);
-  const isCount = isBeforePlural
-    ? number.integer <= MAX_ITEM_COUNT
-    : number.integer === 1 && isContentTerm(nextTerm);
-  const isSpent = hasTag(previousTerm, 'price') && hasTag(previousTerm, 'expense');
-  if (isCount && !isSpent) return AMOUNT_RANK.none;
-  const isAttachedToWord = previousTerm?.kind === 'word' && previousTerm.end === term.start;
-  const isHeadcountOrHour =
-    hasTag(previousTerm, 'preposition') &&
-    number.integer <= (hasTag(previousTerm, 'price') ? MAX_ITEM_COUNT : MAX_HOUR);
-  if (isAttachedToWord || isHeadcountOrHour || (isBeforePlural && !isSpent))
+  const isHeadcount = hasTag(previousTerm, 'preposition') && hasTag(terms[index - 2], 'booking');
+  const isCount =
+    isBeforePlural || isHeadcount
+      ? integer <= MAX_ITEM_COUNT
+      : integer === 1 && (isSpelled || isContentTerm(nextTerm));
+  if (isCount) return AMOUNT_RANK.none;
+
+  const isPartOfWord =
+    (previousTerm?.kind === 'word' && previousTerm.end === term.start) ||
+    (nextTerm?.kind === 'word' && nextTerm.start === term.end);
+  const mayBeHeadcountOrHour =
+    hasTag(previousTerm, 'preposition') && integer <= (isIntroduced ? MAX_ITEM_COUNT : MAX_HOUR);
+  if (isPartOfWord || mayBeHeadcountOrHour || isBeforePlural || YEAR_PATTERN.test(term.key))
     return AMOUNT_RANK.doubtful;
-  return hasTag(previousTerm, 'price') ? AMOUNT_RANK.introduced : AMOUNT_RANK.bare;
+  return isIntroduced ? AMOUNT_RANK.introduced : AMOUNT_RANK.bare;
+}
+
+export function rankAmount(terms, index) {
+  const [previousTerm, nextTerm] = [terms[index - 1], terms[index + 1]];
+  const { number } = terms[index].tags;
+  if (!number) return AMOUNT_RANK.none;
+  const leadingTerm = hasTag(previousTerm, 'article') ? terms[index - 2] : previousTerm;
+  if (hasTag(leadingTerm, 'aside') || hasTag(nextTerm, 'asideSuffix')) return AMOUNT_RANK.none;
+  if (number.currencies)
+    return isSpendingVerb(previousTerm) ? AMOUNT_RANK.spentCurrency : AMOUNT_RANK.currency;
+  if (hasTag(nextTerm, 'measure', 'counter') || hasTag(previousTerm, 'label'))
+    return AMOUNT_RANK.none;
+
+  const isTypedDecimal = number.integer === null && !number.isSpelled;
+  if (!isTypedDecimal && isClockTime(terms, index, MAX_SPOKEN_HOUR)) return AMOUNT_RANK.none;
+  if (number.isInexact || isClockTime(terms, index, MAX_HOUR)) return AMOUNT_RANK.doubtful;
+  return number.integer === null ? AMOUNT_RANK.decimal : rankInteger(terms, index);
 }
 
 export const containsAmount = (terms, minRank = AMOUNT_RANK.doubtful) =>
@@ -72,7 +109,8 @@ function findUnitCount(terms, amountTerm) {
 
 /** Returns the amount in minor units of `currency`, or null if it is not exactly readable. */
 export function readAmountMinor(terms, amountTerm, { currency = TWO_DIGIT_CURRENCY, language }) {
-  const { text } = amountTerm.tags.number;
+  const { text, isInexact } = amountTerm.tags.number;
+  if (isInexact) return null;
   // No price has a third decimal of zero, so "1.200" and "1,200" are thousands in any language.
   const locales = /^[1-9]\d{0,2}[.,]\d\d0$/.test(text)
     ? [text.includes(',') ? 'en' : 'es', language.code]

@@ -1,32 +1,17 @@
-import { buildTransactionDraft } from '@kinpurse/domain';
+import { buildTransactionDraft, sumAmounts } from '@kinpurse/domain';
 import { findPreposition } from '../terms/accounts.js';
 import { containsTag, findTagged, findTagValue, hasTag, isContentTerm } from '../terms/termList.js';
-import { AMOUNT_RANK, containsAmount, findAmountTerm, readAmountMinor } from './amounts.js';
+import { findAmountTerm, readAmountMinor } from './amounts.js';
 import { resolveEntryAccount, resolveTransferAccounts } from './entryAccounts.js';
 import { classifyEntry } from './entryType.js';
 import { buildNote } from './notes.js';
 import { splitEntries } from './splitEntries.js';
-
-const MONEY_VERB_TAGS = ['expense', 'income', 'refund', 'repayment', 'withdrawal'];
-const MAX_UNKNOWN_WORD_COUNT = 3;
-
-/** Tells whether `terms` describe a transaction, as opposed to any sentence with a number in it. */
-function isAboutMoney(terms) {
-  if (containsAmount(terms, AMOUNT_RANK.decimal) || containsTag(terms, ...MONEY_VERB_TAGS))
-    return true;
-  const unknownWordCount = terms.filter(
-    (term) => isContentTerm(term) && !hasTag(term, 'concept', 'categoryId'),
-  ).length;
-  const hasSubject = containsTag(terms, 'concept', 'categoryId');
-  if (containsAmount(terms))
-    return (
-      hasSubject || containsTag(terms, 'account') || unknownWordCount <= MAX_UNKNOWN_WORD_COUNT
-    );
-  return (
-    (hasSubject && unknownWordCount < MAX_UNKNOWN_WORD_COUNT) ||
-    (containsTag(terms, 'transfer') && containsTag(terms, 'account'))
-  );
-}
+import {
+  applyCorrections,
+  isAboutMoney,
+  MONEY_VERB_TAGS,
+  selectFactualTerms,
+} from './statedEntries.js';
 
 const isBeforeAmount = (entry, term) => entry.indexOf(term) < entry.indexOf(findAmountTerm(entry));
 
@@ -128,9 +113,24 @@ function parseEntry(entries, index, context) {
   );
 }
 
+/** Tells whether an entry only repeats the sum of the others: "tea 4 and cake 6, total 10". */
+function isTotalEntry(terms, { payload }, drafts) {
+  const parts = drafts.map((draft) => draft.payload).filter((part) => part !== payload);
+  const isAddend = ({ type, isRefund, amountMinor }) =>
+    amountMinor && type === payload.type && isRefund === payload.isRefund;
+  return (
+    payload.note === '' &&
+    (containsTag(terms, 'total') || (parts.length > 1 && parts.every(({ note }) => note))) &&
+    parts.every(isAddend) &&
+    payload.amountMinor === sumAmounts(parts)
+  );
+}
+
 /** Returns one transaction draft for each entry in `terms`, or none if they are not about money. */
 export function parseEntries(terms, context) {
-  if (!isAboutMoney(terms)) return [];
-  const entries = splitEntries(terms);
-  return entries.map((_, index) => parseEntry(entries, index, context));
+  const factualTerms = selectFactualTerms(applyCorrections(terms));
+  if (!isAboutMoney(factualTerms)) return [];
+  const entries = splitEntries(factualTerms);
+  const drafts = entries.map((_, index) => parseEntry(entries, index, context));
+  return drafts.filter((draft, index) => !isTotalEntry(entries[index], draft, drafts));
 }

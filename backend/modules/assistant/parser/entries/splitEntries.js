@@ -13,7 +13,7 @@ function isEntryRun(clause, numbers) {
   );
   if (descriptions.length < numbers.length) return false;
   if (ranks.every((rank) => rank >= AMOUNT_RANK.decimal)) return true;
-  if (ranks.filter((rank) => rank === AMOUNT_RANK.currency).length === 1) return false;
+  if (ranks.filter((rank) => rank >= AMOUNT_RANK.currency).length === 1) return false;
 
   const firstIndex = clause.indexOf(numbers[0]);
   const startsWithCount =

@@ -1,7 +1,7 @@
 import { getAllowedDateRange } from '@kinpurse/domain';
 import { getCurrencies } from './money.js';
 import { resolveDate } from './resolveDate.js';
-import { hasTag, mergeTerms } from './termList.js';
+import { containsTag, hasTag, mergeTerms } from './termList.js';
 
 /** Returns the integer at `index`, unless a currency marks it as money. */
 function readBareInteger(terms, index) {
@@ -49,15 +49,25 @@ function matchPattern(terms, startIndex, { elements, template }, context) {
  * so it never takes an amount for a time.
  */
 export function tagDates(terms, patterns, context) {
-  const createTags = (phrase) => ({ date: { phrase, value: resolveDate(phrase, context) } });
+  const isPastTense = containsTag(terms, 'pastTense');
+  function createTags(phrase, previousTerm) {
+    // "Bought tickets for June 3" may name a day that is still to come.
+    const isPast = isPastTense && !hasTag(previousTerm, 'price');
+    return { date: { phrase, value: resolveDate(phrase, { ...context, isPast }) } };
+  }
+
   return patterns.reduce(
     (currentTerms, pattern) =>
       mergeTerms(currentTerms, (_, index) => {
         const match = matchPattern(currentTerms, index, pattern, context);
-        return match && { length: match.length, tags: createTags(match.phrase) };
+        return (
+          match && { length: match.length, tags: createTags(match.phrase, currentTerms[index - 1]) }
+        );
       }),
-    terms.map((term) =>
-      term.kind === 'numericDate' ? { ...term, tags: createTags(term.text) } : term,
+    terms.map((term, index) =>
+      term.kind === 'numericDate' && !hasTag(terms[index + 1], 'measure')
+        ? { ...term, tags: createTags(term.text, terms[index - 1]) }
+        : term,
     ),
   );
 }

@@ -13,7 +13,7 @@ function addTable(lexicon, table, createTags) {
   }
 }
 
-function buildLexicon({ cues, keywords, currencies, accountTypes, reports }) {
+function buildLexicon({ cues, keywords, currencies, accountTypes, reports, numberWords }) {
   const lexicon = new Map();
   const createCurrencyTags = (codes) => ({ currencies: codes.split(' ') });
   addTable(lexicon, cues, (cue) => ({ [cue]: true }));
@@ -24,6 +24,8 @@ function buildLexicon({ cues, keywords, currencies, accountTypes, reports }) {
   addTable(lexicon, CURRENCY_SIGNS, createCurrencyTags);
   addTable(lexicon, accountTypes, (types) => ({ accountTypes: types.split(' ') }));
   addTable(lexicon, reports, (report) => ({ report }));
+  // An entry without tags makes one term of a phrase such as "half a million".
+  for (const phrase of Object.keys(numberWords)) addLexiconEntry(lexicon, toPhraseKey(phrase), {});
   return lexicon;
 }
 

@@ -1,23 +1,13 @@
 import { isSupportedCurrency } from '@kinpurse/domain';
-import { createNumber } from './numbers.js';
+import Big from 'big.js';
+import { createNumber, findMultiplier } from './numbers.js';
 import { hasTag, isContentTerm, mergeTerms } from './termList.js';
 
 // ISO 4217 codes that are also everyday words count only in upper case.
-const AMBIGUOUS_CODES = new Set([
-  'all',
-  'bam',
-  'bob',
-  'cop',
-  'cup',
-  'gel',
-  'mad',
-  'mop',
-  'pen',
-  'ron',
-  'sos',
-  'top',
-  'try',
-]);
+const AMBIGUOUS_CODES = new Set('all bam bob cop cup gel mad mop pen ron sos top try'.split(' '));
+
+// Prices in these currencies are whole, so "two fifty rupees" is 250.
+const WHOLE_UNIT_CODES = new Set(['INR', 'BDT', 'JPY', 'KES', 'NGN']);
 
 /** Returns the currencies that `term` may stand for, or undefined. */
 export function getCurrencies(term) {
@@ -32,18 +22,34 @@ const getInteger = (term) => term?.tags.number?.integer ?? null;
 
 const formatSubunits = (count) => String(count).padStart(2, '0');
 
-/** Reads "point five" or "point nine nine". */
-function readDecimalPlaces(terms, index) {
+/** Reads "point five", "point nine nine" or "point five thousand". */
+function readDecimalPlaces(terms, index, { language }) {
   if (!hasTag(terms[index], 'decimalPoint')) return null;
-  let digits = '';
-  let length = 1;
-  for (; getInteger(terms[index + length]) !== null; length += 1)
-    digits += terms[index + length].tags.number.text;
-  return digits ? { digits, length } : null;
+  const fraction = { digits: '', length: 1, multiplier: null };
+  while (!fraction.multiplier && getInteger(terms[index + fraction.length]) !== null) {
+    const term = terms[index + fraction.length];
+    fraction.multiplier = findMultiplier(term, language);
+    fraction.digits += fraction.multiplier
+      ? Math.trunc(getInteger(term) / fraction.multiplier)
+      : term.tags.number.text;
+    fraction.length += 1;
+  }
+  return fraction.digits ? fraction : null;
+}
+
+/** Tells whether typed digits are a count or a name before the amount: "for 4 80", "BA249 80". */
+function isSeparateNumber(terms, index) {
+  const [previousTerm, { start, tags }] = [terms[index - 1], terms[index]];
+  return (
+    !tags.number.isSpelled &&
+    (tags.number.integer >= 100 ||
+      hasTag(previousTerm, 'preposition', 'label', 'times', 'clock') ||
+      (previousTerm?.kind === 'word' && previousTerm.end === start))
+  );
 }
 
 /** Reads the subunits that follow a whole amount: "fifty", "oh five", "and 5 cents", "con veinte". */
-function readSubunits(terms, index, { whole, hasCurrency, language }) {
+function readSubunits(terms, index, { whole, hasPrefix, hasSuffix, language, text: sourceText }) {
   const hasZero = hasTag(terms[index], 'zero') || terms[index]?.tags.number?.text === '0';
   const hasJoiner = hasTag(terms[index], 'fractionJoiner');
   const countIndex = hasZero || hasJoiner ? index + 1 : index;
@@ -54,22 +60,46 @@ function readSubunits(terms, index, { whole, hasCurrency, language }) {
   const nextTerm = terms[countIndex + 1];
   const fraction = { digits: formatSubunits(count), length: countIndex - index + 1 };
   if (hasTag(nextTerm, 'subunit')) return { ...fraction, length: fraction.length + 1 };
-  if (hasTag(nextTerm, 'measure', 'counter', 'times') || (hasCurrency && getCurrencies(nextTerm)))
+  if (hasTag(nextTerm, 'measure', 'counter', 'times') || (hasSuffix && getCurrencies(nextTerm)))
+    return null;
+  const isHyphenated = /[-–]/.test(sourceText.slice(terms[index - 1].end, terms[index].start));
+  if (
+    (isHyphenated && !isSpelled) ||
+    terms
+      .slice(0, index)
+      .slice(-3)
+      .some((term) => hasTag(term, 'between'))
+  )
     return null;
   if (hasZero) return count < 10 ? fraction : null;
   if (hasTag(terms[index], 'and')) {
     const startsAnotherEntry = isContentTerm(nextTerm) || hasTag(nextTerm, 'preposition', 'from');
-    return !startsAnotherEntry && (hasCurrency || !language.isHeadFinal) ? fraction : null;
+    // In "spent 20 dollars and 43 on lunch", 20 has no description to be an entry of its own.
+    const isUndescribed = (hasSuffix || hasPrefix) && !terms.slice(0, index).some(isContentTerm);
+    return isUndescribed || (!startsAnotherEntry && (hasSuffix || !language.isHeadFinal))
+      ? fraction
+      : null;
   }
-  const isSameNotation = hasCurrency || Boolean(isSpelled) === Boolean(whole.isSpelled);
+  if (!hasPrefix && !hasSuffix && !hasJoiner && isSeparateNumber(terms, index - 1)) return null;
+  const isSameNotation = hasSuffix || Boolean(isSpelled) === Boolean(whole.isSpelled);
   const isOwnAmount = !isSpelled && getCurrencies(nextTerm) && !hasJoiner;
   return (hasJoiner || text.length === 2) && isSameNotation && !isOwnAmount ? fraction : null;
 }
 
 function readFraction(terms, index, options) {
   if (options.whole.integer === null) return null;
-  if (hasTag(terms[index], 'half')) return { digits: '5', length: 1 };
-  return readDecimalPlaces(terms, index) ?? readSubunits(terms, index, options);
+  if (hasTag(terms[index], 'half')) {
+    const multiplier = findMultiplier(terms[index + 1], options.language);
+    return { digits: '5', length: multiplier ? 2 : 1, multiplier };
+  }
+  return readDecimalPlaces(terms, index, options) ?? readSubunits(terms, index, options);
+}
+
+function joinFraction(whole, { digits, multiplier, length }, closingCurrencies) {
+  const isBarePair = whole.isSpelled && length === 1 && digits.length === 2;
+  if (isBarePair && WHOLE_UNIT_CODES.has(closingCurrencies?.[0])) return whole.text + digits;
+  const text = `${whole.text}.${digits}`;
+  return multiplier ? new Big(text).times(multiplier).toFixed() : text;
 }
 
 /** Tells whether the currency at `index` belongs to the next number, as in "2 $5 coffees". */
@@ -78,7 +108,7 @@ function isPrefixOfNextNumber(terms, index) {
   return hasTag(nextTerm, 'number') && nextTerm.start === term.end && previousTerm.end < term.start;
 }
 
-function matchMoney(terms, startIndex, language) {
+function matchMoney(terms, startIndex, context) {
   let index = startIndex;
   let currencies = getCurrencies(terms[index]);
   if (currencies) index += 1;
@@ -86,13 +116,11 @@ function matchMoney(terms, startIndex, language) {
   if (!whole) return null;
   index += 1;
 
-  if (
-    !currencies &&
-    whole.integer !== null &&
-    whole.integer < 100 &&
-    hasTag(terms[index], 'subunit')
-  ) {
-    return { length: 2, tags: { number: createNumber(`0.${formatSubunits(whole.integer)}`) } };
+  // A one-letter subunit follows at most two digits: "99p", but not "1080p".
+  const isInSubunits =
+    hasTag(terms[index], 'subunit') && (whole.integer < 100 || terms[index].key.length > 1);
+  if (!currencies && whole.integer !== null && isInSubunits) {
+    return { length: 2, tags: { number: createNumber(new Big(whole.text).div(100).toFixed(2)) } };
   }
 
   function consumeSuffix() {
@@ -103,11 +131,12 @@ function matchMoney(terms, startIndex, language) {
     return true;
   }
 
-  const hasCurrency = consumeSuffix();
-  const fraction = readFraction(terms, index, { whole, hasCurrency, language });
+  const hasPrefix = Boolean(currencies);
+  const hasSuffix = consumeSuffix();
+  const fraction = readFraction(terms, index, { ...context, whole, hasPrefix, hasSuffix });
   index += fraction?.length ?? 0;
-  consumeSuffix();
-  const text = fraction ? `${whole.text}.${fraction.digits}` : whole.text;
+  const closingCurrencies = consumeSuffix() ? currencies : null;
+  const text = fraction ? joinFraction(whole, fraction, closingCurrencies) : whole.text;
   return {
     length: index - startIndex,
     tags: { number: createNumber(text, { ...whole, currencies }) },
@@ -115,6 +144,6 @@ function matchMoney(terms, startIndex, language) {
 }
 
 /** Joins each number with its currency and its spoken fraction: "twelve euros fifty". */
-export function tagMoney(terms, { language }) {
-  return mergeTerms(terms, (_, index) => matchMoney(terms, index, language));
+export function tagMoney(terms, context) {
+  return mergeTerms(terms, (_, index) => matchMoney(terms, index, context));
 }

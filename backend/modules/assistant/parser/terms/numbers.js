@@ -13,6 +13,12 @@ export function createNumber(text, fields) {
   return { ...fields, text, integer: /^\d+$/.test(text) ? Number(text) : null };
 }
 
+/** Returns the multiplier that ends `term`, such as 1000 in "five grand", or null. */
+export function findMultiplier(term, { cardinals }) {
+  const value = cardinals.get(term?.key.split(' ').at(-1));
+  return MULTIPLIERS.includes(value) ? value : null;
+}
+
 /** Returns the exclusive bound of what may follow `value` by addition: 10 after 40, 100 after 300. */
 function getAdditionBound(value, language) {
   // French counts 70 and 90 as sixty-ten and eighty-ten.
@@ -57,7 +63,9 @@ function readSpelledNumber(terms, startIndex, language) {
       index > startIndex &&
       hasTag(terms[wordIndex], 'article') &&
       (!language.isArticleNumeral || hasTag(terms[wordIndex + 1], 'concept'));
-    const word = isNextArticle ? null : readWord(terms, wordIndex, language);
+    // French "cents" is hundreds in "cinq cents", and subunits in "cinquante cents".
+    const isSubunit = hasTag(terms[wordIndex], 'subunit') && state.group >= 20;
+    const word = isNextArticle || isSubunit ? null : readWord(terms, wordIndex, language);
     const nextState = word && appendWord(state, word.value, language);
     if (!nextState) return { value: state.total + state.group, length: index - startIndex };
     state = nextState;
@@ -66,6 +74,7 @@ function readSpelledNumber(terms, startIndex, language) {
 }
 
 function matchSpelledNumber(terms, index, language) {
+  if (hasTag(terms[index], 'multiplierOnly')) return null;
   const nextWord = readWord(terms, index + 1, language);
   const isArticle = hasTag(terms[index], 'article');
   // An article is a number only in "a hundred" or "a dollar".
@@ -103,21 +112,27 @@ function readGroupedDigits(terms, index, { language, text: sourceText }) {
   return { text, length };
 }
 
+/** Reads digits with a multiplier: "1.5k", "2 mil". */
+function readScaledDigits(terms, index, context) {
+  const [term, nextTerm] = terms.slice(index, index + 2);
+  if (!/^\d+([.,]\d\d?)?$/.test(term.text) || hasTag(nextTerm, 'subunit')) return null;
+  const factor = new Big(term.text.replace(',', '.'));
+  // "1.2m" is millions, while "30m" is more often minutes or metres.
+  const isInMillions =
+    hasTag(nextTerm, 'millionSuffix') && nextTerm.start === term.end && factor.lt(10);
+  const multiplier = isInMillions ? 1_000_000 : context.language.cardinals.get(nextTerm?.key);
+  if (!MULTIPLIERS.includes(multiplier) && !hasTag(nextTerm, 'dozen')) return null;
+  return { text: factor.times(multiplier).toFixed(), length: 2 };
+}
+
 function matchDigits(terms, index, context) {
   const { language } = context;
   const [term, nextTerm] = terms.slice(index, index + 2);
   if (nextTerm?.start === term.end && language.ordinalSuffixes.includes(nextTerm.key)) {
     return { length: 2, tags: { ordinal: Number(term.text) } };
   }
-  const nextValue = language.cardinals.get(nextTerm?.key);
-  if (
-    (MULTIPLIERS.includes(nextValue) || hasTag(nextTerm, 'dozen')) &&
-    /^\d+([.,]\d\d?)?$/.test(term.text)
-  ) {
-    const product = new Big(term.text.replace(',', '.')).times(nextValue);
-    return { length: 2, tags: { number: createNumber(product.toFixed()) } };
-  }
-  const { text, length } = readGroupedDigits(terms, index, context);
+  const { text, length } =
+    readScaledDigits(terms, index, context) ?? readGroupedDigits(terms, index, context);
   return { length, tags: { number: createNumber(text) } };
 }
 
@@ -131,17 +146,49 @@ function matchSpelledOrdinal(terms, index, { cardinals, ordinals }) {
     : null;
 }
 
+function matchNumber(terms, index, context) {
+  const { kind, key } = terms[index];
+  if (kind === 'digits') return key.includes(' ') ? null : matchDigits(terms, index, context);
+  return (
+    matchSpelledOrdinal(terms, index, context.language) ??
+    matchSpelledNumber(terms, index, context.language)
+  );
+}
+
+/** Reads what adds to the multiplier before `index`: "2 mil 500", "dos millones y medio". */
+function readAddend(terms, index, language) {
+  const multiplier = findMultiplier(terms[index - 1], language);
+  if (!multiplier) return null;
+  if (hasTag(terms[index], 'half')) return { value: multiplier / 2, length: 1 };
+
+  const hasJoiner = language.isHeadFinal && hasTag(terms[index], 'numberJoiner');
+  const { integer } = terms[hasJoiner ? index + 1 : index]?.tags.number ?? {};
+  // A much smaller number is a count, and "and" after a thousand may start another entry.
+  const isAddend = hasJoiner ? multiplier === 100 : integer >= multiplier / 10;
+  return isAddend && integer && integer < multiplier
+    ? { value: integer, length: hasJoiner ? 2 : 1 }
+    : null;
+}
+
+/** Joins the parts of a number that mixes digits and words, as transcribers write it. */
+function matchCompoundNumber(terms, index, language) {
+  const { number } = terms[index].tags;
+  if (!number?.integer) return null;
+  let [total, length] = [number.integer, 1];
+  for (let addend; (addend = readAddend(terms, index + length, language));) {
+    total += addend.value;
+    length += addend.length;
+  }
+  return length > 1 ? { length, tags: { number: createNumber(String(total), number) } } : null;
+}
+
 /**
  * Tags numerals and number words. It uses the word tables of recognizers-text and not its extractor,
  * which has no Greek, reads an article as 1, and compiles its French patterns for seconds.
  */
 export function tagNumbers(terms, context) {
-  return mergeTerms(terms, (_, index) => {
-    const { kind, key } = terms[index];
-    if (kind === 'digits') return key.includes(' ') ? null : matchDigits(terms, index, context);
-    return (
-      matchSpelledOrdinal(terms, index, context.language) ??
-      matchSpelledNumber(terms, index, context.language)
-    );
-  });
+  const numberedTerms = mergeTerms(terms, (_, index) => matchNumber(terms, index, context));
+  return mergeTerms(numberedTerms, (_, index) =>
+    matchCompoundNumber(numberedTerms, index, context.language),
+  );
 }

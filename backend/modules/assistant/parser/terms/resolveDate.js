@@ -10,7 +10,8 @@ import {
 import * as chrono from 'chrono-node/en';
 
 // Entries mostly record the past, so a date without a year is at most this far ahead.
-const MAX_IMPLIED_MONTHS_AHEAD = 3;
+const MAX_DAYS_AHEAD = 92;
+const MAX_PAST_TENSE_DAYS_AHEAD = 7;
 
 function resolveDayOfMonth(day, today) {
   return (
@@ -20,10 +21,10 @@ function resolveDayOfMonth(day, today) {
   );
 }
 
-const isMonthFirstLocale = (locale) => /^en([-_]US)?$/i.test(locale);
+const isMonthFirstLocale = (locale) => /^en($|[-_](US|CA|PH)\b)/i.test(locale);
 
 /** Returns the date of a numeric date or of a vocabulary's English date `phrase`, or null. */
-export function resolveDate(phrase, { today, locale, language }) {
+export function resolveDate(phrase, { today, locale, language, isPast }) {
   const [firstWord, ...otherWords] = phrase.split(' ');
   if (firstWord === 'day') return resolveDayOfMonth(otherWords[0], today);
   if (firstWord === 'this') return today;
@@ -39,7 +40,7 @@ export function resolveDate(phrase, { today, locale, language }) {
   if (firstWord === 'coming') return date > today ? date : addDays(date, 7);
   if (result.start.isCertain('weekday')) return date > today ? addDays(date, -7) : date;
   const isYearImplied = !result.start.isCertain('year');
-  return isYearImplied && date > addMonths(today, MAX_IMPLIED_MONTHS_AHEAD)
+  return isYearImplied && date > addDays(today, isPast ? MAX_PAST_TENSE_DAYS_AHEAD : MAX_DAYS_AHEAD)
     ? addMonths(date, -12)
     : date;
 }

@@ -14,7 +14,7 @@ export const containsTag = (terms, ...names) => terms.some((term) => hasTag(term
 
 export const findTagValue = (terms, name) => findTagged(terms, name)?.tags[name] ?? null;
 
-export const isSeparator = (term) => hasTag(term, 'and', 'then') || /^[,;.!\n]$/.test(term.key);
+export const isSeparator = (term) => hasTag(term, 'and', 'then') || /^[,;:.!\n]$/.test(term.key);
 
 /**
  * Scans `terms` from the left. Where `matchAt(terms, index)` returns `{ length, tags }`, that run
@@ -42,6 +42,16 @@ export function splitTerms(terms, isDelimiter) {
   return groups.filter((group) => group.length > 0);
 }
 
+/** Splits `terms` before each that satisfies `isStart`. Only the first group can be empty. */
+export function splitBefore(terms, isStart) {
+  const groups = [[]];
+  for (const term of terms) {
+    if (isStart(term)) groups.push([]);
+    groups.at(-1).push(term);
+  }
+  return groups;
+}
+
 /** Returns the terms from the first to the last that satisfies `isKept`. */
 export function trimTerms(terms, isKept) {
   const startIndex = terms.findIndex(isKept);
@@ -49,18 +59,8 @@ export function trimTerms(terms, isKept) {
 }
 
 const FUNCTION_TAGS = [
-  ...[
-    'article',
-    'filler',
-    'preposition',
-    'from',
-    'to',
-    'and',
-    'then',
-    'both',
-    'back',
-    'correction',
-  ],
+  ...['article', 'filler', 'preposition', 'from', 'to', 'lightVerb'],
+  ...['and', 'then', 'both', 'back', 'correction'],
   ...['price', 'each', 'times', 'currencies', 'add', 'record', 'list', 'need', 'question'],
   ...['expense', 'income', 'gain', 'refund', 'repayment'],
   ...['transfer', 'send', 'withdrawal', 'deposit', 'put', 'saving', 'topUp'],

@@ -1,11 +1,12 @@
 import { foldText } from '@kinpurse/domain';
 
 const TOKEN_PATTERNS = {
-  numericDate: /\d{4}[-/]\d\d?[-/]\d\d?|\d\d?\/\d\d?(?:\/\d{2,4})?(?!\d)|\d\d?[.-]\d\d?[.-]\d{4}/,
+  numericDate:
+    /\d{4}[-/]\d\d?[-/]\d\d?|\d\d?\/\d\d?(?:\/\d{2,4})?(?!\d)|\d\d?[.-]\d\d?[.-](?:\d\d){1,2}(?!\d)/,
   time: /\d\d?[:h]\d\d(?!\d)/,
   digits: /\d+(?:[.,]\d+|['\u00a0\u202f]\d{3})*|(?<=^|[\s$€£])\.\d+/,
   word: /[\p{L}\p{M}]+/u,
-  symbol: /[\p{Sc},;.!?¿&+%=@×*#\n]/u,
+  symbol: /[\p{Sc},;.!?¿&+%=@×*#/\n]|(?<=\d):/u,
 };
 
 const TOKEN_PATTERN = new RegExp(

@@ -17,7 +17,13 @@ import { keywords as frenchKeywords } from './fr/keywords.js';
  * - `price` precedes an amount, while `label` precedes, and `measure` and `counter` follow, a number
  *   that is not one. `uncountable` nouns end like plurals but follow an amount: "5 groceries".
  * - `gain` means income only when the amount is its object, and `distributive` covers later entries.
- * - `settlement` after a card means paying it off. `questionOnly` names a report only in a question.
+ * - `settlement` after a card means paying it off.
+ * - `aside` precedes, and `asideSuffix` follows, money that was not paid: "instead of $30".
+ * - `unrealized` opens a plan or a debt, and `state` precedes what someone has or is: "I have 500".
+ *   `offTopic` words mark conversation, in which a bare number is not an amount.
+ * - `multiplierOnly` words never start a number: "2 grand", but not "Grand Hotel".
+ * - `questionOnly` names a report only in a question, and `weakReport` and `lightVerb` only among
+ *   known words. A `lightVerb` also yields to any other report.
  *
  * `traits.joinedMultiple` is the multiple after which "and" continues a number: 100 in "a hundred
  * and five", and 10 in "treinta y cinco".

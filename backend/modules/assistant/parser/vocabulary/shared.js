@@ -1,11 +1,11 @@
 /** Merchants and brands, which read the same in every language. */
 export const BRANDS = {
-  groceries: `lidl, aldi, tesco, sainsbury, sainsburys, asda, morrisons, waitrose, co-op, coop, spar,
-    carrefour, auchan, leclerc, intermarché, monoprix, franprix, picard, super u, mercadona, eroski,
-    alcampo, consum, walmart, costco, kroger, safeway, publix, wegmans, whole foods, trader joe,
-    trader joes, woolworths, coles, rewe, edeka, albert heijn, ocado, instacart, oxxo, soriana, dmart,
-    bigbasket, blinkit, zepto, 7-eleven, seven eleven, σκλαβενίτης, σκλαβενίτη, βασιλόπουλος,
-    βασιλόπουλο, μασούτης, μασούτη`,
+  groceries: `lidl, aldi, tesco, sainsbury, sainsburys, asda, morrisons, waitrose, co-op, coop,
+    spar, carrefour, auchan, leclerc, intermarché, monoprix, franprix, picard, super u, mercadona,
+    eroski, alcampo, consum, walmart, costco, kroger, safeway, publix, wegmans, whole foods,
+    trader joe, trader joes, woolworths, coles, rewe, edeka, albert heijn, ocado, instacart, oxxo,
+    soriana, dmart, bigbasket, blinkit, zepto, 7-eleven, seven eleven, σκλαβενίτης, σκλαβενίτη,
+    βασιλόπουλος, βασιλόπουλο, μασούτης, μασούτη, 7-11`,
   coffee: 'starbucks, costa, dunkin, tim hortons, caffè nero',
   dining: `mcdonald, mcdonalds, mcdo, maccas, burger king, kfc, chipotle, domino, dominos, pizza hut,
     taco bell, wendys, nando, nandos, five guys, panera, chick-fil-a, pret, greggs, wagamama,
@@ -19,12 +19,12 @@ export const BRANDS = {
   streaming: `netflix, spotify, hulu, disney, disney plus, disney+, hbo, amazon prime, prime video,
     youtube, youtube premium, apple music, apple tv, deezer, audible, canal+, dazn`,
   software: 'icloud, dropbox, google one, adobe, microsoft 365, office 365, chatgpt, patreon, vpn',
-  shopping:
-    'amazon, ebay, etsy, target, aliexpress, temu, flipkart, argos, el corte inglés, skroutz',
+  shopping: `amazon, ebay, etsy, target, aliexpress, temu, flipkart, argos, el corte inglés,
+    skroutz, dollar tree, dollar general, dollar store, poundland, pound shop`,
   electronics:
     'best buy, mediamarkt, fnac, darty, currys, apple store, iphone, ipad, macbook, airpods',
-  clothing:
-    'zara, h&m, uniqlo, primark, nike, adidas, asos, zalando, shein, old navy, kiabi, myntra',
+  clothing: `zara, h&m, uniqlo, primark, nike, adidas, asos, zalando, shein, old navy, kiabi,
+    myntra, forever 21, new balance`,
   furniture: 'ikea, wayfair, conforama',
   maintenance: 'home depot, lowes, b&q, leroy merlin, castorama, bunnings',
   pharmacy: 'cvs, walgreens, superdrug, doliprane, advil, tylenol, depon',
@@ -83,4 +83,11 @@ export const CURRENCY_SIGNS = {
   VND: '₫',
   ILS: '₪, shekels',
   ZAR: 'rand',
+  'XOF XAF': 'cfa, fcfa, francs cfa',
+  'SAR QAR': 'riyal, riyals',
+  'KES UGX TZS': 'ksh, shillings',
+  GHS: '₵, cedis',
+  PEN: 's/, soles',
+  GTQ: 'quetzales',
+  CRC: '₡, colones',
 };

@@ -54,7 +54,7 @@ export const keywords = {
   fitness: 'sport, workout, swimming, swimming pool, personal trainer, tennis, golf, climbing',
   personal_care: `personal care, self care, beauty, grooming, haircut, hair cut, hair, hairdresser,
     barber, salon, manicure, pedicure, nails, massage, facial, waxing, makeup, cosmetics, skincare,
-    lipstick, perfume, laundry, dry cleaning, dry cleaner`,
+    lipstick, perfume, laundry, dry cleaning, dry cleaner, make up`,
   toiletries: `toiletries, shampoo, conditioner, soap, toothpaste, toothbrush, deodorant, razor,
     sunscreen, sun cream, moisturiser, moisturizer, face cream, lotion, shower gel`,
   entertainment: `entertainment, fun, leisure, recreation, going out, night out, hobby, concert, gig,
