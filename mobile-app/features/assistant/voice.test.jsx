@@ -1,6 +1,7 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
-import { requestRecordingPermissionsAsync, useAudioRecorder } from 'expo-audio';
+import { requestRecordingPermissionsAsync, setAudioModeAsync, useAudioRecorder } from 'expo-audio';
 import { File } from 'expo-file-system';
+import { AppState } from 'react-native';
 
 import { renderWithProviders } from '../../testing';
 import { VoiceScreen } from './index';
@@ -104,6 +105,31 @@ test('a microphone that cannot start is reported', async () => {
 
   expect(screen.getByText(/Recording failed/)).toBeOnTheScreen();
   expect(getButton('Hold to record')).toBeEnabled();
+});
+
+test('a recorder that fails after preparing is reset, and its file deleted', async () => {
+  recorder.record = () => {
+    throw new Error('MediaRecorder.start failed');
+  };
+  await renderVoiceScreen();
+  fireEvent.press(getButton('Record without holding'));
+  await advanceTime(0);
+
+  expect(recorder.stop).toHaveBeenCalledTimes(1);
+  expect(file.delete).toHaveBeenCalledTimes(1);
+  expect(setAudioModeAsync).toHaveBeenLastCalledWith({ allowsRecording: false });
+});
+
+test('moving to the background discards the recording', async () => {
+  const addEventListener = jest.spyOn(AppState, 'addEventListener');
+  await renderVoiceScreen();
+  fireEvent.press(getButton('Record without holding'));
+  await advanceTime(1000);
+  const [, listener] = addEventListener.mock.lastCall;
+  await act(async () => listener('background'));
+
+  expect(file.delete).toHaveBeenCalledTimes(1);
+  expect(listSentRecordings()).toEqual([]);
 });
 
 test('a denied permission offers manual entry and the system settings', async () => {

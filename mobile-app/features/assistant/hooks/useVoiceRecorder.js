@@ -22,14 +22,6 @@ const RECORDING_OPTIONS = {
 const toLevel = (decibels = -METER_RANGE_DB) =>
   Math.min(1, Math.max(0, 1 + decibels / METER_RANGE_DB));
 
-/** Resolves to the uri of the output file, which the web assigns only when recording stops. */
-async function startRecorder(recorder) {
-  await setAudioModeAsync({ allowsRecording: true, playsInSilentMode: true });
-  await recorder.prepareToRecordAsync();
-  recorder.record();
-  return recorder.uri;
-}
-
 /** Stops `recorder` and deletes its file, after reading it if `shouldRead`. */
 async function stopRecorder(recorder, { initialUri, shouldRead }) {
   let uri = initialUri;
@@ -43,6 +35,20 @@ async function stopRecorder(recorder, { initialUri, shouldRead }) {
   } finally {
     if (uri) deleteRecording(uri);
     await setAudioModeAsync({ allowsRecording: false });
+  }
+}
+
+/** Resolves to the uri of the output file, which the web assigns only when recording stops. */
+async function startRecorder(recorder) {
+  await setAudioModeAsync({ allowsRecording: true, playsInSilentMode: true });
+  try {
+    await recorder.prepareToRecordAsync();
+    recorder.record();
+    return recorder.uri;
+  } catch (error) {
+    // Android refuses to prepare a recorder again until it has been stopped.
+    await stopRecorder(recorder, { shouldRead: false });
+    throw error;
   }
 }
 
