@@ -14,6 +14,7 @@ import {
   Badge,
   Button,
   Card,
+  DetailRow,
   IconButton,
   ListRow,
   Notice,
@@ -30,7 +31,6 @@ import {
 } from '../../../hooks';
 import { useDocuments, useSession, useToday } from '../../../services';
 import { removeContribution } from '../services/contributions';
-import { DetailRow } from './DetailRow';
 import { getGoalTone } from './GoalStatusBadge';
 
 const PAGE_SIZE = 12;
@@ -94,6 +94,7 @@ function MemberTotals({ contributions, currency }) {
     <Card testID="member-totals">
       {totals.map(({ userId, totalMinor }) => (
         <DetailRow
+          size="small"
           key={userId}
           label={getMemberName(userId)}
           value={formatAmount(totalMinor, currency)}

@@ -1,9 +1,8 @@
 import { useTranslation } from 'react-i18next';
 import { CircularProgress } from 'react-native-circular-progress';
 
-import { AmountText, AppText, Card, Divider, Row, Stack } from '../../../components';
+import { AmountText, AppText, Card, DetailRow, Divider, Row, Stack } from '../../../components';
 import { useFormatAmount, useFormatDate, useFormatPercent, useTheme } from '../../../hooks';
-import { DetailRow } from './DetailRow';
 import { getGoalTone, GoalStatusBadge } from './GoalStatusBadge';
 
 export function GoalOverview({ goal }) {
@@ -13,7 +12,9 @@ export function GoalOverview({ goal }) {
   const formatDate = useFormatDate();
   const formatPercent = useFormatPercent();
   const renderAmountRow = (label, amountMinor) =>
-    amountMinor > 0 && <DetailRow label={label} value={formatAmount(amountMinor, goal.currency)} />;
+    amountMinor > 0 && (
+      <DetailRow size="small" label={label} value={formatAmount(amountMinor, goal.currency)} />
+    );
 
   return (
     <Card testID="goal-overview">
@@ -46,7 +47,7 @@ export function GoalOverview({ goal }) {
       {(goal.remainingMinor > 0 || goal.deadline) && <Divider />}
       {renderAmountRow(t('remaining'), goal.remainingMinor)}
       {goal.deadline && (
-        <DetailRow label={t('deadline')} value={formatDate(goal.deadline, 'medium')} />
+        <DetailRow size="small" label={t('deadline')} value={formatDate(goal.deadline, 'medium')} />
       )}
       {renderAmountRow(t('monthlyNeeded'), goal.monthlyNeededMinor)}
       {renderAmountRow(t('neededThisMonth'), goal.neededThisMonthMinor)}
