@@ -3,8 +3,8 @@ rules_version = '2';
 // Anything without an `allow` is denied. Cloud Functions use the Admin SDK, which bypasses these
 // rules, so a collection with no write rule is written by the server alone.
 //
-// Production allows 1,000 expressions and 10 distinct lookups per write, and 20 lookups per batch.
 // A write looks up at most the membership, its account and that account's summary request.
+// docs/privacy.md compares the largest batches with Firestore's limits.
 service cloud.firestore {
   match /databases/{database}/documents {
     function isUser(userId) {
@@ -12,12 +12,13 @@ service cloud.firestore {
     }
 
     // String methods fail on other types, and a failed expression denies the request.
+    // A category id is a map key in summaries, and Firestore reserves keys that match `__.*__`.
     function isId(value) {
-      return value.matches('[A-Za-z0-9_-]{1,128}');
+      return value.matches('_?[A-Za-z0-9-][A-Za-z0-9_-]{0,127}');
     }
 
     function isOptionalId(value) {
-      return value == null || value.matches('[A-Za-z0-9_-]{1,128}');
+      return value == null || value.matches('_?[A-Za-z0-9-][A-Za-z0-9_-]{0,127}');
     }
 
     // Rules have no loops. The round trip through split() rejects elements that are not strings.
@@ -44,11 +45,26 @@ service cloud.firestore {
       return (resource != null && data.date == resource.data.date) || isDateInRange(data.date);
     }
 
+    function hasTwoFractionDigits(currency) {
+      return currency.matches(
+        'AED|AFN|ALL|AMD|ANG|AOA|ARS|AUD|AWG|AZN|BAM|BBD|BDT|BGN|BMD|BND|BOB|BRL|BSD|BTN|'
+        + 'BWP|BYN|BZD|CAD|CDF|CHF|CNY|COP|CRC|CUC|CUP|CVE|CZK|DKK|DOP|DZD|EGP|ERN|ETB|EUR|'
+        + 'FJD|FKP|GBP|GEL|GHS|GIP|GMD|GTQ|GYD|HKD|HNL|HTG|HUF|IDR|ILS|INR|IRR|JMD|KES|KGS|'
+        + 'KHR|KPW|KYD|KZT|LAK|LBP|LKR|LRD|LSL|MAD|MDL|MGA|MKD|MMK|MNT|MOP|MRU|MUR|MVR|MWK|'
+        + 'MXN|MYR|MZN|NAD|NGN|NIO|NOK|NPR|NZD|PAB|PEN|PGK|PHP|PKR|PLN|QAR|RON|RSD|RUB|SAR|'
+        + 'SBD|SCR|SDG|SEK|SGD|SHP|SLE|SOS|SRD|SSP|STN|SVC|SYP|SZL|THB|TJS|TMT|TOP|TRY|TTD|'
+        + 'TWD|TZS|UAH|USD|UYU|UZS|VED|VES|WST|XCD|XCG|YER|ZAR|ZMW|ZWG'
+      );
+    }
+
     // The exclusive bound of 1,000,000,000 major units, in the ISO 4217 minor unit of `currency`.
+    // It is 0 for an unsupported code, which other members' devices could not format.
     function getAmountLimit(currency) {
       return currency.matches('BIF|CLP|DJF|GNF|ISK|JPY|KMF|KRW|PYG|RWF|UGX|VND|VUV|XAF|XOF|XPF')
         ? 1000000000
-        : currency.matches('BHD|IQD|JOD|KWD|LYD|OMR|TND') ? 1000000000000 : 100000000000;
+        : currency.matches('BHD|IQD|JOD|KWD|LYD|OMR|TND')
+          ? 1000000000000
+          : hasTwoFractionDigits(currency) ? 100000000000 : 0;
     }
 
     // A device clock that runs fast must not win every later conflict.
@@ -137,8 +153,9 @@ service cloud.firestore {
 
         // Months that are still waiting for the trigger cannot be withdrawn.
         function isValidRequest(data, stored) {
-          return data.diff(stored).affectedKeys().hasOnly(['months', 'requestedAt'])
+          return data.diff(stored).affectedKeys().hasOnly(['months', 'requestedAt', 'today'])
             && data.requestedAt == request.time
+            && (!('today' in data) || data.today.matches('[0-9]{4}-[0-9]{2}-[0-9]{2}'))
             && isListOf(data.months, '[0-9]{4}-(0[1-9]|1[0-2])', 600)
             && data.months.hasAll(stored.get('months', []));
         }

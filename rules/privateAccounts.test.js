@@ -4,6 +4,7 @@ import { beforeEach, describe, test } from 'node:test';
 import { assertFails, assertSucceeds } from '@firebase/rules-unit-testing';
 import {
   TODAY,
+  buildAccount,
   buildSummaryRequest,
   buildTransaction,
   getPath,
@@ -77,12 +78,47 @@ test('the largest valid edit stays within the expression limit', async () => {
   await assertSucceeds(writeRowAndRequest(largestRow, buildSummaryRequest(TODAY, EARLIER_DATE)));
 });
 
+test('a transfer moves to two other private accounts in one batch', async () => {
+  const accountIds = ['first', 'second', 'third', 'fourth'];
+  const privateAccount = buildAccount('member', { visibility: 'private_amounts' });
+  await seedDocuments(
+    Object.fromEntries(accountIds.map((id) => [getPath(`accounts/${id}`), privateAccount])),
+  );
+
+  function buildTransferWrites(transferId, [fromAccountId, toAccountId], overrides) {
+    const buildRowWrites = (accountId, id, fields) => ({
+      [getPath(`accounts/${accountId}/transactions/${id}`)]: buildTransaction('member', {
+        type: 'transfer',
+        categoryId: null,
+        transferId,
+        accountId,
+        ...fields,
+        ...overrides,
+      }),
+      [getPath(`summaryRequests/${accountId}`)]: buildSummaryRequest(TODAY),
+    });
+    return {
+      ...buildRowWrites(fromAccountId, transferId, { toAccountId }),
+      ...buildRowWrites(toAccountId, `${transferId}_in`, { fromAccountId }),
+    };
+  }
+
+  await commitBatch(clients.member, buildTransferWrites('original', accountIds.slice(0, 2)));
+  await assertSucceeds(
+    commitBatch(clients.member, {
+      ...buildTransferWrites('original', accountIds.slice(0, 2), { deleted: true }),
+      ...buildTransferWrites('moved', accountIds.slice(2)),
+    }),
+  );
+});
+
 describe('a summary request', () => {
   for (const [name, overrides] of Object.entries({
     'a client time': { requestedAt: new Date(0) },
     'a malformed month': { months: ['2027-13'] },
     'a numeric month': { months: [202701] },
     'months in a string': { months: '2027-01' },
+    'an instant as today': { today: new Date(0) },
     "a field of the server's": { isFullRebuild: true },
   })) {
     test(`cannot hold ${name}`, () =>
@@ -92,6 +128,9 @@ describe('a summary request', () => {
         }),
       ));
   }
+
+  test("can hold the device's date", () =>
+    assertSucceeds(writeRowAndRequest({}, { ...buildSummaryRequest(TODAY), today: TODAY })));
 
   test('cannot withdraw a pending month', async () => {
     await seedDocuments({ [REQUEST_PATH]: buildSummaryRequest(EARLIER_DATE) });

@@ -44,6 +44,7 @@ for (const [name, values] of Object.entries({
   'a fractional price': { estPrice: { amountMinor: 1.89, currency: 'EUR' } },
   'a negative price': { estPrice: { amountMinor: -189, currency: 'EUR' } },
   'a malformed currency': { estPrice: { amountMinor: 189, currency: 'euro' } },
+  'a currency that devices cannot format': { estPrice: { amountMinor: 189, currency: 'ZZZ' } },
   'a non-boolean check mark': { checked: 'yes' },
   'a non-boolean removal': { removed: 1 },
   'a numeric assignee': { assigneeId: 1 },

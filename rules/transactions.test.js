@@ -80,6 +80,12 @@ const INVALID_ROWS = {
   'an instant as the date': { date: new Date() },
   'a numeric category': { categoryId: 7 },
   'a category with a path separator': { categoryId: 'a/b' },
+  'a category id that Firestore refuses as a key of categoryTotals': { categoryId: '__name__' },
+  'such an id in a split': {
+    categoryId: null,
+    splits: [SPLIT_PART, { ...SPLIT_PART, categoryId: '__proto__' }],
+  },
+  'a tombstone in an unsupported currency': { currency: 'ZZZ', deleted: true },
   '21 tags': { tagIds: listIds(21) },
   'a numeric tag': { tagIds: ['trip', 7] },
   'an empty tag': { tagIds: [''] },

@@ -21,11 +21,11 @@ function getSpannedRange(months = []) {
   return ranges.length > 0 ? { fromDate: ranges[0].fromDate, toDate: ranges.at(-1).toDate } : null;
 }
 
-/** Returns the latest date that a device reported, unless it has ended in every time zone. */
+/** Returns the latest of `reportedDates` within a day of the server's date, or else that date. */
 function selectAsOfDate(reportedDates, now) {
   const serverDate = getServerDate(now);
-  const currentDates = reportedDates.filter((date) => date >= addDays(serverDate, -1));
-  return currentDates.sort().at(-1) ?? serverDate;
+  const currentDates = [1, 0, -1].map((dayOffset) => addDays(serverDate, dayOffset));
+  return currentDates.find((date) => reportedDates.includes(date)) ?? serverDate;
 }
 
 function listMonthSummaries({ store, workspaceId }, accountId, { fromDate, toDate }) {

@@ -148,6 +148,8 @@ test("keeps a device's date as asOfDate until that date has ended everywhere", a
   const request = backend.firestore.doc(getSummaryRequestPath(workspaceId, account.id));
   for (const [requestFields, expectedDate] of [
     [{ today: '2027-03-13' }, '2027-03-15'],
+    [{ today: '2027-03-17' }, '2027-03-15'],
+    [{ today: '2027-99-99' }, '2027-03-15'],
     [{ today: '2027-03-16' }, '2027-03-16'],
     [{}, '2027-03-16'],
   ]) {
@@ -156,6 +158,19 @@ test("keeps a device's date as asOfDate until that date has ended everywhere", a
     await runTrigger();
     assert.equal((await getSummary('forecast')).asOfDate, expectedDate);
   }
+});
+
+test('does not fail on the largest amount at the largest rate', async () => {
+  const { addRow, getSummary, owner, runTrigger } = await createPrivateAccount({ currency: 'USD' });
+  await owner.call('saveExchangeRate', {
+    fromCurrency: 'USD',
+    toCurrency: 'EUR',
+    rate: '999999999',
+    date: '2027-03-01',
+  });
+  await addRow({ amountMinor: 99_999_999_999 });
+  await runTrigger();
+  assert.ok((await getSummary('2027-03')).expenseMinor > Number.MAX_SAFE_INTEGER);
 });
 
 test('a run that was overtaken by a newer request writes nothing', async () => {
