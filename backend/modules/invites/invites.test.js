@@ -136,6 +136,21 @@ describe('a code', () => {
     assert.deepEqual(await joinWorkspace(code), { workspaceId });
   });
 
+  test('that predates a removal does not admit the removed member again', async () => {
+    const { createCode, owner, member, workspaceId } = await createHousehold({
+      isPremium: true,
+      hasMember: true,
+    });
+    const code = await createCode();
+    await owner.call('transferOwnership', { userId: member.userId });
+    await member.call('removeMember', { userId: owner.userId });
+    await assertRejectsWithReason(joinWorkspace(code, owner), 'members.inviteExpired');
+
+    assert.deepEqual(await joinWorkspace(code), { workspaceId });
+    const { code: newCode } = await member.call('createInvite');
+    assert.deepEqual(await joinWorkspace(newCode, owner), { workspaceId });
+  });
+
   test('that works does not count toward the limit on guesses', async () => {
     const { createCode, workspaceId } = await createHousehold();
     const client = backend.createClient();

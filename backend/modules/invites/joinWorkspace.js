@@ -31,18 +31,23 @@ async function limitFailures(context, attemptJoin) {
 
 /** Returns the id of the workspace that `code` admits the caller to, or throws the reason. */
 async function resolveInviteCode(context, code) {
-  const { store, now } = context;
+  const { store, userId, now } = context;
   const workspaceId = (await store.getDocument(getInviteIndexPath(code)))?.workspaceId;
   if (!workspaceId) throw createOperationError('not-found', 'members.inviteNotFound');
   if (workspaceId === context.workspaceId) {
     throw createOperationError('already-exists', 'members.alreadyMember');
   }
 
-  const inviteError = getInviteError(
-    await store.getDocument(getInvitePath(workspaceId, code)),
-    now,
-  );
+  const [invite, endedMembership] = await store.getDocuments([
+    getInvitePath(workspaceId, code),
+    getMembershipPath(workspaceId, userId),
+  ]);
+  const inviteError = getInviteError(invite, now);
   if (inviteError) throw createOperationError('failed-precondition', inviteError);
+  // A removed member may know the codes that were open before the removal.
+  if (endedMembership && endedMembership.syncedAt > invite.syncedAt) {
+    throw createOperationError('failed-precondition', 'members.inviteExpired');
+  }
 
   // The plan may have been downgraded since the invite was created.
   const workspace = await store.requireDocument(

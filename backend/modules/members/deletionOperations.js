@@ -46,6 +46,6 @@ export const deleteUser = defineOperation({
       if (transactionContext.membership) await startDeparture(transactionContext, userId);
       enqueueCleanupJob(transactionContext.store, { kind: 'user', workspaceId: null, userId });
     });
-    await finishCleanupJobs(context, userId);
+    await finishCleanupJobs(context, userId, { canEraseUser: true });
   },
 });

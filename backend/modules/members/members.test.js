@@ -227,6 +227,24 @@ describe('deleteWorkspace', () => {
   });
 });
 
+for (const [operation, buildInput] of Object.entries({
+  createWorkspace: () => ({ name: 'New household', baseCurrency: 'EUR' }),
+  joinWorkspace: ({ owner }) => owner.call('createInvite'),
+})) {
+  test(`${operation} cancels an interrupted deleteUser`, async () => {
+    const household = await createSharedHousehold();
+    const { member } = household;
+    await interruptRequest(() => member.call('deleteUser'));
+    const input = { ...(await buildInput(household)), displayName: 'Theo' };
+    const { workspaceId } = await member.call(operation, input);
+    await backend.runDailyJobs();
+
+    assert.equal((await getUser(member))?.workspaceId, workspaceId);
+    assert.equal((await backend.auth.getUser(member.userId)).uid, member.userId);
+    assert.deepEqual(await backend.listDocuments('cleanupJobs'), []);
+  });
+}
+
 test('deleteUser erases the sign-in, the profile, the name and the private accounts', async () => {
   const { member, getPath, getRecord, listDocuments, runSummaryTrigger } =
     await createSharedHousehold();

@@ -29,10 +29,12 @@ export async function hasCleanupJob(store, job) {
   return (await store.getDocument(getJobPath(job))) !== null;
 }
 
-export async function finishCleanupJobs({ firestore, auth }, userId) {
+/** Runs the pending jobs of `userId`, except the erasure of that user unless `canEraseUser`. */
+export async function finishCleanupJobs({ firestore, auth }, userId, { canEraseUser } = {}) {
   const store = createDocumentReader(firestore);
   const jobs = await store.listDocuments(JOBS_PATH, (query) => query.where('userId', '==', userId));
   for (const [kind, handleJob] of Object.entries(HANDLERS_BY_KIND)) {
+    if (kind === 'user' && !canEraseUser) continue;
     for (const job of jobs.filter((candidate) => candidate.kind === kind)) {
       await handleJob({ firestore, auth, store, workspaceId: job.workspaceId, userId });
       await firestore.doc(getJobPath(job)).delete();
@@ -42,5 +44,10 @@ export async function finishCleanupJobs({ firestore, auth }, userId) {
 
 export async function finishInterruptedCleanups(dependencies) {
   const jobs = await createDocumentReader(dependencies.firestore).listDocuments(JOBS_PATH);
-  await runJobs(jobs.map(({ id, userId }) => [id, () => finishCleanupJobs(dependencies, userId)]));
+  await runJobs(
+    jobs.map(({ id, userId }) => [
+      id,
+      () => finishCleanupJobs(dependencies, userId, { canEraseUser: true }),
+    ]),
+  );
 }

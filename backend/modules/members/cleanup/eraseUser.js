@@ -5,6 +5,9 @@ import { erasePrivateAccounts } from './erasePrivateAccounts.js';
 /** Erases a user who belongs to no workspace. The sign-in goes last, so that they can retry. */
 export async function eraseUser({ firestore, auth, store, userId }) {
   const user = await store.getDocument(getUserPath(userId));
+  // Creating or joining a workspace after an interrupted deletion cancels that deletion.
+  if (user?.workspaceId) return;
+
   const { docs: memberships } = await firestore
     .collectionGroup('memberships')
     .where('userId', '==', userId)
