@@ -132,7 +132,7 @@ test('Ask AI drafts earlier purchases, which join the list on Confirm', async ({
   await household.setDocuments('shoppingItems', [
     buildShoppingChange(
       { id: 'rice', listId: 'weekly' },
-      { name: 'Rice', purchaseCount: 2, checkoutId: 'checkout' },
+      { name: 'Rice', purchaseCount: 2, checked: true, checkoutId: 'checkout' },
       { changes: [], deviceId: 'phone', userId: owner.userId, now: Date.now() },
     ),
   ]);
