@@ -38,6 +38,40 @@ test('an expense takes three taps and the digits, and a double Save stores it on
     .toMatchObject([{ amountMinor: 1250, categoryId: 'groceries', source: 'manual' }]);
 });
 
+test('a slow double tap on Save does not open another form', async ({ openDevice }) => {
+  const app = await openApp(openDevice);
+  const addButton = app.getByRole('button', 'Add transaction');
+  const { x, y, width, height } = await addButton.boundingBox();
+  await addButton.click();
+  await app.fillField('Amount', '5');
+
+  // Runs in the page, so that a slow machine cannot delay the second tap.
+  const secondTapLabel = await app.getByRole('button', 'Save').evaluate(
+    async (saveButton, point) => {
+      saveButton.click();
+      while (saveButton.isConnected) await new Promise((resolve) => setTimeout(resolve));
+      return saveButton.ownerDocument.elementFromPoint(point.x, point.y).closest('button')
+        ?.ariaLabel;
+    },
+    { x: x + width / 2, y: y + height / 2 },
+  );
+  expect(secondTapLabel).toBeUndefined();
+  await addButton.click();
+  await expect(app.getByRole('textbox', 'Amount')).toBeEmpty();
+});
+
+test('the first categories and Save fit above the keypad of a small phone', async ({
+  openDevice,
+}) => {
+  // 320 × 568 points, without the status bar and the decimal keypad.
+  const app = await openApp(openDevice, {
+    path: '/transaction/new',
+    viewport: { width: 320, height: 332 },
+  });
+  await expect(app.getByRole('radio', 'Groceries')).toBeInViewport({ ratio: 0.75 });
+  await expect(app.getByRole('button', 'Save')).toBeInViewport({ ratio: 1 });
+});
+
 test('a foreign expense is left out of totals until its rate is added', async ({ openDevice }) => {
   await household.addAccount({ name: 'Dollars', currency: 'USD' });
   const app = await openApp(openDevice, { path: '/transaction/new' });

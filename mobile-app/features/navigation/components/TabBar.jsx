@@ -1,7 +1,8 @@
 import { BlurView } from 'expo-blur';
 import { LinearGradient } from 'expo-linear-gradient';
-import { router } from 'expo-router';
+import { router, useFocusEffect } from 'expo-router';
 import Plus from 'lucide-react-native/icons/plus';
+import { useCallback, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Platform, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -11,6 +12,7 @@ import { createThemedStyles, useTheme } from '../../../hooks';
 import { TABS } from '../constants/destinations';
 
 const ADD_BUTTON_SIZE = 48;
+const DOUBLE_TAP_INTERVAL_MS = 500;
 
 /** The floating tab bar. Add overlays a gap in the tab list, which may only contain tabs. */
 export function TabBar({ state, navigation }) {
@@ -51,16 +53,35 @@ export function TabBar({ state, navigation }) {
           <View style={styles.addButtonGap} />
           {TABS.slice(2).map(renderTab)}
         </View>
-        <IconButton
-          icon={Plus}
-          iconSize={26}
-          variant="filled"
-          label={t('tabs.add')}
-          style={styles.addButton}
-          onPress={() => router.navigate('/transaction/new')}
-        />
+        <AddButton />
       </View>
     </>
+  );
+}
+
+/** Add lies beneath a form's Save button, where the second tap of a double tap would land. */
+function AddButton() {
+  const { t } = useTranslation('navigation');
+  const styles = useStyles();
+  const [isInert, setIsInert] = useState(false);
+  useFocusEffect(
+    useCallback(() => {
+      const timer = setTimeout(() => setIsInert(false), DOUBLE_TAP_INTERVAL_MS);
+      return () => {
+        clearTimeout(timer);
+        setIsInert(true);
+      };
+    }, []),
+  );
+  return (
+    <IconButton
+      icon={Plus}
+      iconSize={26}
+      variant="filled"
+      label={t('tabs.add')}
+      style={[styles.addButton, isInert && styles.inert]}
+      onPress={() => router.navigate('/transaction/new')}
+    />
   );
 }
 
@@ -129,4 +150,5 @@ const useStyles = createThemedStyles(({ colors, radii, shadows, sizes, spacing }
   },
   addButtonGap: { width: ADD_BUTTON_SIZE + 12 },
   addButton: { width: ADD_BUTTON_SIZE, height: ADD_BUTTON_SIZE },
+  inert: { pointerEvents: 'none' },
 }));

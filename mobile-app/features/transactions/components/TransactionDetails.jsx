@@ -3,7 +3,7 @@ import Lock from 'lucide-react-native/icons/lock';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
-import { AppText, Card, Notice, Row, Screen, Section, Stack } from '../../../components';
+import { AppText, Card, DetailRow, Notice, Screen, Section, Stack } from '../../../components';
 import {
   navigateBack,
   useFormatAmount,
@@ -27,6 +27,7 @@ export function TransactionDetails({ rows }) {
   const getMemberName = useMemberName();
   const transaction = rows.find((row) => !row.fromAccountId) ?? rows[0];
   const isOwner = transaction.ownerUserId === useSession().userId;
+  const canDelete = isOwner && !transaction.isOpeningBalance;
   const { title, subtitle } = useTransactionLabels(transaction);
   const handleDelete = useSingleRun(async () => {
     const isDeleted = await deleteTransaction(transaction);
@@ -37,7 +38,10 @@ export function TransactionDetails({ rows }) {
     transaction.type === 'adjustment' ? 'details.adjustment' : 'details.partialTransfer';
 
   return (
-    <Screen title={t('details.title')} actions={isOwner && <DeleteButton onPress={handleDelete} />}>
+    <Screen
+      title={t('details.title')}
+      actions={canDelete && <DeleteButton onPress={handleDelete} />}
+    >
       <Stack gap="xs" align="center">
         <TransactionIcon transaction={transaction} size={64} />
         <TransactionAmount transaction={transaction} variant="display" align="center" shrinkToFit />
@@ -124,20 +128,4 @@ function SplitsSection({ transaction: { splits, currency } }) {
   );
 }
 
-function DetailRow({ label, value }) {
-  return (
-    <Row accessible justify="space-between" wrap>
-      <AppText tone="secondary" style={styles.text}>
-        {label}
-      </AppText>
-      <AppText variant="bodyStrong" style={styles.text}>
-        {value}
-      </AppText>
-    </Row>
-  );
-}
-
-const styles = StyleSheet.create({
-  fullWidth: { alignSelf: 'stretch' },
-  text: { maxWidth: '100%' },
-});
+const styles = StyleSheet.create({ fullWidth: { alignSelf: 'stretch' } });

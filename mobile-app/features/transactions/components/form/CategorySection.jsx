@@ -11,7 +11,7 @@ import { setFormValues } from './setFormValues';
 import { SplitsField } from './SplitsField';
 
 /** The category of an income or expense: one from the grid, or the parts of a split. */
-export function CategorySection({ form, hint }) {
+export function CategorySection({ form, hint, isCompact }) {
   const { t } = useTranslation('transactions');
   const { control } = form;
   const [type, categoryId, splits, date] = useWatch({
@@ -28,21 +28,28 @@ export function CategorySection({ form, hint }) {
     );
   }
 
+  const hasHeading = Boolean(splits) || !isCompact;
+  const splitButton = (
+    <Button
+      variant="text"
+      size="small"
+      icon={splits ? undefined : Split}
+      label={t(splits ? 'split.cancel' : 'split.start')}
+      style={hasHeading ? styles.headingButton : styles.trailingButton}
+      onPress={toggleSplit}
+    />
+  );
+
   return (
     <FieldFrame hint={hint}>
-      <Row justify="space-between">
-        <AppText variant="label" tone="secondary">
-          {t('fields.category')}
-        </AppText>
-        <Button
-          variant="text"
-          size="small"
-          icon={splits ? undefined : Split}
-          label={t(splits ? 'split.cancel' : 'split.start')}
-          style={styles.splitButton}
-          onPress={toggleSplit}
-        />
-      </Row>
+      {hasHeading && (
+        <Row justify="space-between">
+          <AppText variant="label" tone="secondary">
+            {t('fields.category')}
+          </AppText>
+          {splitButton}
+        </Row>
+      )}
       {splits ? (
         <SplitsField form={form} categories={categories} />
       ) : (
@@ -56,8 +63,12 @@ export function CategorySection({ form, hint }) {
       {type === 'expense' && !splits && categoryId && (
         <BudgetRemainingHint categoryId={categoryId} date={date} />
       )}
+      {!hasHeading && splitButton}
     </FieldFrame>
   );
 }
 
-const styles = StyleSheet.create({ splitButton: { marginVertical: -10, marginRight: -8 } });
+const styles = StyleSheet.create({
+  headingButton: { marginVertical: -10, marginRight: -8 },
+  trailingButton: { alignSelf: 'flex-end', marginBottom: -16, marginRight: -8 },
+});

@@ -1,8 +1,9 @@
 import { TRANSACTION_INPUT_TYPES } from '@kinpurse/domain';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 
-import { AmountField, FormField, SegmentedControl } from '../../../../components';
+import { AmountField, AppText, FormField, SegmentedControl } from '../../../../components';
 import { useDocumentMap } from '../../../../services';
 import { AccountField } from './AccountField';
 import { CategorySection } from './CategorySection';
@@ -12,6 +13,9 @@ import { MoreOptions } from './MoreOptions';
 import { NoteField } from './NoteField';
 import { setFormValues } from './setFormValues';
 import { TransferFields } from './TransferFields';
+
+// In a shorter window, the keypad would cover every category of the regular layout.
+const MIN_REGULAR_LAYOUT_HEIGHT = 700;
 
 /**
  * The fields of a `useTransactionForm` form, as children for a Screen or a Sheet.
@@ -34,7 +38,17 @@ export function TransactionFields({
   const { control } = form;
   const [type, currency] = useWatch({ control, name: ['type', 'currency'] });
   const isTransfer = type === 'transfer';
+  const isCompact = useWindowDimensions().height < MIN_REGULAR_LAYOUT_HEIGHT && autoFocus;
   const getHint = (name) => flaggedFields.includes(name) && t('form.flagged');
+  const compactAmountProps = {
+    isLabelHidden: true,
+    inputStyle: styles.compactAmount,
+    leading: (
+      <AppText aria-hidden variant="label" tone="secondary">
+        {t('fields.amount')}
+      </AppText>
+    ),
+  };
 
   function changeType(nextType) {
     if (nextType !== type) setFormValues(form, { type: nextType, categoryId: null, splits: null });
@@ -60,14 +74,16 @@ export function TransactionFields({
         control={control}
         name="amountMinor"
         component={AmountField}
-        size="large"
+        {...(isCompact ? compactAmountProps : { size: 'large' })}
         label={t('fields.amount')}
         currency={currency}
         autoFocus={autoFocus}
         hint={getHint('amountMinor')}
       />
       {checksDuplicates && <DuplicateWarning form={form} />}
-      {!isTransfer && <CategorySection form={form} hint={getHint('categoryId')} />}
+      {!isTransfer && (
+        <CategorySection form={form} hint={getHint('categoryId')} isCompact={isCompact} />
+      )}
       <FormField
         control={control}
         name="accountId"
@@ -91,3 +107,7 @@ export function TransactionFields({
     </>
   );
 }
+
+const styles = StyleSheet.create({
+  compactAmount: { paddingVertical: 0, fontSize: 22, fontWeight: '700' },
+});

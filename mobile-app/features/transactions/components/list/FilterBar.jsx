@@ -11,7 +11,7 @@ import { memo, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Avatar, Chip, ChipRow, OptionSheet } from '../../../../components';
-import { useFormatDate } from '../../../../hooks';
+import { useFormatDate, useLocale } from '../../../../hooks';
 import { capitalizeText } from '../../../../i18n';
 import { useDocuments, useFirstTransactionDate, useSession, useToday } from '../../../../services';
 import { ACCOUNT_TYPE_ICONS } from '../../constants/accountTypeIcons';
@@ -39,8 +39,9 @@ function useFilterOptions(selectedMonth) {
   const { t } = useTranslation('transactions');
   const { userId } = useSession();
   const memberships = useDocuments('memberships');
+  const collator = new Intl.Collator(useLocale());
   const categories = [...useDocuments('categories')].sort((left, right) =>
-    left.name.localeCompare(right.name),
+    collator.compare(left.name, right.name),
   );
   return {
     month: useMonthOptions(selectedMonth),
