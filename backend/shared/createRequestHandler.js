@@ -1,5 +1,6 @@
 import { countDaysBetween, dateSchema, localeSchema } from '@kinpurse/domain';
 import * as v from 'valibot';
+import { getClientAddress } from './clientAddress.js';
 import { createOperationError } from './operationError.js';
 import { parseInput } from './parseInput.js';
 import { runOperation } from './runOperation.js';
@@ -12,11 +13,6 @@ const envelopeSchema = v.object({
   today: dateSchema,
   locale: v.fallback(localeSchema, 'en'),
 });
-
-// Google's front end appends the peer address to X-Forwarded-For. The client controls the rest.
-function getClientAddress({ headers, ip }) {
-  return headers['x-forwarded-for']?.split(',').at(-1).trim() ?? ip ?? 'unknown';
-}
 
 /** Returns a callable's handler, which dispatches to `operations`, a Map by operation name. */
 export function createRequestHandler(operations, dependencies) {
