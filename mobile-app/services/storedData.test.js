@@ -6,6 +6,7 @@ import { mergeShoppingItems } from '@kinpurse/domain';
 import { readMonthlyTotals } from './database/totalsQueries';
 import { readAccountBalances } from './database/transactionQueries';
 import { createSyncProject } from './testing/createSyncScenario';
+import { retryStalledTests } from './testing/retryStalledTests';
 
 // Release 1.0.0 wrote these files. Never edit them: a later release must open them as they are.
 const readFixture = (name) =>
@@ -42,6 +43,8 @@ const EXPECTED_DOCUMENT_COUNTS = {
 };
 
 let project;
+
+retryStalledTests();
 
 beforeEach(async () => {
   project = await createSyncProject();

@@ -176,7 +176,9 @@ export const signInWithProvider = async (provider) =>
 /** Erases the replica and the user's unsent entries. */
 export async function signOut() {
   const client = await loadFirebaseClient();
-  stopEngine();
-  await getReplica().update(eraseUser);
-  await client.signOut();
+  await runExclusively(async () => {
+    stopEngine();
+    await getReplica().update(eraseUser);
+    await client.signOut();
+  });
 }

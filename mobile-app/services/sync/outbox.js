@@ -128,9 +128,11 @@ export async function restoreRecords(draft, writes, serverVersions) {
       pendingData && !(serverVersion && overridesLocalVersion(serverVersion, pendingData));
     const data = showsPendingData ? toPendingVersion(pendingData) : serverVersion;
 
-    if (data && isRecordStorable(draft.state, record))
+    if (data && isRecordStorable(draft.state, record)) {
       await draft.putRecords([{ ...record, data }]);
-    else if (stored) await draft.deleteVersion(collectionName, stored);
+    } else if (stored) {
+      await draft.deleteVersion(collectionName, stored);
+    }
   }
 }
 

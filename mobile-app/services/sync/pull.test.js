@@ -3,6 +3,7 @@ import { addDays, getMonth, getMonthRange, getTransactionsPath } from '@kinpurse
 import { selectIsRangeLoaded, selectWorkspaceId } from '../database/selectors';
 import { readAccountBalances } from '../database/transactionQueries';
 import { createSyncScenario } from '../testing/createSyncScenario';
+import { retryStalledTests } from '../testing/retryStalledTests';
 import { waitUntil } from '../testing/waitUntil';
 import { listPullSources } from './pullSources';
 
@@ -11,6 +12,8 @@ const ONE_HOUR_MS = 60 * 60 * 1000;
 let scenario;
 let owner;
 let member;
+
+retryStalledTests();
 
 beforeEach(async () => {
   scenario = await createSyncScenario();

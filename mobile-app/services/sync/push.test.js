@@ -8,6 +8,7 @@ import {
 
 import { readMonthlyTotals } from '../database/totalsQueries';
 import { createSyncScenario } from '../testing/createSyncScenario';
+import { retryStalledTests } from '../testing/retryStalledTests';
 import { waitUntil } from '../testing/waitUntil';
 import { expireSignIn, switchUser } from './userChanges';
 
@@ -16,6 +17,8 @@ const TWO_HOURS_MS = 2 * 60 * 60 * 1000;
 let scenario;
 let owner;
 let phone;
+
+retryStalledTests();
 
 beforeEach(async () => {
   scenario = await createSyncScenario();

@@ -40,6 +40,7 @@ export async function createWorld(project) {
     /** Maps a date to the USD to EUR rate from that date on, in hundredths. */
     ratesByDate: new Map(),
     visibilityChanges: [],
+    secondConnectionCount: 0,
 
     waitForOnlineOutboxes: () =>
       waitUntil(
