@@ -16,6 +16,8 @@ export const SYSTEM_FONT_FAMILY = Platform.select({
   default: '-apple-system, BlinkMacSystemFont, "Segoe UI", Roboto, Helvetica, Arial, sans-serif',
 });
 
+export const MAX_FONT_SIZE_MULTIPLIER = 1.6;
+
 export const typography = {
   display: { fontSize: 38, lineHeight: 46, fontWeight: '700', letterSpacing: -0.8 },
   title: { fontSize: 28, lineHeight: 34, fontWeight: '700', letterSpacing: -0.5 },

@@ -42,7 +42,7 @@ export function BarChart({ groups, series, currency, onPressGroup, height = 140,
     ].join('. ');
 
   return (
-    <View testID={testID} {...layoutProps}>
+    <View testID={testID} style={styles.chart} {...layoutProps}>
       {width > 0 && (
         <View aria-hidden style={[styles.plot, { height }]}>
           <View style={styles.plotOffset}>
@@ -95,6 +95,8 @@ export function BarChart({ groups, series, currency, onPressGroup, height = 140,
 }
 
 const styles = StyleSheet.create({
+  // Extends into the card's padding, so that six columns are 44 points wide on a 320-point phone.
+  chart: { marginHorizontal: -8 },
   plot: { position: 'absolute', left: 0, right: 0, overflow: 'hidden' },
   plotOffset: { position: 'absolute', left: -PLOT_PADDING.left, top: -PLOT_PADDING.top },
   columns: { flexDirection: 'row' },

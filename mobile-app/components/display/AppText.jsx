@@ -1,9 +1,7 @@
 import { Platform, StyleSheet, Text } from 'react-native';
 
-import { typography } from '../../constants/theme';
+import { MAX_FONT_SIZE_MULTIPLIER, typography } from '../../constants/theme';
 import { createThemedStyles } from '../../hooks';
-
-const MAX_FONT_SIZE_MULTIPLIER = 1.6;
 
 /**
  * @param props.variant display, title, heading, subheading, body, bodyStrong, bodySmall, label,

@@ -85,6 +85,7 @@ export function AmountField({
       inputMode="decimal"
       autoComplete="off"
       maxLength={MAX_TEXT_LENGTH}
+      allowFontScaling={!isLarge}
       boxStyle={[isLarge && styles.largeBox, allowNegative && styles.signedBox]}
       inputStyle={[
         styles.input,

@@ -1,6 +1,7 @@
 import { useState } from 'react';
 import { TextInput, View } from 'react-native';
 
+import { MAX_FONT_SIZE_MULTIPLIER } from '../../constants/theme';
 import { useTheme } from '../../hooks';
 import { FieldFrame, useFieldStyles } from './FieldFrame';
 
@@ -63,6 +64,7 @@ export function TextField({
           onBlur={handleBlur}
           keyboardAppearance={isDark ? 'dark' : 'light'}
           placeholderTextColor={colors.textMuted}
+          maxFontSizeMultiplier={MAX_FONT_SIZE_MULTIPLIER}
           cursorColor={colors.primary}
           style={[styles.input, inputProps.multiline && styles.multiline, inputStyle]}
           {...inputProps}

@@ -28,7 +28,7 @@ export function ScreenHeader({ title, subtitle, leading, onBack = navigateBack, 
         <AppText
           role="heading"
           variant={title.length > LONG_TITLE_LENGTH || subtitle ? 'subheading' : 'heading'}
-          numberOfLines={subtitle ? 1 : 2}
+          numberOfLines={2}
         >
           {title}
         </AppText>
@@ -63,7 +63,7 @@ const styles = StyleSheet.create({
     minHeight: 60,
     paddingHorizontal: spacing.sm,
   },
-  titles: { flex: 1, paddingHorizontal: spacing.xs },
+  titles: { flex: 1, padding: spacing.xs },
   badge: { position: 'absolute', top: 2, right: 2 },
   titlesAtEdge: { paddingLeft: 12 },
 });

@@ -1,6 +1,7 @@
 import { act, screen, userEvent } from '@testing-library/react-native';
 import { useState } from 'react';
 
+import { durations } from '../../constants/theme';
 import { requestConfirmation, showErrorToast, showToast } from '../../hooks';
 import { renderWithProviders } from '../../testing';
 import { AppText, Button, SelectField, Sheet } from '../index';
@@ -99,4 +100,19 @@ test('an error toast replaces a technical message with the generic one, and time
   expect(screen.getByTestId('toast')).toHaveTextContent(/Something went wrong/);
   await runPendingTimers();
   expect(screen.queryByTestId('toast')).toBeNull();
+});
+
+test('a confirmation with waitsForDismissal resolves after its modal has unmounted', async () => {
+  renderWithProviders(<AppText>Screen</AppText>);
+  const onResolved = jest.fn();
+  await act(async () => {
+    requestConfirmation({ title: 'Resume?', waitsForDismissal: true }).then(onResolved);
+  });
+  await pressButton('Confirm');
+  await act(async () => jest.advanceTimersByTime(durations.sheetOutMs));
+  expect(screen.queryByText('Resume?')).toBeNull();
+  expect(onResolved).not.toHaveBeenCalled();
+
+  await runPendingTimers();
+  expect(onResolved).toHaveBeenCalledWith(true);
 });

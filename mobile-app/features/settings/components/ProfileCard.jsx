@@ -16,7 +16,9 @@ export function ProfileCard() {
       <Row gap={12}>
         <Avatar name={user.displayName} size={56} />
         <Stack flex={1} gap="xxs">
-          <AppText variant="subheading">{user.displayName}</AppText>
+          <AppText variant="subheading" numberOfLines={2}>
+            {user.displayName}
+          </AppText>
           {Boolean(email) && (
             <AppText variant="bodySmall" tone="muted" numberOfLines={1} ellipsizeMode="middle">
               {email}
