@@ -18,3 +18,6 @@ export const hasTransactions = (context, accountId) =>
 
 export const hasOtherMembersRows = (context, accountId) =>
   hasRowWhere(context, accountId, 'ownerUserId', '!=', context.userId);
+
+export const hasOtherMembersSchedules = ({ userId }, schedules) =>
+  schedules.some(({ ownerUserId }) => ownerUserId !== userId);

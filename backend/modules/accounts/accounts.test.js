@@ -98,25 +98,40 @@ describe('deleteAccount', () => {
   });
 });
 
-test("another member's schedule fixes the currency and visibility, and is deleted with the account", async () => {
-  const account = await addAccount(owner);
-  await member.call('saveSchedule', {
-    scheduleId: 'rent',
-    accountId: null,
-    template: { type: 'expense', accountId: account.id, amountMinor: 900, currency: 'EUR' },
-    frequency: 'monthly',
-    interval: 1,
-    startDate: '2027-04-01',
-    endDate: null,
-    autoPost: false,
+describe('an account with a schedule', () => {
+  async function addScheduledAccount(scheduleOwner) {
+    const account = await addAccount(owner);
+    await scheduleOwner.call('saveSchedule', {
+      scheduleId: account.id,
+      accountId: null,
+      template: { type: 'expense', accountId: account.id, amountMinor: 900, currency: 'EUR' },
+      frequency: 'monthly',
+      interval: 1,
+      startDate: '2027-04-01',
+      endDate: null,
+      autoPost: false,
+    });
+    return account;
+  }
+
+  test('of another member cannot change currency, turn private or be deleted', async () => {
+    const account = await addScheduledAccount(member);
+    await assertRejectsWithReason(
+      editAccount(account, { currency: 'USD' }),
+      'operation.currencyLocked',
+    );
+    await assertRejectsWithReason(
+      editAccount(account, PRIVATE),
+      'operation.accountHasSharedRecords',
+    );
+    await assertRejectsWithReason(deleteAccount(account), 'operation.accountHasSharedSchedules');
   });
-  await assertRejectsWithReason(
-    editAccount(account, { currency: 'USD' }),
-    'operation.currencyLocked',
-  );
-  await assertRejectsWithReason(editAccount(account, PRIVATE), 'operation.accountHasSharedRecords');
-  await deleteAccount(account);
-  assert.deepEqual(await listDocuments(`accounts/${account.id}/schedules`), []);
+
+  test('of its owner is deleted with that schedule', async () => {
+    const account = await addScheduledAccount(owner);
+    await deleteAccount(account);
+    assert.deepEqual(await listDocuments(`accounts/${account.id}/schedules`), []);
+  });
 });
 
 describe('changing visibility', () => {

@@ -7,7 +7,7 @@ import {
   requestFullSummary,
 } from '../../shared/index.js';
 import { listAccountSchedules, removeSchedule } from '../schedules/index.js';
-import { assertAccountOwner, hasTransactions } from './accountChecks.js';
+import { assertAccountOwner, hasOtherMembersSchedules, hasTransactions } from './accountChecks.js';
 import { deleteOpeningBalance } from './openingBalance.js';
 
 export const deleteAccount = defineOperation({
@@ -21,11 +21,13 @@ export const deleteAccount = defineOperation({
     if (await hasTransactions(context, accountId)) {
       throw createOperationError('failed-precondition', 'operation.accountHasTransactions');
     }
+    const schedules = await listAccountSchedules(context, accountId);
+    if (hasOtherMembersSchedules(context, schedules)) {
+      throw createOperationError('failed-precondition', 'operation.accountHasSharedSchedules');
+    }
 
     const accounts = await listAccounts(context);
-    for (const schedule of await listAccountSchedules(context, accountId)) {
-      removeSchedule(context, schedule, accounts);
-    }
+    for (const schedule of schedules) removeSchedule(context, schedule, accounts);
     await deleteOpeningBalance(context, account);
     if (isPrivateAccount(account)) requestFullSummary(context, account);
     store.deleteDocument(path);

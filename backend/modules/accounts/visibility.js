@@ -6,7 +6,7 @@ import {
 } from '@kinpurse/domain';
 import { createOperationError, requestFullSummary } from '../../shared/index.js';
 import { listAccountSchedules, relocateSchedules } from '../schedules/index.js';
-import { hasOtherMembersRows } from './accountChecks.js';
+import { hasOtherMembersRows, hasOtherMembersSchedules } from './accountChecks.js';
 import { reviseRow } from './reviseRow.js';
 
 const NO_DETAILS = { note: '', tagIds: [] };
@@ -23,7 +23,7 @@ function getCounterpartPath(workspaceId, { transferId, toAccountId, fromAccountI
 
 /** Between a private and a household account, only the private row may hold the note and tags. */
 async function moveTransferDetails(context, account, accounts) {
-  const { store, workspaceId } = context;
+  const { store, workspaceId, userId } = context;
   const privateIds = new Set(accounts.filter(isPrivateAccount).map(({ id }) => id));
   const setDetails = (row, { note, tagIds }) =>
     store.setDocument(
@@ -38,7 +38,8 @@ async function moveTransferDetails(context, account, accounts) {
     rows.map((row) => getCounterpartPath(workspaceId, row)),
   );
   for (const [index, row] of rows.entries()) {
-    const pair = [row, counterparts[index]].filter(Boolean);
+    // A client chooses transferId, which could name another member's row.
+    const pair = [row, counterparts[index]].filter((half) => half?.ownerUserId === userId);
     const privateRow = pair.find(({ accountId }) => privateIds.has(accountId));
     const householdRow = pair.find(({ accountId }) => !privateIds.has(accountId));
     if (!privateRow || !householdRow || !hasDetails(householdRow)) continue;
@@ -48,10 +49,10 @@ async function moveTransferDetails(context, account, accounts) {
 }
 
 async function assertOwnsAllRecords(context, account, schedules) {
-  const hasOtherMembersSchedules = schedules.some(
-    ({ ownerUserId }) => ownerUserId !== context.userId,
-  );
-  if (hasOtherMembersSchedules || (await hasOtherMembersRows(context, account.id))) {
+  if (
+    hasOtherMembersSchedules(context, schedules) ||
+    (await hasOtherMembersRows(context, account.id))
+  ) {
     throw createOperationError('failed-precondition', 'operation.accountHasSharedRecords');
   }
 }
