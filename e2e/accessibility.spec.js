@@ -36,7 +36,7 @@ const STACK_ROUTES = [
   '/goals',
   '/goals/new',
   '/goals/goal',
-  '/goals/edit?id=goal',
+  '/goals/edit/goal',
   '/import',
   '/join',
   '/join/ABCD2345',

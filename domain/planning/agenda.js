@@ -1,7 +1,6 @@
 import { addDays } from '../dates/index.js';
 import { compareOccurrences, createOccurrence, listUnresolvedOccurrences } from './occurrences.js';
 import { isSchedulePaused } from './scheduleAccounts.js';
-import { listNextDates } from './scheduleProgress.js';
 
 const UPCOMING_DAYS = 30;
 
@@ -28,15 +27,4 @@ export function buildAgenda(schedules, { today, accounts }) {
     upcoming: occurrences.filter(({ date }) => date > today),
     later: listNextOccurrencesAfter(activeSchedules, toDate),
   };
-}
-
-/** Lists the first `count` unresolved occurrences, overdue ones included, however distant. */
-export function listNextOccurrences(schedules, { count, accounts }) {
-  return schedules
-    .filter((schedule) => !isSchedulePaused(schedule, accounts))
-    .flatMap((schedule) =>
-      listNextDates(schedule, count).map((date) => createOccurrence(schedule, date)),
-    )
-    .sort(compareOccurrences)
-    .slice(0, count);
 }

@@ -42,3 +42,13 @@ export function confirmDiscard({ waitsForDismissal } = {}) {
     isDestructive: true,
   });
 }
+
+/** Resolves to whether the user agrees to the deletion that `title` and `message` describe. */
+export function confirmDeletion({ title, message }) {
+  return requestConfirmation({
+    title,
+    message,
+    confirmLabel: i18n.t('common:actions.delete'),
+    isDestructive: true,
+  });
+}

@@ -1,4 +1,4 @@
-export { confirmDiscard, requestConfirmation } from '../context/confirmationStore';
+export { confirmDeletion, confirmDiscard, requestConfirmation } from '../context/confirmationStore';
 export { useServices } from '../context/ServicesContext';
 export { getSettings, updateSettings, useSettings } from '../context/settingsStore';
 export { createThemedStyles, useIsMotionReduced, useTheme } from '../context/ThemeContext';
@@ -13,7 +13,9 @@ export { AMOUNT_MASK, useFormatAmount } from './useFormatAmount';
 export { useFormatDate } from './useFormatDate';
 export { useFormatPercent } from './useFormatPercent';
 export { useLayoutWidth } from './useLayoutWidth';
-export { useSelectedMonth } from './useSelectedMonth';
-export { useStableCallback } from './useStableCallback';
+export { useMaskNumerals } from './useMaskNumerals';
 export { useMemberName } from './useMemberName';
+export { useSelectedMonth } from './useSelectedMonth';
+export { useSheet } from './useSheet';
 export { useSingleRun } from './useSingleRun';
+export { useStableCallback } from './useStableCallback';

@@ -1,4 +1,5 @@
 export { createId } from './createId';
+export { readBlobAsBase64 } from './readBlobAsBase64';
 export {
   useAccountBalances,
   useFirstTransactionDate,

@@ -23,7 +23,7 @@ test('a retry reuses the idempotency key, and a request that is not understood g
   expect(await screen.findByText(/took too long/)).toBeOnTheScreen();
   await userEvent.press(getButton('Try again'));
 
-  expect(await screen.findByText(/didn’t understand/)).toBeOnTheScreen();
+  expect(await screen.findByText(/did not understand/)).toBeOnTheScreen();
   expect(screen.getByText('Which bills are due?')).toBeOnTheScreen();
   expect(callOperation.mock.calls[1]).toEqual(callOperation.mock.calls[0]);
 });

@@ -1,4 +1,5 @@
 export { GoalsCard } from './components/GoalsCard';
-export { EditGoalScreen, GoalFormScreen } from './screens/GoalFormScreen';
+export { EditGoalScreen } from './screens/EditGoalScreen';
+export { GoalFormScreen } from './screens/GoalFormScreen';
 export { GoalScreen } from './screens/GoalScreen';
 export { GoalsScreen } from './screens/GoalsScreen';

@@ -126,7 +126,7 @@ describe('DeleteAccountScreen', () => {
   test('tells an owner to transfer or delete the household first', () => {
     renderWithProviders(<DeleteAccountScreen />);
     expect(queryButton('Transfer ownership')).toBeVisible();
-    expect(queryButton('Delete account')).toBeNull();
+    expect(queryButton('Delete Kinpurse account')).toBeNull();
   });
 
   test('offers the export, and signs out only after the deletion succeeds', async () => {
@@ -137,7 +137,7 @@ describe('DeleteAccountScreen', () => {
     await pressButton('Export my data');
     expect(exportHouseholdJson).toHaveBeenCalledTimes(1);
     for (const expectedCallCount of [0, 1]) {
-      await pressButton('Delete account');
+      await pressButton('Delete Kinpurse account');
       await pressButton('Delete for good');
       expect(services.signOut).toHaveBeenCalledTimes(expectedCallCount);
     }

@@ -106,7 +106,7 @@ test.each([
 test.each([
   ['a member', { userId: 'ben' }, /owner, Ana, can change the plan/],
   ['an unconfigured server', { offers: [] }, /Purchases are unavailable/],
-  ['an offline device', { isOnline: false }, /Connect to the internet/],
+  ['an offline device', { isOnline: false }, /needs a connection/],
 ])('explains why %s has no checkout', async (_name, options, expectedText) => {
   await renderScreen(options);
   expect(screen.getByText(expectedText)).toBeVisible();

@@ -3,7 +3,14 @@ import { accountInputSchema, isPrivateAccount, LIMITS } from '@kinpurse/domain';
 import { useForm, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
-import { AmountField, Button, CurrencyField, FormField, Notice, Screen } from '../../../components';
+import {
+  AmountField,
+  CurrencyField,
+  FormField,
+  OfflineNotice,
+  OnlineButton,
+  Screen,
+} from '../../../components';
 import {
   navigateBack,
   requestConfirmation,
@@ -11,14 +18,13 @@ import {
   useDiscardGuard,
   useSingleRun,
 } from '../../../hooks';
-import { useIsOnline, useOperation } from '../../../services';
+import { useOperation } from '../../../services';
 import { AccountTypeField } from './AccountTypeField';
 import { VisibilityField } from './VisibilityField';
 
 /** The screen that creates or edits an account. `defaultValues` is an `accountInputSchema` input. */
 export function AccountForm({ defaultValues, isNew = false, isCurrencyLocked = false }) {
   const { t } = useTranslation('accounts');
-  const isOnline = useIsOnline();
   const saveAccount = useOperation('saveAccount');
   const { control, handleSubmit, formState } = useForm({
     defaultValues,
@@ -49,15 +55,14 @@ export function AccountForm({ defaultValues, isNew = false, isCurrencyLocked = f
       title={t(isNew ? 'form.newTitle' : 'form.editTitle')}
       leading="close"
       footer={
-        <Button
+        <OnlineButton
           label={t('common:actions.save')}
           isLoading={saveAccount.isPending}
-          disabled={!isOnline}
           onPress={handleSubmit(submitInput)}
         />
       }
     >
-      {!isOnline && <Notice tone="warning" message={t('offline')} />}
+      <OfflineNotice message={t('offline')} />
       <FormField
         control={control}
         name="name"

@@ -1,8 +1,7 @@
-import { useTranslation } from 'react-i18next';
-
-import { Card, Notice } from '../../../components';
+import { Card } from '../../../components';
 import { useAccountBalances } from '../../../services';
 import { AccountRow } from './AccountRow';
+import { BalanceError } from './BalanceError';
 
 export function AccountList({ accounts }) {
   const { data: balances, error, retry } = useAccountBalances();
@@ -13,16 +12,5 @@ export function AccountList({ accounts }) {
         <AccountRow key={account.id} account={account} balanceMinor={balances?.get(account.id)} />
       ))}
     </Card>
-  );
-}
-
-export function BalanceError({ onRetry }) {
-  const { t } = useTranslation('accounts');
-  return (
-    <Notice
-      tone="expense"
-      message={t('balanceError')}
-      action={{ label: t('common:actions.retry'), onPress: onRetry }}
-    />
   );
 }

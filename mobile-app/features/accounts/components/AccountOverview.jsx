@@ -10,8 +10,8 @@ import { Button, Notice, Row } from '../../../components';
 import { useFormatDate } from '../../../hooks';
 import { useAccountBalances } from '../../../services';
 import { openNewTransaction, RecentTransactionsCard } from '../../transactions';
-import { BalanceError } from './AccountList';
 import { BalanceCard } from './BalanceCard';
+import { BalanceError } from './BalanceError';
 import { ReconcileSheet } from './ReconcileSheet';
 
 /** The balance, actions and latest rows of an account that the user may read. */

@@ -4,15 +4,20 @@ import ArchiveRestore from 'lucide-react-native/icons/archive-restore';
 import Trash from 'lucide-react-native/icons/trash';
 import { useTranslation } from 'react-i18next';
 
-import { Button, Stack } from '../../../components';
-import { navigateBack, requestConfirmation, showErrorToast, showToast } from '../../../hooks';
-import { useIsOnline, useOperation } from '../../../services';
+import { OnlineButton, Stack } from '../../../components';
+import {
+  confirmDeletion,
+  navigateBack,
+  requestConfirmation,
+  showErrorToast,
+  showToast,
+} from '../../../hooks';
+import { useOperation } from '../../../services';
 import { useHasTransactions } from '../hooks/useHasTransactions';
 
 /** Archive, restore and delete. An account that has transactions is offered archiving instead. */
 export function AccountOwnerActions({ account }) {
   const { t } = useTranslation('accounts');
-  const isOnline = useIsOnline();
   const hasTransactions = useHasTransactions(account.id);
   const saveAccount = useOperation('saveAccount');
   const deleteAccount = useOperation('deleteAccount');
@@ -35,12 +40,10 @@ export function AccountOwnerActions({ account }) {
     if (shouldArchive) await toggleArchived();
   }
 
-  async function confirmDeletion() {
-    const isConfirmed = await requestConfirmation({
+  async function confirmAndDelete() {
+    const isConfirmed = await confirmDeletion({
       title: t('delete.title', { name: account.name }),
       message: t('delete.message'),
-      confirmLabel: t('common:actions.delete'),
-      isDestructive: true,
     });
     if (!isConfirmed) return;
     await deleteAccount.run({ accountId: account.id });
@@ -48,23 +51,21 @@ export function AccountOwnerActions({ account }) {
     navigateBack();
   }
 
-  const handleDelete = hasTransactions ? refuseDeletion : confirmDeletion;
+  const handleDelete = hasTransactions ? refuseDeletion : confirmAndDelete;
   return (
     <Stack gap="xs">
-      <Button
+      <OnlineButton
         variant="outline"
         icon={account.archived ? ArchiveRestore : Archive}
         label={t(account.archived ? 'archive.restore' : 'archive.action')}
         isLoading={saveAccount.isPending}
-        disabled={!isOnline}
         onPress={() => toggleArchived().catch(showErrorToast)}
       />
-      <Button
+      <OnlineButton
         variant="dangerText"
         icon={Trash}
         label={t('delete.action')}
         isLoading={deleteAccount.isPending}
-        disabled={!isOnline}
         onPress={() => handleDelete().catch(showErrorToast)}
       />
     </Stack>

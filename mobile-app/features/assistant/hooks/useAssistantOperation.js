@@ -1,6 +1,6 @@
 import { showErrorToast } from '../../../hooks';
 import { useOperation } from '../../../services';
-import { ASSISTANT_CALL_OPTIONS } from '../services/conversationStore';
+import { ASSISTANT_CALL_OPTIONS } from '../services/assistantCallOptions';
 
 /** Like `useOperation`, but `run` resolves to whether it succeeded, after passing a failure to `onError`. */
 export function useAssistantOperation(operation, { onError = showErrorToast } = {}) {

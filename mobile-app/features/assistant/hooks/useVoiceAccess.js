@@ -3,7 +3,7 @@ import { useEffect, useState } from 'react';
 
 import { useAppForeground } from '../../../hooks';
 import { callOperation, useIsOnline } from '../../../services';
-import { ASSISTANT_CALL_OPTIONS } from '../services/conversationStore';
+import { ASSISTANT_CALL_OPTIONS } from '../services/assistantCallOptions';
 
 /** Asks for the microphone, and returns 'pending', 'granted', 'denied' or 'unconfigured'. */
 export function useVoiceAccess() {

@@ -46,7 +46,6 @@ function RecorderScreen({ hasPermission }) {
   return (
     <Screen
       title={t('voice.title')}
-      testID="voice-screen"
       actions={
         <IconButton
           icon={Keyboard}

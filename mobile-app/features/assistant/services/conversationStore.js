@@ -3,9 +3,7 @@ import { create } from 'zustand';
 
 import { getSettings } from '../../../hooks';
 import { callOperation, createId, getDocuments, getSession, useSession } from '../../../services';
-
-/** Longer than the server's transcription and model timeouts together. */
-export const ASSISTANT_CALL_OPTIONS = { functionName: 'assistant', timeoutMs: 100_000 };
+import { ASSISTANT_CALL_OPTIONS } from './assistantCallOptions';
 
 const MAX_TURN_COUNT = 40;
 const NO_TURNS = [];

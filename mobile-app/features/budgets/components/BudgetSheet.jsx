@@ -2,16 +2,18 @@ import { valibotResolver } from '@hookform/resolvers/valibot';
 import { budgetInputSchema } from '@kinpurse/domain';
 import { router } from 'expo-router';
 import ReceiptText from 'lucide-react-native/icons/receipt-text';
+import { useState } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import {
   AmountField,
   AppText,
-  Button,
   FormField,
   ListRow,
   Notice,
+  OfflineNotice,
+  OnlineButton,
   Sheet,
   SwitchField,
 } from '../../../components';
@@ -23,19 +25,19 @@ import {
   useFormatAmount,
   useFormatDate,
 } from '../../../hooks';
-import { useIsOnline, useOperation, useWorkspace } from '../../../services';
+import { useOperation, useWorkspace } from '../../../services';
 
 /**
- * Sets, changes or ends the limit of `category` from `month` on.
+ * Sets, changes or ends the limit of `category` from `month` on. It opens when it mounts.
  * @param props.status The category's budget status, if it has a budget.
  * @param props.proposal The category's proposed limit, if it has recent spending.
  */
-export function BudgetSheet({ isOpen, onClose, month, category, status, proposal }) {
+export function BudgetSheet({ month, category, status, proposal }) {
   const { t } = useTranslation('budgets');
   const formatAmount = useFormatAmount();
   const monthName = useFormatDate()(month, 'monthYear');
   const { baseCurrency } = useWorkspace();
-  const isOnline = useIsOnline();
+  const [isOpen, setIsOpen] = useState(true);
   const saveOperation = useOperation('saveBudgets');
   const endOperation = useOperation('endBudget');
   const isPending = saveOperation.isPending || endOperation.isPending;
@@ -57,7 +59,7 @@ export function BudgetSheet({ isOpen, onClose, month, category, status, proposal
 
   function closeAfterSave() {
     playSuccessHaptic();
-    onClose();
+    setIsOpen(false);
   }
 
   const saveBudget = handleSubmit((budget) =>
@@ -76,39 +78,39 @@ export function BudgetSheet({ isOpen, onClose, month, category, status, proposal
 
   async function openTransactions() {
     if (isDirty && !(await confirmDiscard({ waitsForDismissal: true }))) return;
-    onClose();
+    setIsOpen(false);
     router.dismissTo({ pathname: '/transactions', params: { month, categoryId: category.id } });
   }
 
   return (
     <Sheet
       isOpen={isOpen}
-      onClose={onClose}
+      onClose={() => setIsOpen(false)}
       title={category.name}
       isDirty={isDirty}
       isDismissible={!isPending}
       footer={
         <>
-          <Button
+          <OnlineButton
             label={t('common:actions.save')}
             isLoading={saveOperation.isPending}
-            disabled={!isOnline || endOperation.isPending}
+            disabled={endOperation.isPending}
             onPress={saveBudget}
           />
           {status && (
-            <Button
+            <OnlineButton
               variant="dangerText"
               size="small"
               label={t('end.action')}
               isLoading={endOperation.isPending}
-              disabled={!isOnline || saveOperation.isPending}
+              disabled={saveOperation.isPending}
               onPress={endBudget}
             />
           )}
         </>
       }
     >
-      {!isOnline && <Notice message={t('offline')} />}
+      <OfflineNotice message={t('offline')} />
       {status?.state === 'rateMissing' && (
         <Notice
           tone="warning"

@@ -7,21 +7,20 @@ import { View } from 'react-native';
 import {
   AmountText,
   AppText,
-  Button,
   CategoryIcon,
   ListRow,
-  Notice,
+  OfflineNotice,
+  OnlineButton,
   Row,
   Sheet,
 } from '../../../components';
 import { playSuccessHaptic, showErrorToast, useFormatAmount, useTheme } from '../../../hooks';
-import { useIsOnline, useOperation, useWorkspace } from '../../../services';
+import { useOperation, useWorkspace } from '../../../services';
 
 /** Sets the selected `proposals` as limits from `month` on. All start selected. */
 export function ProposalsSheet({ isOpen, onClose, month, proposals }) {
   const { t } = useTranslation('budgets');
   const { baseCurrency } = useWorkspace();
-  const isOnline = useIsOnline();
   const { run, isPending } = useOperation('saveBudgets');
   const [excludedIds, setExcludedIds] = useState([]);
   const selectedProposals = proposals.filter(({ category }) => !excludedIds.includes(category.id));
@@ -51,15 +50,15 @@ export function ProposalsSheet({ isOpen, onClose, month, proposals }) {
       title={t('proposals.title')}
       isDismissible={!isPending}
       footer={
-        <Button
+        <OnlineButton
           label={t('proposals.save', { count: selectedProposals.length })}
           isLoading={isPending}
-          disabled={!isOnline || selectedProposals.length === 0}
+          disabled={selectedProposals.length === 0}
           onPress={() => saveProposals().catch(showErrorToast)}
         />
       }
     >
-      {!isOnline && <Notice message={t('offline')} />}
+      <OfflineNotice message={t('offline')} />
       <AppText variant="bodySmall" tone="secondary">
         {t('proposals.explanation')}
       </AppText>

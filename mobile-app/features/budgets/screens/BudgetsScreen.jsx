@@ -14,6 +14,7 @@ import {
   Screen,
   SkeletonList,
 } from '../../../components';
+import { useSheet } from '../../../hooks';
 import { useDocuments, useToday } from '../../../services';
 import { BudgetRow } from '../components/BudgetRow';
 import { BudgetSheet } from '../components/BudgetSheet';
@@ -32,7 +33,7 @@ export function BudgetsScreen() {
   const [month, setMonth] = useState(
     v.is(monthSchema, params.month) ? params.month : getMonth(today),
   );
-  const [editor, setEditor] = useState(null);
+  const budgetSheet = useSheet(BudgetSheet);
   const [areProposalsOpen, setAreProposalsOpen] = useState(false);
   const { data: statuses, error, retry } = useBudgetStatuses(month);
   const categories = useDocuments('categories');
@@ -52,13 +53,11 @@ export function BudgetsScreen() {
   const { fromDate, toDate } = getAllowedDateRange(today);
 
   function openEditor(category) {
-    const sheetProps = {
+    budgetSheet.open({
       category,
       status: findByCategory(statuses, category),
       proposal: findByCategory(proposals, category),
-    };
-    // A new key gives each opening a fresh form.
-    setEditor({ sheetProps, key: (editor?.key ?? 0) + 1, isOpen: true });
+    });
   }
 
   return (
@@ -102,15 +101,7 @@ export function BudgetsScreen() {
           onSelect={openEditor}
         />
       )}
-      {editor && (
-        <BudgetSheet
-          key={editor.key}
-          {...editor.sheetProps}
-          month={month}
-          isOpen={editor.isOpen}
-          onClose={() => setEditor({ ...editor, isOpen: false })}
-        />
-      )}
+      {budgetSheet.render({ month })}
       <ProposalsSheet
         isOpen={areProposalsOpen}
         onClose={() => setAreProposalsOpen(false)}

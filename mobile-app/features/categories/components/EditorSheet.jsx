@@ -5,8 +5,16 @@ import { useState } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
-import { Button, FormField, IconButton, Notice, Row, Sheet, Stack } from '../../../components';
-import { requestConfirmation, showErrorToast, showToast } from '../../../hooks';
+import {
+  FormField,
+  IconButton,
+  OfflineNotice,
+  OnlineButton,
+  Row,
+  Sheet,
+  Stack,
+} from '../../../components';
+import { confirmDeletion, showErrorToast, showToast } from '../../../hooks';
 import { useIsOnline, useOperation } from '../../../services';
 import { ColorField, IconField } from './AppearanceFields';
 
@@ -52,11 +60,9 @@ export function EditorSheet({ itemType, item, isNew }) {
   });
 
   async function deleteItem() {
-    const isConfirmed = await requestConfirmation({
+    const isConfirmed = await confirmDeletion({
       title: t('deleteTitle', { name }),
       message: t(`${itemType}.deleteMessage`),
-      confirmLabel: t('common:actions.delete'),
-      isDestructive: true,
     });
     if (!isConfirmed) return;
     await deletion.run({ [idField]: id });
@@ -83,17 +89,16 @@ export function EditorSheet({ itemType, item, isNew }) {
             />
           )}
           <Stack flex={1}>
-            <Button
+            <OnlineButton
               label={t('common:actions.save')}
               isLoading={saving.isPending}
-              disabled={!isOnline}
               onPress={saveItem}
             />
           </Stack>
         </Row>
       }
     >
-      {!isOnline && <Notice tone="warning" message={t('offline')} />}
+      <OfflineNotice message={t('offline')} />
       <FormField
         control={control}
         name="name"

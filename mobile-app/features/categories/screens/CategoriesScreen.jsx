@@ -15,7 +15,7 @@ import {
   SegmentedControl,
   SkeletonList,
 } from '../../../components';
-import { useLocale } from '../../../hooks';
+import { useLocale, useSheet } from '../../../hooks';
 import { createId, useDocuments, useIsCollectionLoaded } from '../../../services';
 import { EditorSheet } from '../components/EditorSheet';
 
@@ -26,7 +26,7 @@ export function CategoriesScreen() {
   const { t } = useTranslation('categories');
   const locale = useLocale();
   const [tab, setTab] = useState(TABS[0]);
-  const [editor, setEditor] = useState(null);
+  const editorSheet = useSheet(EditorSheet);
 
   const isTagsTab = tab === 'tags';
   const [itemType, collectionName] = isTagsTab ? ['tag', 'tags'] : ['category', 'categories'];
@@ -39,8 +39,7 @@ export function CategoriesScreen() {
       .sort((left, right) => collator.compare(left.name, right.name));
   }, [documents, isTagsTab, locale, tab]);
 
-  const openEditor = (item, isNew = false) =>
-    setEditor({ key: createId(), props: { itemType, item, isNew } });
+  const openEditor = (item, isNew = false) => editorSheet.open({ itemType, item, isNew });
 
   function addItem() {
     const color = findLeastUsedColor(items);
@@ -82,7 +81,7 @@ export function CategoriesScreen() {
           message={t(`${itemType}.emptyMessage`)}
         />
       )}
-      {editor && <EditorSheet key={editor.key} {...editor.props} />}
+      {editorSheet.render()}
     </Screen>
   );
 }

@@ -51,7 +51,7 @@ test('a new category takes the kind of the open tab and an unused colour', async
 test('offline, the editor says why it cannot save or delete', () => {
   renderScreen({ isOnline: false });
   pressByRole('button', 'Pets');
-  expect(screen.getByText(/Connect to the internet/)).toBeOnTheScreen();
+  expect(screen.getByText(/needs a connection/)).toBeOnTheScreen();
   expect(screen.getByRole('button', { name: 'Save' })).toBeDisabled();
   expect(screen.getByRole('button', { name: 'Delete category' })).toBeDisabled();
 });

@@ -7,17 +7,17 @@ import { useTranslation } from 'react-i18next';
 
 import {
   AmountField,
-  Button,
   CurrencyField,
   DateField,
   FormField,
-  Notice,
+  OfflineNotice,
+  OnlineButton,
   Screen,
   SwitchField,
 } from '../../../components';
 import {
+  confirmDeletion,
   navigateBack,
-  requestConfirmation,
   useDiscardGuard,
   useSingleRun,
   useTheme,
@@ -26,13 +26,11 @@ import {
   callOperation,
   createId,
   useDocuments,
-  useIsOnline,
   useOperation,
   useToday,
   useWorkspace,
 } from '../../../services';
 import { IconField } from '../../categories';
-import { GoalLoader } from '../components/GoalLoader';
 
 const NEW_GOAL = { name: '', icon: 'piggy-bank', targetAmountMinor: null, deadline: null };
 
@@ -40,7 +38,6 @@ const NEW_GOAL = { name: '', icon: 'piggy-bank', targetAmountMinor: null, deadli
 export function GoalFormScreen({ goal }) {
   const { t } = useTranslation('goals');
   const { colors } = useTheme();
-  const isOnline = useIsOnline();
   const today = useToday();
   const [goalId] = useState(() => goal?.id ?? createId());
   const hasContributions = useDocuments('goalContributions').some((item) => item.goalId === goalId);
@@ -59,10 +56,8 @@ export function GoalFormScreen({ goal }) {
   });
 
   const deleteGoal = useSingleRun(async () => {
-    const isConfirmed = await requestConfirmation({
+    const isConfirmed = await confirmDeletion({
       title: t('deleteTitle', { name: goal.name }),
-      confirmLabel: t('common:actions.delete'),
-      isDestructive: true,
     });
     if (!isConfirmed) return false;
     await callOperation('deleteGoal', { goalId });
@@ -72,18 +67,17 @@ export function GoalFormScreen({ goal }) {
 
   return (
     <Screen
-      title={goal ? t('edit') : t('add')}
+      title={goal ? t('edit') : t('newTitle')}
       leading="close"
       footer={
-        <Button
+        <OnlineButton
           label={t('common:actions.save')}
           isLoading={saving.isPending}
-          disabled={!isOnline}
           onPress={handleSubmit(saveGoal)}
         />
       }
     >
-      {!isOnline && <Notice tone="warning" message={t('offline')} />}
+      <OfflineNotice message={t('offline')} />
       <FormField
         control={control}
         name="name"
@@ -134,15 +128,8 @@ export function GoalFormScreen({ goal }) {
         />
       )}
       {goal && !hasContributions && (
-        <Button
-          variant="dangerText"
-          label={t('delete')}
-          disabled={!isOnline}
-          onPress={deleteGoal}
-        />
+        <OnlineButton variant="dangerText" label={t('delete')} onPress={deleteGoal} />
       )}
     </Screen>
   );
 }
-
-export const EditGoalScreen = () => <GoalLoader component={GoalFormScreen} />;

@@ -2,11 +2,10 @@ import { router } from 'expo-router';
 import Minus from 'lucide-react-native/icons/minus';
 import Pencil from 'lucide-react-native/icons/pencil';
 import Plus from 'lucide-react-native/icons/plus';
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Button, IconButton, Row, Screen, Stack } from '../../../components';
-import { createId } from '../../../services';
+import { useSheet } from '../../../hooks';
 import { ContributionHistory } from '../components/ContributionHistory';
 import { ContributionSheet } from '../components/ContributionSheet';
 import { GoalLoader } from '../components/GoalLoader';
@@ -14,8 +13,7 @@ import { GoalOverview } from '../components/GoalOverview';
 
 function GoalDetail({ goal }) {
   const { t } = useTranslation('goals');
-  const [sheet, setSheet] = useState(null);
-  const openSheet = (isWithdrawal) => setSheet({ key: createId(), isWithdrawal });
+  const contributionSheet = useSheet(ContributionSheet);
   return (
     <Screen
       title={goal.name}
@@ -23,7 +21,7 @@ function GoalDetail({ goal }) {
         <IconButton
           icon={Pencil}
           label={t('edit')}
-          onPress={() => router.navigate(`/goals/edit?id=${goal.id}`)}
+          onPress={() => router.navigate(`/goals/edit/${goal.id}`)}
         />
       }
       footer={
@@ -35,12 +33,16 @@ function GoalDetail({ goal }) {
                   variant="secondary"
                   icon={Minus}
                   label={t('withdraw')}
-                  onPress={() => openSheet(true)}
+                  onPress={() => contributionSheet.open({ isWithdrawal: true })}
                 />
               </Stack>
             )}
             <Stack flex={1}>
-              <Button icon={Plus} label={t('contribute')} onPress={() => openSheet(false)} />
+              <Button
+                icon={Plus}
+                label={t('contribute')}
+                onPress={() => contributionSheet.open({ isWithdrawal: false })}
+              />
             </Stack>
           </Row>
         )
@@ -48,7 +50,7 @@ function GoalDetail({ goal }) {
     >
       <GoalOverview goal={goal} />
       <ContributionHistory goal={goal} />
-      {sheet && <ContributionSheet key={sheet.key} goal={goal} isWithdrawal={sheet.isWithdrawal} />}
+      {contributionSheet.render({ goal })}
     </Screen>
   );
 }

@@ -1,6 +1,6 @@
 import { router } from 'expo-router';
+import PiggyBank from 'lucide-react-native/icons/piggy-bank';
 import Plus from 'lucide-react-native/icons/plus';
-import Target from 'lucide-react-native/icons/target';
 import { useTranslation } from 'react-i18next';
 
 import { Card, EmptyState, IconButton, Screen, Section, SkeletonList } from '../../../components';
@@ -26,7 +26,7 @@ export function GoalsScreen() {
       {!goals && <SkeletonList />}
       {goals?.length === 0 && (
         <EmptyState
-          icon={Target}
+          icon={PiggyBank}
           title={t('empty.title')}
           message={t('empty.message')}
           action={addAction}

@@ -1,23 +1,13 @@
-import { canReadAccount, isPrivateAccount } from '@kinpurse/domain';
+import { canRecordInAccount, isPrivateAccount } from '@kinpurse/domain';
 import Plus from 'lucide-react-native/icons/plus';
 import X from 'lucide-react-native/icons/x';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import {
-  AmountText,
-  AppText,
-  Card,
-  Divider,
-  ListRow,
-  Row,
-  SelectField,
-  Skeleton,
-  Stack,
-  SwitchField,
-} from '../../../components';
-import { useAccountBalances, useDocuments, useSession } from '../../../services';
+import { AppText, Card, ListRow, SelectField, Stack, SwitchField } from '../../../components';
+import { useDocuments, useSession } from '../../../services';
 import { ACCOUNT_TYPE_ICONS } from '../../transactions';
+import { BalanceEffect } from './BalanceEffect';
 import { NewAccountSheet } from './NewAccountSheet';
 
 // No account id contains a colon.
@@ -46,46 +36,6 @@ function NewAccountRow({ choice, onChange }) {
   );
 }
 
-function BalanceLine({ label, amountMinor, currency, isLoading }) {
-  return (
-    <Row justify="space-between" wrap>
-      <AppText variant="bodySmall" tone="secondary">
-        {label}
-      </AppText>
-      {isLoading ? (
-        <Skeleton width={88} height={22} />
-      ) : (
-        <AmountText amountMinor={amountMinor} currency={currency} />
-      )}
-    </Row>
-  );
-}
-
-function BalanceEffect({ source: { currency, balanceChangeMinor }, choice, isLoading }) {
-  const { t } = useTranslation('imports');
-  const { data: balances } = useAccountBalances();
-  const balanceMinor = balances?.get(choice.accountId) ?? 0;
-  return (
-    <>
-      <Divider />
-      {choice.action === 'match' && (
-        <BalanceLine
-          label={t('accounts.balanceNow')}
-          amountMinor={balanceMinor}
-          currency={currency}
-          isLoading={!balances}
-        />
-      )}
-      <BalanceLine
-        label={t('accounts.balanceAfter')}
-        amountMinor={balanceMinor + (choice.keepsBalance ? 0 : balanceChangeMinor)}
-        currency={currency}
-        isLoading={isLoading || !balances}
-      />
-    </>
-  );
-}
-
 /**
  * Chooses where one account of the file goes. `onSelect` receives a choice with another
  * destination, and `onEdit` the same destination with other settings.
@@ -95,10 +45,7 @@ export function AccountChoiceCard({ source, choice, isLoading, onSelect, onEdit 
   const { userId } = useSession();
   const accountOptions = useDocuments('accounts')
     .filter(
-      (account) =>
-        canReadAccount(account, userId) &&
-        !account.archived &&
-        account.currency === source.currency,
+      (account) => canRecordInAccount(account, userId) && account.currency === source.currency,
     )
     .map((account) => ({
       value: account.id,
@@ -134,7 +81,8 @@ export function AccountChoiceCard({ source, choice, isLoading, onSelect, onEdit 
         onChange={selectDestination}
       />
       {choice.action === 'create' && <NewAccountRow choice={choice} onChange={onEdit} />}
-      {choice.action === 'match' && (
+      {/* Until the preview suggests `keepsBalance`, the switch would show a value that then flips. */}
+      {choice.action === 'match' && choice.keepsBalance !== undefined && (
         <SwitchField
           label={t('accounts.keepBalance')}
           hint={t('accounts.keepBalanceHint')}

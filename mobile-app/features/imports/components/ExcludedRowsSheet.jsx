@@ -2,16 +2,17 @@ import { useTranslation } from 'react-i18next';
 import { FlatList } from 'react-native';
 
 import { AppText, ListRow, Sheet } from '../../../components';
-import { useFileText } from '../hooks/useFileText';
+import { useMaskNumerals } from '../../../hooks';
+import { joinLabels } from '../../transactions';
 
 /** Lists the lines of the file that will not become transactions, each with its reason. */
 export function ExcludedRowsSheet({ rows, ...sheetProps }) {
   const { t } = useTranslation('imports');
-  const formatFileText = useFileText();
+  const maskNumerals = useMaskNumerals();
   const renderRow = ({ item: { line, sheetName, reason, text } }) => (
-    <ListRow title={t(`skipReasons.${reason}`)} subtitle={formatFileText(text)}>
+    <ListRow title={t(`skipReasons.${reason}`)} subtitle={maskNumerals(text)}>
       <AppText variant="captionStrong" tone="secondary">
-        {[sheetName, t('line', { line })].filter(Boolean).join(' · ')}
+        {joinLabels(sheetName, t('line', { line }))}
       </AppText>
     </ListRow>
   );

@@ -2,7 +2,7 @@ import FileUp from 'lucide-react-native/icons/file-up';
 import FolderOpen from 'lucide-react-native/icons/folder-open';
 import { useTranslation } from 'react-i18next';
 
-import { AppText, Badge, Button, Card, IconCircle, Row, Stack } from '../../../components';
+import { AppText, Badge, Card, IconCircle, OnlineButton, Row, Stack } from '../../../components';
 import { useIsOnline } from '../../../services';
 
 const FORMAT_NAMES = ['CSV', 'XLSX', 'OFX', 'QFX', 'QIF', 'CAMT'];
@@ -26,11 +26,10 @@ export function FilePickerCard({ isPicking, onPick }) {
           ))}
         </Row>
       </Stack>
-      <Button
+      <OnlineButton
         icon={FolderOpen}
         label={t('start.pick')}
         isLoading={isPicking}
-        disabled={!isOnline}
         onPress={onPick}
       />
       <AppText variant="caption" tone={isOnline ? 'muted' : 'warning'} align="center">

@@ -4,9 +4,9 @@ import Play from 'lucide-react-native/icons/play';
 import Undo2 from 'lucide-react-native/icons/undo-2';
 import { useTranslation } from 'react-i18next';
 
-import { AppText, Button, Card, IconCircle, Row, Stack } from '../../../components';
+import { AppText, Card, IconCircle, OnlineButton, Row, Stack } from '../../../components';
 import { requestConfirmation, showErrorToast, showToast, useFormatDate } from '../../../hooks';
-import { useIsOnline, useOperation } from '../../../services';
+import { useOperation } from '../../../services';
 import { IMPORT_CALL_OPTIONS } from '../services/importCallOptions';
 
 const STATUS_ICONS = {
@@ -19,7 +19,6 @@ const STATUS_ICONS = {
 export function ImportJobCard({ job, onResume }) {
   const { t } = useTranslation('imports');
   const formatDate = useFormatDate();
-  const isOnline = useIsOnline();
   const undoImport = useOperation('undoImport', IMPORT_CALL_OPTIONS);
   const { id: importId, fileName, status, importedCount, rowCount, createdAt } = job;
 
@@ -54,23 +53,16 @@ export function ImportJobCard({ job, onResume }) {
       </Row>
       {status !== 'undone' && (
         <Row justify="flex-end" wrap>
-          <Button
+          <OnlineButton
             variant="outline"
             size="small"
             icon={Undo2}
             label={t('common:actions.undo')}
             isLoading={undoImport.isPending}
-            disabled={!isOnline}
             onPress={confirmAndUndo}
           />
           {status === 'running' && (
-            <Button
-              size="small"
-              icon={Play}
-              label={t('history.resume')}
-              disabled={!isOnline}
-              onPress={onResume}
-            />
+            <OnlineButton size="small" icon={Play} label={t('history.resume')} onPress={onResume} />
           )}
         </Row>
       )}

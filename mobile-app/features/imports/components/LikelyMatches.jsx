@@ -1,7 +1,14 @@
 import { useTranslation } from 'react-i18next';
 
-import { AppText, Card, Divider, Section, SegmentedControl, Stack } from '../../../components';
-import { PagedItems } from './PagedItems';
+import {
+  AppText,
+  Card,
+  Divider,
+  PagedItems,
+  Section,
+  SegmentedControl,
+  Stack,
+} from '../../../components';
 import { StatementRow } from './StatementRow';
 
 /** Rows that resemble an existing entry. Each is left out unless the user marks it as different. */

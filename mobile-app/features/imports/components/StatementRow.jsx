@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 
 import { AmountText, ListRow } from '../../../components';
 import { useFormatDate } from '../../../hooks';
+import { joinLabels } from '../../transactions';
 
 /** A row of the file or of the ledger. `caption` precedes the date. */
 export function StatementRow({ row, caption, isInset }) {
@@ -10,7 +11,7 @@ export function StatementRow({ row, caption, isInset }) {
   return (
     <ListRow
       title={row.note || t('noDescription')}
-      subtitle={[caption, formatDate(row.date, 'medium')].filter(Boolean).join(' · ')}
+      subtitle={joinLabels(caption, formatDate(row.date, 'medium'))}
       isInset={isInset}
       trailing={
         <AmountText

@@ -1,14 +1,13 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Screen, Section } from '../../../components';
+import { PagedItems, Screen, Section } from '../../../components';
 import { requestConfirmation } from '../../../hooks';
 import { useDocuments } from '../../../services';
 import { FilePickerCard } from '../components/FilePickerCard';
 import { ImportJobCard } from '../components/ImportJobCard';
 import { ImportProgress } from '../components/ImportProgress';
 import { ImportWizard } from '../components/ImportWizard';
-import { PagedItems } from '../components/PagedItems';
 import { useImportRun } from '../hooks/useImportRun';
 import { pickStatementFile } from '../services/pickStatementFile';
 

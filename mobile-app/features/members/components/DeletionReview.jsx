@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
-import { AppText, Button, Card, ListRow, Screen, Section } from '../../../components';
+import { AppText, Card, ListRow, OnlineButton, Screen, Section } from '../../../components';
 import { ExportButton } from './ExportButton';
 
 /**
@@ -13,7 +13,9 @@ export function DeletionReview({ title, effects, isPending, onDelete, children, 
     <Screen
       title={title}
       {...screenProps}
-      footer={<Button variant="danger" label={title} isLoading={isPending} onPress={onDelete} />}
+      footer={
+        <OnlineButton variant="danger" label={title} isLoading={isPending} onPress={onDelete} />
+      }
     >
       {children}
       <Card>

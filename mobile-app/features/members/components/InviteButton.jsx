@@ -3,14 +3,13 @@ import { router } from 'expo-router';
 import UserPlus from 'lucide-react-native/icons/user-plus';
 import { useTranslation } from 'react-i18next';
 
-import { Button } from '../../../components';
+import { OnlineButton } from '../../../components';
 import { requestConfirmation, showErrorToast, showToast } from '../../../hooks';
-import { useOperation, useIsOnline } from '../../../services';
+import { useOperation } from '../../../services';
 
 /** Creates an invite, or explains the member cap at once if `capUsage` shows that it is reached. */
 export function InviteButton({ capUsage: { isFull, plan, limit } }) {
   const { t } = useTranslation('members');
-  const isOnline = useIsOnline();
   const { run, isPending } = useOperation('createInvite');
 
   async function offerUpgrade() {
@@ -30,11 +29,10 @@ export function InviteButton({ capUsage: { isFull, plan, limit } }) {
   }
 
   return (
-    <Button
+    <OnlineButton
       icon={UserPlus}
       label={t('invite.create')}
       isLoading={isPending}
-      disabled={!isOnline}
       onPress={handlePress}
     />
   );

@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
-import { AppText, Button } from '../../../components';
+import { AppText, OnlineButton } from '../../../components';
 import { useFormatPrice } from '../hooks/useFormatPrice';
 
 /** The checkout button for `offer`, above the terms that pressing it leads to. */
@@ -10,7 +10,7 @@ export function PurchaseButton({ offer, ...buttonProps }) {
   const count = offer.trialDayCount;
   return (
     <>
-      <Button label={count > 0 ? t('startTrial') : t('subscribe')} {...buttonProps} />
+      <OnlineButton label={count > 0 ? t('startTrial') : t('subscribe')} {...buttonProps} />
       <AppText variant="caption" tone="muted" align="center">
         {count > 0 ? t('trialTerms', { count, price }) : t('terms', { price })}
       </AppText>

@@ -2,11 +2,11 @@ import { isLiveSubscription } from '@kinpurse/domain';
 import { useTransition } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Button } from '../../../components';
+import { OnlineButton } from '../../../components';
 import { showErrorToast, showToast, useServices } from '../../../hooks';
 import { getCorrectedTime } from '../../../services';
 
-export function RestoreButton({ disabled }) {
+export function RestoreButton() {
   const { t } = useTranslation('premium');
   const { billing } = useServices();
   const [isRestoring, startRestore] = useTransition();
@@ -20,12 +20,11 @@ export function RestoreButton({ disabled }) {
   }
 
   return (
-    <Button
+    <OnlineButton
       variant="text"
       size="small"
       label={t('restore')}
       isLoading={isRestoring}
-      disabled={disabled}
       onPress={() => startRestore(() => billing.restore().then(reportSubscription, showErrorToast))}
     />
   );

@@ -2,14 +2,8 @@ import { getEffectivePlan, isLiveSubscription } from '@kinpurse/domain';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Button, Notice, Screen, Section } from '../../../components';
-import {
-  getCorrectedTime,
-  useDocument,
-  useSession,
-  useIsOnline,
-  useWorkspace,
-} from '../../../services';
+import { Notice, OnlineButton, Screen, Section } from '../../../components';
+import { getCorrectedTime, useDocument, useSession, useWorkspace } from '../../../services';
 import { BenefitList } from '../components/BenefitList';
 import { OfferList } from '../components/OfferList';
 import { PlanStatusCard } from '../components/PlanStatusCard';
@@ -24,7 +18,6 @@ export function PremiumScreen() {
   const isOwner = useSession().userId === workspace.ownerId;
   const owner = useDocument('memberships', workspace.ownerId);
   const subscription = useDocument('subscriptions', 'current');
-  const isOnline = useIsOnline();
   const { offers, error, retry } = useOffers();
   const { outcome, purchasePlan } = usePurchase();
   const [preferredPlan, setPreferredPlan] = useState('annual');
@@ -36,12 +29,11 @@ export function PremiumScreen() {
   const selectedPlan = (isSubscribed && subscription.plan) || (canPurchase && offer.plan);
   const buttonProps = {
     isLoading: outcome === 'pending',
-    disabled: !isOnline,
     onPress: () => purchasePlan(selectedPlan),
   };
 
   function renderFooter() {
-    if (isOwner && isSubscribed) return <Button label={t('manage')} {...buttonProps} />;
+    if (isOwner && isSubscribed) return <OnlineButton label={t('manage')} {...buttonProps} />;
     if (!canPurchase) return null;
     // A second checkout before the first is confirmed would charge twice.
     if (outcome === 'success') return <Notice role="status" message={t('confirming')} />;
@@ -71,7 +63,7 @@ export function PremiumScreen() {
           onSelect={canPurchase ? setPreferredPlan : undefined}
         />
       </Section>
-      {isOwner && <RestoreButton disabled={!isOnline} />}
+      {isOwner && <RestoreButton />}
     </Screen>
   );
 }

@@ -2,7 +2,7 @@ import RefreshCw from 'lucide-react-native/icons/refresh-cw';
 import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Button, Card, SwitchField } from '../../../components';
+import { Card, OnlineButton, SwitchField } from '../../../components';
 import { showErrorToast, showToast } from '../../../hooks';
 import { callOperation, useIsOnline, useOperation, useWorkspace } from '../../../services';
 
@@ -52,13 +52,12 @@ export function RateFeedCard() {
         onChange={setIsEnabled}
       />
       {isEnabled && (
-        <Button
+        <OnlineButton
           variant="text"
           size="small"
           icon={RefreshCw}
           label={t('feed.refresh')}
           isLoading={refreshing.isPending}
-          disabled={!isOnline}
           onPress={() => refreshRates().catch(showErrorToast)}
         />
       )}

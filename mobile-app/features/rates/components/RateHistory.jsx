@@ -4,10 +4,9 @@ import RefreshCw from 'lucide-react-native/icons/refresh-cw';
 import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Button, Card, Chip, ChipRow, ListRow, Section } from '../../../components';
+import { Card, Chip, ChipRow, ListRow, PagedItems, Section } from '../../../components';
 import { useFormatDate, useLocale } from '../../../hooks';
 
-const PAGE_SIZE = 20;
 const MANUAL_FILTER = 'manual';
 
 const compareNewestFirst = (left, right) => (left.date + right.id < right.date + left.id ? 1 : -1);
@@ -29,7 +28,6 @@ export function RateHistory({ rates, onSelect }) {
   const locale = useLocale();
   const formatDate = useFormatDate();
   const [selectedFilter, setSelectedFilter] = useState(null);
-  const [visibleCount, setVisibleCount] = useState(PAGE_SIZE);
   const filters = useMemo(() => listFilters(rates), [rates]);
   const sortedRates = useMemo(() => [...rates].sort(compareNewestFirst), [rates]);
   const listedRates = filters.includes(selectedFilter)
@@ -51,24 +49,20 @@ export function RateHistory({ rates, onSelect }) {
         </ChipRow>
       )}
       <Card variant="list">
-        {listedRates.slice(0, visibleCount).map((rate) => (
-          <ListRow
-            key={rate.id}
-            icon={rate.source === 'manual' ? Pencil : RefreshCw}
-            tone={rate.source === 'manual' ? 'primary' : 'info'}
-            title={`1 ${rate.fromCurrency} = ${formatDecimal(rate.rate, { locale })} ${rate.toCurrency}`}
-            subtitle={`${formatDate(rate.date, 'medium')} · ${t(`sources.${rate.source}`)}`}
-            onPress={() => onSelect(rate)}
-          />
-        ))}
-      </Card>
-      {listedRates.length > visibleCount && (
-        <Button
-          variant="text"
-          label={t('history.showMore')}
-          onPress={() => setVisibleCount(visibleCount + PAGE_SIZE)}
+        <PagedItems
+          items={listedRates}
+          renderItem={(rate) => (
+            <ListRow
+              key={rate.id}
+              icon={rate.source === 'manual' ? Pencil : RefreshCw}
+              tone={rate.source === 'manual' ? 'primary' : 'info'}
+              title={`1 ${rate.fromCurrency} = ${formatDecimal(rate.rate, { locale })} ${rate.toCurrency}`}
+              subtitle={`${formatDate(rate.date, 'medium')} · ${t(`sources.${rate.source}`)}`}
+              onPress={() => onSelect(rate)}
+            />
+          )}
         />
-      )}
+      </Card>
     </Section>
   );
 }

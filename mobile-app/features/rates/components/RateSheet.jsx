@@ -6,22 +6,21 @@ import { useTranslation } from 'react-i18next';
 
 import {
   AppText,
-  Button,
   CurrencyField,
   DateField,
   FormField,
-  Notice,
+  OfflineNotice,
+  OnlineButton,
   Sheet,
 } from '../../../components';
-import { requestConfirmation, showErrorToast, showToast, useLocale } from '../../../hooks';
-import { useIsOnline, useOperation, useToday, useWorkspace } from '../../../services';
+import { confirmDeletion, showErrorToast, showToast, useLocale } from '../../../hooks';
+import { useOperation, useToday, useWorkspace } from '../../../services';
 
 /** Adds a rate, or edits the stored one with `id`, whose pair and date are fixed. It opens when it mounts. */
 export function RateSheet({ initialValues: { id: rateId, rate = '', ...initialValues } }) {
   const { t } = useTranslation('rates');
   const locale = useLocale();
   const today = useToday();
-  const isOnline = useIsOnline();
   // The next update would restore a deleted fetched rate.
   const isKeptByFeed = useWorkspace().isRateFeedEnabled && initialValues.source === 'fetched';
   const [isOpen, setIsOpen] = useState(true);
@@ -47,14 +46,11 @@ export function RateSheet({ initialValues: { id: rateId, rate = '', ...initialVa
   const saveRate = handleSubmit((input) => runAndClose(saving, input, t('saved')));
 
   async function deleteRate() {
-    const texts = {
+    const isConfirmed = await confirmDeletion({
       title: t('deleteTitle'),
       message: t('deleteMessage'),
-      confirmLabel: t('common:actions.delete'),
-    };
-    if (await requestConfirmation({ ...texts, isDestructive: true })) {
-      await runAndClose(deletion, { rateId }, t('deleted'));
-    }
+    });
+    if (isConfirmed) await runAndClose(deletion, { rateId }, t('deleted'));
   }
 
   return (
@@ -64,15 +60,14 @@ export function RateSheet({ initialValues: { id: rateId, rate = '', ...initialVa
       isDirty={formState.isDirty}
       onClose={() => setIsOpen(false)}
       footer={
-        <Button
+        <OnlineButton
           label={t('common:actions.save')}
           isLoading={saving.isPending}
-          disabled={!isOnline}
           onPress={saveRate}
         />
       }
     >
-      {!isOnline && <Notice tone="warning" message={t('offline')} />}
+      <OfflineNotice message={t('offline')} />
       <FormField
         {...identityFieldProps}
         name="fromCurrency"
@@ -104,12 +99,11 @@ export function RateSheet({ initialValues: { id: rateId, rate = '', ...initialVa
         maxDate={getAllowedDateRange(today).toDate}
       />
       {rateId && !isKeptByFeed && (
-        <Button
+        <OnlineButton
           variant="dangerText"
           size="small"
           label={t('delete')}
           isLoading={deletion.isPending}
-          disabled={!isOnline}
           onPress={deleteRate}
         />
       )}

@@ -2,24 +2,15 @@ import { isSupportedCurrency, isValidDate } from '@kinpurse/domain';
 import { useLocalSearchParams } from 'expo-router';
 import ArrowLeftRight from 'lucide-react-native/icons/arrow-left-right';
 import Plus from 'lucide-react-native/icons/plus';
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Button, EmptyState, Notice, Screen, SkeletonList } from '../../../components';
-import { useFormatDate } from '../../../hooks';
-import {
-  createId,
-  useDocuments,
-  useIsCollectionLoaded,
-  useToday,
-  useWorkspace,
-} from '../../../services';
+import { useFormatDate, useSheet } from '../../../hooks';
+import { useDocuments, useIsCollectionLoaded, useToday, useWorkspace } from '../../../services';
 import { RateFeedCard } from '../components/RateFeedCard';
 import { RateHistory } from '../components/RateHistory';
 import { RateSheet } from '../components/RateSheet';
 import { useMissingRates } from '../hooks/useMissingRates';
-
-const createEditor = (initialValues) => ({ key: createId(), initialValues });
 
 /** The route parameters `currency` and `date` open Add rate with those values. */
 export function RatesScreen() {
@@ -32,16 +23,18 @@ export function RatesScreen() {
   const isLoaded = useIsCollectionLoaded('exchangeRates');
   const missingRates = useMissingRates();
 
-  const createNewRateEditor = ({ currency = null, date } = {}) =>
-    createEditor({
+  const buildNewRateProps = ({ currency = null, date } = {}) => ({
+    initialValues: {
       fromCurrency: currency,
       toCurrency: baseCurrency,
       date: isValidDate(date) ? date : today,
-    });
-  const [editor, setEditor] = useState(() =>
-    isSupportedCurrency(params.currency) ? createNewRateEditor(params) : null,
+    },
+  });
+  const rateSheet = useSheet(
+    RateSheet,
+    isSupportedCurrency(params.currency) && buildNewRateProps(params),
   );
-  const addRate = (missingRate) => setEditor(createNewRateEditor(missingRate));
+  const addRate = (missingRate) => rateSheet.open(buildNewRateProps(missingRate));
 
   return (
     <Screen
@@ -64,7 +57,7 @@ export function RatesScreen() {
       <RateFeedCard />
       {!isLoaded && <SkeletonList />}
       {isLoaded && rates.length > 0 && (
-        <RateHistory rates={rates} onSelect={(rate) => setEditor(createEditor(rate))} />
+        <RateHistory rates={rates} onSelect={(rate) => rateSheet.open({ initialValues: rate })} />
       )}
       {isLoaded && rates.length === 0 && (
         <EmptyState
@@ -73,7 +66,7 @@ export function RatesScreen() {
           message={t('empty.message', { currency: baseCurrency })}
         />
       )}
-      {editor && <RateSheet key={editor.key} initialValues={editor.initialValues} />}
+      {rateSheet.render()}
     </Screen>
   );
 }

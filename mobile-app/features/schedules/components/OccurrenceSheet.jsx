@@ -1,7 +1,7 @@
 import Repeat from 'lucide-react-native/icons/repeat';
 import { useTranslation } from 'react-i18next';
 
-import { AppText, Divider, ListRow, Sheet, Stack } from '../../../components';
+import { AppText, Divider, ListRow, OfflineNotice, Sheet, Stack } from '../../../components';
 import { useFormatDate, useMemberName } from '../../../hooks';
 import { capitalizeText } from '../../../i18n';
 import { useSession } from '../../../services';
@@ -12,7 +12,6 @@ import {
   useTransactionLabels,
 } from '../../transactions';
 import { OccurrenceButtons } from './OccurrenceButtons';
-import { OfflineNotice } from './OfflineNotice';
 
 /** Shows `actions.selectedOccurrence`. */
 export function OccurrenceSheet({ actions }) {
@@ -52,7 +51,7 @@ function OccurrenceDetails({ occurrence, actions }) {
           {subtitle}
         </AppText>
       </Stack>
-      <OfflineNotice />
+      <OfflineNotice message={t('offline')} />
       <Stack gap="sm">
         <OccurrenceButtons occurrence={occurrence} actions={actions} />
         <AppText variant="caption" tone="muted" align="center">

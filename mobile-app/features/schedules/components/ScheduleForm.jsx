@@ -1,10 +1,10 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { OfflineNotice } from '../../../components';
 import { showToast } from '../../../hooks';
 import { createId, useOperation } from '../../../services';
 import { TransactionForm } from '../../transactions';
-import { OfflineNotice } from './OfflineNotice';
 import { RecurrenceFields } from './RecurrenceFields';
 
 const NEW_SCHEDULE = {
@@ -40,7 +40,7 @@ export function ScheduleForm({ schedule, ...formProps }) {
       onSubmit={saveSchedule}
       {...formProps}
     >
-      <OfflineNotice />
+      <OfflineNotice message={t('offline')} />
     </TransactionForm>
   );
 }

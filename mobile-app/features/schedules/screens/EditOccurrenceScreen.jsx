@@ -2,11 +2,10 @@ import { isOccurrenceUnresolved, isValidDate } from '@kinpurse/domain';
 import { useLocalSearchParams } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 
-import { Notice } from '../../../components';
+import { Notice, OfflineNotice } from '../../../components';
 import { showToast, useFormatDate } from '../../../hooks';
 import { useOperation } from '../../../services';
 import { TransactionForm, useTransactionLabels } from '../../transactions';
-import { OfflineNotice } from '../components/OfflineNotice';
 import { useRouteSchedule } from '../hooks/useRouteSchedule';
 import { UnavailableScheduleScreen } from './UnavailableScheduleScreen';
 
@@ -45,7 +44,7 @@ function OccurrenceForm({ schedule, occurrenceDate }) {
         tone="primary"
         message={t('occurrence.editHint', { date: formatDate(occurrenceDate, 'long') })}
       />
-      <OfflineNotice />
+      <OfflineNotice message={t('offline')} />
     </TransactionForm>
   );
 }

@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
-import { requestConfirmation, showToast } from '../../../hooks';
+import { confirmDeletion, showToast } from '../../../hooks';
 import { useOperation, useSession } from '../../../services';
 import { ScheduleForm } from '../components/ScheduleForm';
 import { useRouteSchedule } from '../hooks/useRouteSchedule';
@@ -16,11 +16,9 @@ export function EditScheduleScreen() {
     return <UnavailableScheduleScreen message={t('errors.notOwner')} />;
 
   async function deleteSchedule() {
-    const isConfirmed = await requestConfirmation({
+    const isConfirmed = await confirmDeletion({
       title: t('delete.title'),
       message: t('delete.message'),
-      confirmLabel: t('common:actions.delete'),
-      isDestructive: true,
     });
     if (!isConfirmed) return false;
     await run({ accountId: schedule.accountId, scheduleId: schedule.id });

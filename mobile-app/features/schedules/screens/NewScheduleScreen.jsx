@@ -12,8 +12,8 @@ export function NewScheduleScreen() {
     canRecordInAccount(account, userId),
   );
   return hasAccount ? (
-    <ScheduleForm title={t('add')} autoFocus />
+    <ScheduleForm title={t('form.newTitle')} autoFocus />
   ) : (
-    <MissingAccountScreen title={t('add')} />
+    <MissingAccountScreen title={t('form.newTitle')} />
   );
 }

@@ -33,7 +33,7 @@ beforeEach(() => mockCallOperation.mockReset());
 test('occurrences are grouped by urgency, and only the next 30 days are totalled', async () => {
   await renderScheduled();
   const headings = screen.getAllByRole('heading').map(({ props }) => props.children);
-  expect(headings).toEqual(['Scheduled', 'Overdue', 'Due today', 'Upcoming', 'Later']);
+  expect(headings).toEqual(['Scheduled', 'Overdue', 'Due today', 'Next 30 days', 'Later']);
   expect(screen.getByText('3 days overdue')).toBeOnTheScreen();
   expect(screen.getByText('€135.00')).toBeOnTheScreen();
 });

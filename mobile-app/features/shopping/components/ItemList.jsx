@@ -8,7 +8,7 @@ import { spacing } from '../../../constants/theme';
 import { useBottomClearance, useFormatAmount } from '../../../hooks';
 import { useWorkspace } from '../../../services';
 import { useItemOrder } from '../hooks/useItemOrder';
-import { useShoppingEstimate } from '../hooks/useShoppingItems';
+import { useShoppingEstimate } from '../hooks/useShoppingEstimate';
 import { CheckoutConflicts } from './CheckoutConflicts';
 import { ShoppingItemRow } from './ShoppingItemRow';
 

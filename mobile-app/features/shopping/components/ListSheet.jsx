@@ -4,14 +4,13 @@ import { useState } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
-import { Button, FormField, Notice, Sheet } from '../../../components';
+import { FormField, OfflineNotice, OnlineButton, Sheet } from '../../../components';
 import { showErrorToast, showToast, useSingleRun } from '../../../hooks';
-import { callOperation, createId, useIsOnline, useOperation } from '../../../services';
+import { callOperation, createId, useOperation } from '../../../services';
 
 /** Renames or deletes `list`, or creates one when it is omitted. It opens when it mounts. */
 export function ListSheet({ list, onSaved }) {
   const { t } = useTranslation('shopping');
-  const isOnline = useIsOnline();
   const [isOpen, setIsOpen] = useState(true);
   const [defaultValues] = useState(() => ({
     listId: list?.id ?? createId(),
@@ -47,15 +46,14 @@ export function ListSheet({ list, onSaved }) {
       onClose={() => setIsOpen(false)}
       title={list ? t('list.edit') : t('list.add')}
       footer={
-        <Button
+        <OnlineButton
           label={t('common:actions.save')}
           isLoading={saving.isPending}
-          disabled={!isOnline}
           onPress={handleSubmit(saveList)}
         />
       }
     >
-      {!isOnline && <Notice tone="warning" message={t('list.offline')} />}
+      <OfflineNotice message={t('list.offline')} />
       <FormField
         control={control}
         name="name"
@@ -65,14 +63,7 @@ export function ListSheet({ list, onSaved }) {
         autoFocus={!list}
         onSubmitEditing={handleSubmit(saveList)}
       />
-      {list && (
-        <Button
-          variant="dangerText"
-          label={t('list.delete')}
-          disabled={!isOnline}
-          onPress={deleteList}
-        />
-      )}
+      {list && <OnlineButton variant="dangerText" label={t('list.delete')} onPress={deleteList} />}
     </Sheet>
   );
 }

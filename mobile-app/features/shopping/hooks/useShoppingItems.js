@@ -1,11 +1,7 @@
-import {
-  estimateShoppingTotal,
-  mergeShoppingItems,
-  selectActiveMemberships,
-} from '@kinpurse/domain';
+import { mergeShoppingItems, selectActiveMemberships } from '@kinpurse/domain';
 import { useMemo } from 'react';
 
-import { useDocuments, useToday } from '../../../services';
+import { useDocuments } from '../../../services';
 
 /**
  * Lists the merged items of every list, removed and checked-out ones too. An item whose assignee
@@ -20,10 +16,4 @@ export function useShoppingItems() {
       item.assigneeId && !memberIds.has(item.assigneeId) ? { ...item, assigneeId: null } : item,
     );
   }, [changes, memberships]);
-}
-
-/** Returns `{ totalMinor, unpricedCount }` for `items`, in `currency` at today's rates. */
-export function useShoppingEstimate(items, currency) {
-  const rates = useDocuments('exchangeRates');
-  return estimateShoppingTotal(items, { currency, date: useToday(), rates });
 }

@@ -7,7 +7,8 @@ import { Notice } from '../../../components';
 import { getSettings } from '../../../hooks';
 import { useDocument, useDocuments, useSession, useWorkspace } from '../../../services';
 import { MissingAccountScreen, TransactionForm } from '../../transactions';
-import { useShoppingEstimate, useShoppingItems } from '../hooks/useShoppingItems';
+import { useShoppingEstimate } from '../hooks/useShoppingEstimate';
+import { useShoppingItems } from '../hooks/useShoppingItems';
 import { checkOutItems } from '../services/shoppingItems';
 
 function CheckoutForm({ listId, items, account }) {

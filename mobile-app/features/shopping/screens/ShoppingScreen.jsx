@@ -1,58 +1,33 @@
 import { isItemOnList, listItemSuggestions } from '@kinpurse/domain';
 import { useIsFocused } from '@react-navigation/native';
-import { router } from 'expo-router';
 import ListPlus from 'lucide-react-native/icons/list-plus';
-import ListX from 'lucide-react-native/icons/list-x';
 import Pencil from 'lucide-react-native/icons/pencil';
 import ShoppingCart from 'lucide-react-native/icons/shopping-cart';
-import { useCallback, useMemo, useState } from 'react';
+import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import {
-  Button,
   Chip,
   ChipRow,
   EmptyState,
   IconButton,
-  Row,
   Screen,
   SkeletonList,
   Stack,
 } from '../../../components';
 import { spacing } from '../../../constants/theme';
-import { showErrorToast, updateSettings, useSettings } from '../../../hooks';
-import { createId, useDocuments, useIsCollectionLoaded } from '../../../services';
+import { updateSettings, useSettings, useSheet, useStableCallback } from '../../../hooks';
+import { useDocuments, useIsCollectionLoaded } from '../../../services';
 import { ShoppingSuggestions } from '../../assistant';
 import { AddItemBar } from '../components/AddItemBar';
+import { CheckoutBar } from '../components/CheckoutBar';
 import { ItemList } from '../components/ItemList';
 import { ItemSheet } from '../components/ItemSheet';
 import { ListSheet } from '../components/ListSheet';
 import { useShoppingItems } from '../hooks/useShoppingItems';
-import { removeItems } from '../services/shoppingItems';
 
 const selectList = (lastShoppingListId) => updateSettings({ lastShoppingListId });
-
-function CheckoutBar({ listId, checkedItems }) {
-  const { t } = useTranslation('shopping');
-  return (
-    <Row>
-      <IconButton
-        icon={ListX}
-        variant="tinted"
-        tone="primary"
-        label={t('checkout.clearChecked')}
-        onPress={() => removeItems(checkedItems).catch(showErrorToast)}
-      />
-      <Stack flex={1}>
-        <Button
-          label={t('checkout.start', { count: checkedItems.length })}
-          onPress={() => router.navigate(`/checkout?listId=${listId}`)}
-        />
-      </Stack>
-    </Row>
-  );
-}
 
 export function ShoppingScreen() {
   const { t } = useTranslation('shopping');
@@ -61,8 +36,8 @@ export function ShoppingScreen() {
   const areListsLoaded = useIsCollectionLoaded('shoppingLists');
   const isLoaded = useIsCollectionLoaded('shoppingItems') && areListsLoaded;
   const selectedListId = useSettings((settings) => settings.lastShoppingListId);
-  const [listEditor, setListEditor] = useState(null);
-  const [itemEditor, setItemEditor] = useState(null);
+  const listSheet = useSheet(ListSheet);
+  const itemSheet = useSheet(ItemSheet);
 
   const list = isLoaded ? (lists.find(({ id }) => id === selectedListId) ?? lists[0]) : undefined;
   const listId = list?.id;
@@ -71,9 +46,8 @@ export function ShoppingScreen() {
   const listedItems = items.filter((item) => item.listId === listId && isItemOnList(item));
   const checkedItems = listedItems.filter((item) => item.checked);
 
-  const editList = (editedList) => setListEditor({ key: createId(), list: editedList });
-  const editItem = useCallback((item) => setItemEditor({ key: createId(), item }), []);
-  const addAction = { icon: ListPlus, label: t('list.add'), onPress: () => editList() };
+  const editItem = useStableCallback((item) => itemSheet.open({ item }));
+  const addAction = { icon: ListPlus, label: t('list.add'), onPress: () => listSheet.open() };
 
   return (
     <>
@@ -89,7 +63,7 @@ export function ShoppingScreen() {
                 icon={Pencil}
                 iconSize={20}
                 label={t('list.edit')}
-                onPress={() => editList(list)}
+                onPress={() => listSheet.open({ list })}
               />
               <IconButton {...addAction} />
             </>
@@ -137,8 +111,8 @@ export function ShoppingScreen() {
           />
         )}
       </Screen>
-      {listEditor && <ListSheet key={listEditor.key} list={listEditor.list} onSaved={selectList} />}
-      {itemEditor && <ItemSheet key={itemEditor.key} item={itemEditor.item} />}
+      {listSheet.render({ onSaved: selectList })}
+      {itemSheet.render()}
     </>
   );
 }

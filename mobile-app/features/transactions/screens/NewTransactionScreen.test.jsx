@@ -140,7 +140,7 @@ test('a failed write keeps the form open, and Save works again', async () => {
   jest.spyOn(getReplica(), 'update').mockRejectedValueOnce(new Error('SQLITE_FULL'));
   await enterText('Amount', '5');
   await pressButton('Save');
-  await screen.findByText('Something went wrong. Please try again.');
+  await screen.findByText('Something went wrong. Try again.');
   expect(router.back).not.toHaveBeenCalled();
 
   expect(await saveForm()).toMatchObject([{ amountMinor: 500 }]);

@@ -1,15 +1,15 @@
 import { ActivityIndicator } from 'react-native';
 
 import { AppText, Row } from '../../../../components';
-import { createThemedStyles, useTheme } from '../../../../hooks';
-import { useMaskedText } from '../../hooks/useMaskedText';
+import { createThemedStyles, useMaskNumerals, useTheme } from '../../../../hooks';
 
 export function RequestBubble({ text }) {
   const styles = useStyles();
+  const maskNumerals = useMaskNumerals();
   return (
     <Row style={[styles.bubble, styles.request]}>
       <AppText selectable tone="onGradient" style={styles.text}>
-        {useMaskedText(text)}
+        {maskNumerals(text)}
       </AppText>
     </Row>
   );

@@ -1,9 +1,10 @@
 import { isDraftPending } from '@kinpurse/domain';
 import Hourglass from 'lucide-react-native/icons/hourglass';
-import { Fragment, useState } from 'react';
+import { Fragment } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Badge, Card, Divider, Row } from '../../../../components';
+import { useSheet } from '../../../../hooks';
 import { getCorrectedTime } from '../../../../services';
 import { useFlagMessages } from '../../hooks/useFlagMessages';
 import { BulkActions } from './BulkActions';
@@ -17,6 +18,11 @@ import { TransactionReviewSheet } from './TransactionReviewSheet';
 const DRAFT_ROWS = { transaction: TransactionDraftRow, shopping_item: ItemDraftRow };
 const REVIEW_SHEETS = { transaction: TransactionReviewSheet, shopping_item: ItemReviewSheet };
 
+function DraftReviewSheet({ draft }) {
+  const ReviewSheet = REVIEW_SHEETS[draft.kind];
+  return <ReviewSheet draft={draft} />;
+}
+
 /**
  * The "Awaiting approval" card, with Draft review. Without `drafts` it draws no card, but it should
  * stay mounted so that the sheet can finish closing.
@@ -28,11 +34,8 @@ export function DraftsCard({ drafts, showsRequests = false, opensReview = false,
   const { t } = useTranslation('assistant');
   const listFlagMessages = useFlagMessages();
   const pendingDrafts = drafts.filter((draft) => isDraftPending(draft, getCorrectedTime()));
-  const [review, setReview] = useState({
-    key: 0,
-    draft: opensReview && drafts.length === 1 ? pendingDrafts[0] : null,
-  });
-  const DraftReviewSheet = REVIEW_SHEETS[review.draft?.kind];
+  const isReviewOpenAtMount = opensReview && drafts.length === 1 && pendingDrafts.length === 1;
+  const reviewSheet = useSheet(DraftReviewSheet, isReviewOpenAtMount && { draft: drafts[0] });
 
   function renderDraft(draft, index) {
     const DraftRow = DRAFT_ROWS[draft.kind];
@@ -45,7 +48,7 @@ export function DraftsCard({ drafts, showsRequests = false, opensReview = false,
           draft={draft}
           isPending={pendingDrafts.includes(draft)}
           flagMessages={listFlagMessages(draft)}
-          onEdit={() => setReview({ key: review.key + 1, draft })}
+          onEdit={() => reviewSheet.open({ draft })}
         />
       </Fragment>
     );
@@ -54,7 +57,7 @@ export function DraftsCard({ drafts, showsRequests = false, opensReview = false,
   return (
     <>
       {drafts.length > 0 && (
-        <Card testID="drafts-card">
+        <Card>
           {pendingDrafts.length > 0 && (
             <Row>
               <Badge tone="primary" icon={Hourglass} label={t('drafts.statuses.pending')} />
@@ -71,7 +74,7 @@ export function DraftsCard({ drafts, showsRequests = false, opensReview = false,
           {pendingDrafts.length > 0 && <OfflineHint />}
         </Card>
       )}
-      {DraftReviewSheet && <DraftReviewSheet key={review.key} draft={review.draft} />}
+      {reviewSheet.render()}
     </>
   );
 }

@@ -3,15 +3,15 @@ import Mic from 'lucide-react-native/icons/mic';
 import { useTranslation } from 'react-i18next';
 
 import { AppText, Row } from '../../../../components';
-import { createThemedStyles, useTheme } from '../../../../hooks';
-import { useMaskedText } from '../../hooks/useMaskedText';
+import { createThemedStyles, useMaskNumerals, useTheme } from '../../../../hooks';
 
 /** The typed request or the transcript that `draft` came from. */
 export function RequestQuote({ draft, lineCount }) {
   const { t } = useTranslation('assistant');
   const styles = useStyles();
+  const maskNumerals = useMaskNumerals();
   const { colors } = useTheme();
-  const text = useMaskedText(draft.requestText ?? '');
+  const text = maskNumerals(draft.requestText ?? '');
   const Icon = draft.source === 'voice' ? Mic : MessageSquareText;
   if (!text) return null;
   return (

@@ -61,7 +61,7 @@ export function TransactionDraftRow({ draft, isPending, flagMessages, onEdit }) 
         leading={<TransactionIcon transaction={payload} />}
         title={title}
         subtitle={joinLabels(
-          payload.isRefund && t('drafts.refund'),
+          payload.isRefund && t('transactions:refund'),
           !isDestinationUnknown && subtitle,
           payload.date && formatDate(payload.date, 'relative'),
         )}

@@ -2,7 +2,7 @@ import { IMPORT_COLUMN_ROLES } from '@kinpurse/domain';
 import { useTranslation } from 'react-i18next';
 
 import { Chip, FieldFrame, FormField, Row, SelectField } from '../../../../components';
-import { useFileText } from '../../hooks/useFileText';
+import { useMaskNumerals } from '../../../../hooks';
 import { getColumnLabel } from './mappingLabels';
 
 function MultipleColumnField({ label, options, value, onChange, error }) {
@@ -27,11 +27,11 @@ function MultipleColumnField({ label, options, value, onChange, error }) {
 /** A field for each role that a column of the file can have. */
 export function ColumnFields({ control, columns }) {
   const { t } = useTranslation('imports');
-  const formatFileText = useFileText();
+  const maskNumerals = useMaskNumerals();
   const options = columns.map((column) => ({
     value: column.index,
     label: getColumnLabel(t, column),
-    description: formatFileText(column.examples.join(' · ')),
+    description: maskNumerals(column.examples.join(' · ')),
   }));
   return IMPORT_COLUMN_ROLES.map((role) => (
     <FormField

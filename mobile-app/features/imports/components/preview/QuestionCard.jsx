@@ -3,8 +3,7 @@ import Circle from 'lucide-react-native/icons/circle';
 import { useTranslation } from 'react-i18next';
 
 import { AppText, Card, Row, Section } from '../../../../components';
-import { useFormatAmount, useFormatDate, useTheme } from '../../../../hooks';
-import { useFileText } from '../../hooks/useFileText';
+import { useFormatAmount, useFormatDate, useMaskNumerals, useTheme } from '../../../../hooks';
 import { getColumnLabel, getFormatLabel } from './mappingLabels';
 
 /** Asks what the file leaves open, and shows how each answer would read the same lines. */
@@ -18,12 +17,12 @@ export function QuestionCard({
   const { colors } = useTheme();
   const formatAmount = useFormatAmount();
   const formatDate = useFormatDate();
-  const formatFileText = useFileText();
+  const maskNumerals = useMaskNumerals();
 
   function formatReading(value, currency) {
     if (value === null) return t('questions.unreadable');
     if (field === 'dateOrder') return formatDate(value, 'medium');
-    if (field === 'amountColumn') return formatFileText(value);
+    if (field === 'amountColumn') return maskNumerals(value);
     return formatAmount(value, currency, { showSign: field === 'amountSign' });
   }
 
@@ -40,7 +39,7 @@ export function QuestionCard({
       {examples.map(({ line, text, currency, values }, exampleIndex) => (
         <Row key={exampleIndex}>
           <AppText variant="bodySmall" tone="secondary" numberOfLines={1} style={{ flexShrink: 1 }}>
-            {field === 'dateOrder' ? text : formatFileText(text) || t('line', { line })}
+            {field === 'dateOrder' ? text : maskNumerals(text) || t('line', { line })}
           </AppText>
           <ArrowRight size={14} color={colors.textMuted} style={{ flexShrink: 0 }} />
           <AppText variant="label" style={{ flexShrink: 0 }}>

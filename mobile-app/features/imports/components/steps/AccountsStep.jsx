@@ -1,8 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
-import { AppText } from '../../../../components';
+import { AppText, PagedItems } from '../../../../components';
 import { AccountChoiceCard } from '../AccountChoiceCard';
-import { PagedItems } from '../PagedItems';
 
 export function AccountsStep({
   preview,

@@ -10,11 +10,11 @@ import {
   IconCircle,
   ListRow,
   OptionSheet,
+  PagedItems,
   Row,
 } from '../../../../components';
 import { useTheme } from '../../../../hooks';
 import { useDocuments } from '../../../../services';
-import { PagedItems } from '../PagedItems';
 
 // No category id contains a colon.
 const toOptionValue = ({ action, categoryId }) => categoryId ?? `:${action}`;

@@ -1,1 +1,0 @@
-export { EditGoalScreen as default } from '../../../features/goals';

@@ -1,0 +1,4 @@
+import { GoalLoader } from '../components/GoalLoader';
+import { GoalFormScreen } from './GoalFormScreen';
+
+export const EditGoalScreen = () => <GoalLoader component={GoalFormScreen} />;
