@@ -1,9 +1,9 @@
-import { readdirSync } from 'node:fs';
-
 import { findLayoutDefects, listAxeViolations } from './support/auditScreen.js';
+import { getVisibleElement } from './support/controls.js';
 import { signInUser } from './support/device.js';
 import { createExtremeHousehold } from './support/extremeHousehold.js';
 import { expect, getToday, test } from './support/fixtures.js';
+import { listHouseholdRoutes } from './support/routes.js';
 
 const DEVICE_OPTIONS = {
   locale: 'el-GR',
@@ -59,8 +59,7 @@ const STACK_ROUTES = [
 async function openRoute({ page, navigate }, route, deferredTestId) {
   await navigate(route);
   await page.waitForURL((url) => url.pathname === route.split('?')[0]);
-  if (deferredTestId)
-    await page.getByTestId(deferredTestId).filter({ visible: true }).first().waitFor();
+  if (deferredTestId) await getVisibleElement(page, deferredTestId).first().waitFor();
   await expect(page.getByTestId('skeleton').filter({ visible: true })).toHaveCount(0);
 }
 
@@ -95,20 +94,15 @@ async function visitHouseholdRoutes(device, checkScreen) {
 
 test('the route lists cover every household route file', () => {
   const paths = [...Object.keys(TAB_ROUTES), ...STACK_ROUTES].map((route) => route.split('?')[0]);
-  const uncoveredPatterns = readdirSync(new URL('../mobile-app/app/(app)', import.meta.url), {
-    recursive: true,
-  })
-    .filter((filePath) => filePath.endsWith('.jsx') && !filePath.includes('_layout'))
-    .map((filePath) =>
-      filePath.replace(/\(\w+\)\/|\/?(index)?\.jsx$/g, '').replace(/\[\w+]/g, '[^/]+'),
-    )
+  const uncoveredPatterns = listHouseholdRoutes()
+    .map((route) => route.replace(/\[\w+]/g, '[^/]+'))
     .filter((pattern) => !paths.some((path) => new RegExp(`^/${pattern}$`).test(path)));
   expect(uncoveredPatterns).toEqual([]);
 });
 
 test.describe('with 60-character names and nine-digit amounts, at 320 points in Greek', () => {
   let user;
-  test.beforeAll(async () => {
+  test.beforeEach(async () => {
     user = (await createExtremeHousehold()).owner;
   });
 

@@ -1,21 +1,13 @@
 import { addDays, buildShoppingChange, getMonth } from '@kinpurse/domain';
 
+import { fillField, getButton, getField, pressButton } from './support/controls.js';
 import { expect, getToday, test } from './support/fixtures.js';
+import { sendAssistantRequest } from './support/flows.js';
+import { listStoredRows } from './support/storedRows.js';
 
-const getRequestField = (page) => page.getByRole('textbox', { name: 'Ask the assistant' });
-const getButton = (scope, name) => scope.getByRole('button', { name, exact: true });
+const getRequestField = (page) => getField(page, 'Ask the assistant');
 
-async function sendRequest(page, text) {
-  await getRequestField(page).fill(text);
-  await getButton(page, 'Send').click();
-}
-
-async function listExpenses(household, account) {
-  const rows = await household.listDocuments(`accounts/${account.id}/transactions`);
-  return rows.filter(({ type }) => type === 'expense');
-}
-
-test('a draft becomes a transaction only through Confirm (acceptance checks 5 and 6)', async ({
+test('a draft becomes a transaction only through Confirm', async ({
   createHousehold,
   openDevice,
 }) => {
@@ -26,47 +18,47 @@ test('a draft becomes a transaction only through Confirm (acceptance checks 5 an
   const chat = page.getByTestId('assistant-screen');
 
   await test.step('Confirm, tapped twice, saves once', async () => {
-    await sendRequest(page, 'coffee 4 yesterday card');
+    await sendAssistantRequest(page, 'coffee 4 yesterday card');
     await expect(chat.getByText('Awaiting approval')).toBeVisible();
     await expect(chat.getByText('19 of 20 AI requests left')).toBeVisible();
-    expect(await listExpenses(household, card)).toEqual([]);
+    expect(await listStoredRows(household, card.id)).toEqual([]);
 
     await getButton(chat, 'Confirm').dblclick();
     await expect(chat.getByTestId('draft')).toContainText('Saved');
-    expect(await listExpenses(household, card)).toMatchObject([
+    expect(await listStoredRows(household, card.id)).toMatchObject([
       { amountMinor: 400, date: addDays(getToday(), -1), categoryId: 'dining', source: 'ai' },
     ]);
   });
 
   await test.step('a draft survives a restart, and Discard saves nothing', async () => {
-    await sendRequest(page, 'taxi 18');
+    await sendAssistantRequest(page, 'taxi 18');
     await expect(chat.getByText('Awaiting approval')).toBeVisible();
     await restart('/assistant');
     await expect(chat.getByTestId('draft')).toContainText('€18.00');
 
-    await getButton(chat, 'Discard').click();
+    await pressButton(chat, 'Discard');
     await expect(chat.getByTestId('draft')).toBeHidden();
     const drafts = await household.listDocuments('aiDrafts');
     expect(drafts.map(({ status }) => status).sort()).toEqual(['confirmed', 'discarded']);
-    expect(await listExpenses(household, checking)).toEqual([]);
+    expect(await listStoredRows(household, checking.id)).toEqual([]);
   });
 
   await test.step('a missing amount blocks Confirm until Draft review supplies it', async () => {
-    await sendRequest(page, 'paid the dentist');
+    await sendAssistantRequest(page, 'paid the dentist');
     await expect(getButton(chat, 'Confirm')).toBeDisabled();
-    await getButton(chat, 'Edit').click();
+    await pressButton(chat, 'Edit');
     const review = page.getByRole('dialog', { name: 'Review draft' });
-    await review.getByRole('textbox', { name: 'Amount' }).fill('23,70');
-    await getButton(review, 'Confirm').click();
+    await fillField(review, 'Amount', '23,70');
+    await pressButton(review, 'Confirm');
 
     await expect(review).toBeHidden();
     await expect(chat.getByTestId('draft')).toContainText('€23.70');
-    expect(await listExpenses(household, checking)).toMatchObject([{ amountMinor: 2370 }]);
+    expect(await listStoredRows(household, checking.id)).toMatchObject([{ amountMinor: 2370 }]);
   });
 
   await test.step('Confirm all puts shopping items on a list', async () => {
-    await sendRequest(page, 'add milk and 6 eggs to the list');
-    await getButton(chat, 'Confirm all').click();
+    await sendAssistantRequest(page, 'add milk and 6 eggs to the list');
+    await pressButton(chat, 'Confirm all');
     await expect(chat.getByText('Awaiting approval')).toBeHidden();
     await restart('/shopping');
     await expect(page.getByRole('checkbox', { name: /Eggs/ })).toBeVisible();
@@ -103,10 +95,10 @@ test("answers equal the screens' figures, and count private totals without their
     ['how much did we spend on gifts?', '€115.00'],
     ['how much is left for gifts?', '€85.00'],
     ['largest expenses', 'Market'],
-    ['what is the forecast?', 'Month-end forecast'],
+    ['what is the forecast?', 'Projected month end'],
   ];
   for (const [index, [question, expectedText]] of expectedAnswers.entries()) {
-    await sendRequest(page, question);
+    await sendAssistantRequest(page, question);
     await expect(reports.nth(index)).toContainText(expectedText);
   }
   await expect(page.getByText(/watch|€90\.00/)).toHaveCount(0);
@@ -114,7 +106,7 @@ test("answers equal the screens' figures, and count private totals without their
 
   await getButton(reports.last(), 'Open Insights').click();
   await expect(page.getByTestId('forecast-net')).toHaveText(forecastText);
-  await getButton(page, 'Refresh').click();
+  await pressButton(page, 'Refresh');
   await expect(page.getByTestId('ai-insights')).toContainText('Gifts, with €115.00 of the €157.10');
 
   await navigate('/assistant');
@@ -139,11 +131,11 @@ test('Ask AI drafts earlier purchases, which join the list on Confirm', async ({
   const { page } = await openDevice({ user: owner, path: '/shopping' });
   const item = page.getByRole('checkbox', { name: /Rice/ });
 
-  await getButton(page, 'Ask AI for suggestions').click();
+  await pressButton(page, 'Ask AI for suggestions');
   await expect(getButton(page, 'Confirm Rice')).toBeVisible();
   await expect(item).toBeHidden();
 
-  await getButton(page, 'Confirm Rice').click();
+  await pressButton(page, 'Confirm Rice');
   await expect(item).toBeVisible();
 });
 

@@ -1,5 +1,6 @@
 import { addMonths } from '@kinpurse/domain';
 
+import { getHeading, pressButton, pressRadio } from './support/controls.js';
 import { expect, getToday, test } from './support/fixtures.js';
 
 /** Each of `expenses` is `[categoryId, amountMinor, monthOffset]`. */
@@ -19,7 +20,7 @@ async function openBudgets({ createHousehold, openDevice }, expenses) {
 
 async function saveLimit(page, limitText) {
   await page.getByLabel('Monthly limit').fill(limitText);
-  await page.getByRole('button', { name: 'Save' }).click();
+  await pressButton(page, 'Save');
   await expect(page.getByRole('dialog')).toBeHidden();
 }
 
@@ -34,12 +35,12 @@ test('what is left rolls over, and a new limit leaves history alone', async ({
   const { page, navigate } = await openBudgets({ createHousehold, openDevice }, expenses);
   const row = page.getByRole('button', { name: /^Groceries/ });
 
-  await page.getByRole('button', { name: 'Previous month' }).click();
+  await pressButton(page, 'Previous month');
   await expect(row).toContainText('€250.00 spent');
   await row.click();
   await page.getByRole('switch', { name: 'Roll over' }).click();
   await saveLimit(page, '300');
-  await page.getByRole('button', { name: 'Next month' }).click();
+  await pressButton(page, 'Next month');
   await expect(row).toHaveAccessibleName(
     'Groceries, €310.00 left, €40.00 of €350.00, +€50.00 rolled over',
   );
@@ -47,11 +48,11 @@ test('what is left rolls over, and a new limit leaves history alone', async ({
   await row.click();
   await saveLimit(page, '200');
   await expect(row).toContainText('€210.00 left');
-  await page.getByRole('button', { name: 'Previous month' }).click();
+  await pressButton(page, 'Previous month');
   await expect(row).toHaveAccessibleName('Groceries, €50.00 left, €250.00 of €300.00');
 
   await navigate('/transaction/new');
-  await page.getByRole('radio', { name: 'Groceries' }).click();
+  await pressRadio(page, 'Groceries');
   await expect(page.getByText('Groceries budget: €210.00 left')).toBeVisible();
 });
 
@@ -67,13 +68,13 @@ test('limits are suggested from the last three months, and one can be removed', 
   ];
   const { page } = await openBudgets({ createHousehold, openDevice }, expenses);
 
-  await page.getByRole('button', { name: 'Suggest limits' }).click();
+  await pressButton(page, 'Suggest limits');
   await page.getByRole('checkbox', { name: /^Pets/ }).click();
-  await page.getByRole('button', { name: 'Set 1 limit' }).click();
+  await pressButton(page, 'Set 1 limit');
   await expect(page.getByTestId('budget-summary')).toContainText('€420.00 budgeted');
 
   await page.getByRole('button', { name: /^Groceries/ }).click();
-  await page.getByRole('button', { name: 'Remove limit' }).click();
-  await page.getByRole('button', { name: 'Remove', exact: true }).click();
-  await expect(page.getByRole('heading', { name: 'No budgets for this month' })).toBeVisible();
+  await pressButton(page, 'Remove limit');
+  await pressButton(page, 'Remove');
+  await expect(getHeading(page, 'No budgets for this month')).toBeVisible();
 });

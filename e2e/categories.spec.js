@@ -1,3 +1,4 @@
+import { getButton, getField, pressButton, pressRadio } from './support/controls.js';
 import { expect, test } from './support/fixtures.js';
 
 test('categories and tags are created, changed and deleted', async ({
@@ -6,40 +7,39 @@ test('categories and tags are created, changed and deleted', async ({
 }) => {
   const household = await createHousehold();
   const { page } = await openDevice({ user: household.owner, path: '/categories' });
-  const getButton = (name) => page.getByRole('button', { name, exact: true });
-  const nameField = page.getByRole('textbox', { name: 'Name' });
+  const nameField = getField(page, 'Name');
 
-  await getButton('New category').click();
+  await pressButton(page, 'New category');
   await nameField.fill('groceries');
-  await getButton('Save').click();
+  await pressButton(page, 'Save');
   await expect(page.getByRole('alert')).toHaveText('That name is already in use.');
   await nameField.fill('Gym');
-  await page.getByRole('radio', { name: 'Teal' }).click();
-  await page.getByRole('radio', { name: 'Dumbbell' }).click();
-  await getButton('Save').dblclick();
+  await pressRadio(page, 'Teal');
+  await pressRadio(page, 'Dumbbell');
+  await getButton(page, 'Save').dblclick();
   await expect(nameField).toBeHidden();
   const categories = await household.listDocuments('categories');
   expect(categories.filter(({ name }) => name === 'Gym')).toMatchObject([
     { kind: 'expense', color: '#0D9488', icon: 'dumbbell' },
   ]);
 
-  await getButton('Pets').click();
-  await getButton('Delete category').click();
+  await pressButton(page, 'Pets');
+  await pressButton(page, 'Delete category');
   await expect(page.getByText('Its transactions move to Uncategorized')).toBeVisible();
-  await getButton('Delete').click();
+  await pressButton(page, 'Delete');
   await expect(nameField).toBeHidden();
-  await expect(getButton('Gym')).toBeVisible();
-  await expect(getButton('Pets')).toBeHidden();
+  await expect(getButton(page, 'Gym')).toBeVisible();
+  await expect(getButton(page, 'Pets')).toBeHidden();
 
-  await page.getByRole('radio', { name: 'Tags' }).click();
+  await pressRadio(page, 'Tags');
   await expect(page.getByText('No tags yet')).toBeVisible();
   for (const [buttonName, tagName] of [
     ['New tag', 'Trip'],
     ['Trip', 'Lisbon'],
   ]) {
-    await getButton(buttonName).click();
+    await pressButton(page, buttonName);
     await nameField.fill(tagName);
-    await getButton('Save').click();
+    await pressButton(page, 'Save');
     await expect(nameField).toBeHidden();
   }
   expect(await household.listDocuments('tags')).toMatchObject([{ name: 'Lisbon' }]);

@@ -1,7 +1,7 @@
 import { getAdminAuth } from '../dev/seed/emulatorClient.mjs';
-import { clickButton, confirmDialog, downloadText } from './household/controls.js';
-import { expectStoredTexts, waitForHistory } from './household/inspectDevice.js';
+import { confirmDialog, downloadText, getButton, pressButton } from './support/controls.js';
 import { expect, test } from './support/fixtures.js';
+import { expectStoredTexts, waitForHistory } from './support/inspectDevice.js';
 
 test('an owner transfers ownership, leaves, exports a private account and deletes their user', async ({
   createHousehold,
@@ -15,17 +15,17 @@ test('an owner transfers ownership, leaves, exports a private account and delete
   const device = await openDevice({ user: household.owner, path: '/members' });
   const { page } = device;
 
-  await clickButton(page, 'Transfer ownership');
+  await pressButton(page, 'Transfer ownership');
   await page.getByRole('radio', { name: 'Ben' }).click();
   await confirmDialog(page, 'Transfer');
-  await clickButton(page, 'Leave household');
+  await pressButton(page, 'Leave household');
   await confirmDialog(page, 'Leave');
   await expect(page.getByText('From your previous household')).toBeVisible();
   expect(await downloadText(page, 'Export my data')).toContain('Wristwatch');
 
-  await clickButton(page, 'Delete my account');
+  await pressButton(page, 'Delete Kinpurse account');
   await expect(page.getByText('Your private accounts are erased')).toBeVisible();
-  await clickButton(page, 'Delete account');
+  await pressButton(page, 'Delete Kinpurse account');
   await confirmDialog(page, 'Delete for good');
   await expect(page).toHaveURL('/sign-in');
   await expectStoredTexts(device, ['Wristwatch', household.owner.email], []);
@@ -43,14 +43,14 @@ test('an owner exports and deletes the household, and can then delete their user
   const { page } = device;
 
   await expect(page.getByText('Transfer ownership or delete the household first')).toBeVisible();
-  await clickButton(page, 'Delete household');
+  await pressButton(page, 'Delete household');
   await waitForHistory(device);
   expect(await downloadText(page, 'Export my data')).toContain('Joint savings');
-  await clickButton(page, 'Delete household');
+  await pressButton(page, 'Delete household');
   await confirmDialog(page, 'Delete for good');
 
-  await expect(page.getByRole('button', { name: 'Delete account' })).toBeVisible();
-  await clickButton(page, 'Back');
+  await expect(getButton(page, 'Delete Kinpurse account')).toBeVisible();
+  await pressButton(page, 'Back');
   await expect(page).toHaveURL('/onboarding');
   await expect.poll(household.getWorkspace).toBeNull();
   await expectStoredTexts(device, ['Joint savings'], []);

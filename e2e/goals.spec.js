@@ -1,12 +1,13 @@
 import { addMonths } from '@kinpurse/domain';
 
+import { pressButton } from './support/controls.js';
 import { expect, getToday, test } from './support/fixtures.js';
 
 async function saveContribution(page, actionName, amountText) {
-  await page.getByRole('button', { name: actionName, exact: true }).click();
+  await pressButton(page, actionName);
   const sheet = page.getByRole('dialog', { name: actionName });
   await sheet.getByLabel('Amount').fill(amountText);
-  await sheet.getByRole('button', { name: 'Save' }).click();
+  await pressButton(sheet, 'Save');
   await expect(sheet).toBeHidden();
 }
 
@@ -16,11 +17,11 @@ test('a goal is reached at its target, and active again after a withdrawal', asy
 }) => {
   const household = await createHousehold();
   const { page } = await openDevice({ user: household.owner, path: '/goals' });
-  await page.getByRole('button', { name: 'Add goal' }).click();
+  await pressButton(page, 'Add goal');
   await page.getByLabel('Name').fill('Bicycle');
   await page.getByLabel('Target amount').fill('1000');
   await page.getByLabel('Deadline').fill(addMonths(getToday(), 3));
-  await page.getByRole('button', { name: 'Save' }).click();
+  await pressButton(page, 'Save');
   await page.getByRole('button', { name: /Bicycle/ }).click();
   const overview = page.getByTestId('goal-overview');
   await expect(overview).toContainText('Needed each month€250.00');
@@ -61,6 +62,6 @@ test('an offline contribution syncs, and only its owner can remove it', async ({
   await expect(ben.page.getByRole('button', { name: /^Remove the contribution/ })).toHaveCount(0);
 
   await ana.page.getByRole('button', { name: /^Remove the contribution/ }).click();
-  await ana.page.getByRole('button', { name: 'Remove', exact: true }).click();
+  await pressButton(ana.page, 'Remove');
   await expect(partnerOverview).toContainText(/^0%/);
 });

@@ -1,12 +1,19 @@
 import { addDays } from '@kinpurse/domain';
 
-import { clickButton, confirmDialog, downloadText } from './household/controls.js';
+import {
+  confirmDialog,
+  downloadText,
+  getButton,
+  getByRole,
+  getHeading,
+  pressButton,
+} from './support/controls.js';
 import { expect, getToday, test } from './support/fixtures.js';
 
 async function chooseFile(page, lines) {
   const [fileChooser] = await Promise.all([
     page.waitForEvent('filechooser'),
-    clickButton(page, 'Choose a file'),
+    pressButton(page, 'Choose a file'),
   ]);
   await fileChooser.setFiles({
     name: 'bank.csv',
@@ -16,8 +23,8 @@ async function chooseFile(page, lines) {
 }
 
 async function continueToStep(page, heading) {
-  await clickButton(page, 'Continue');
-  await expect(page.getByRole('heading', { name: heading, exact: true })).toBeVisible();
+  await pressButton(page, 'Continue');
+  await expect(getHeading(page, heading)).toBeVisible();
 }
 
 test('a bank file is reviewed, imported once, and undone', async ({
@@ -42,9 +49,9 @@ test('a bank file is reviewed, imported once, and undone', async ({
   await continueToStep(page, 'Accounts');
   await expect(page.getByRole('switch', { name: 'Keep today’s balance' })).toBeChecked();
   await continueToStep(page, 'Review');
-  await expect(page.getByRole('radio', { name: 'Same, skip it' })).toBeChecked();
-  await clickButton(page, 'Import 1 transaction');
-  await clickButton(page, 'See transactions');
+  await expect(getByRole(page, 'radio', 'Same, skip it')).toBeChecked();
+  await pressButton(page, 'Import 1 transaction');
+  await pressButton(page, 'See transactions');
   await expect(page.getByRole('button', { name: /Bakery/ })).toBeVisible();
 
   await navigate('/import');
@@ -52,12 +59,12 @@ test('a bank file is reviewed, imported once, and undone', async ({
   await continueToStep(page, 'Accounts');
   await continueToStep(page, 'Review');
   await expect(page.getByText('1 is already in Kinpurse')).toBeVisible();
-  await clickButton(page, 'Done');
+  await pressButton(page, 'Done');
 
-  await clickButton(page, 'Undo');
+  await pressButton(page, 'Undo');
   await confirmDialog(page, 'Undo import');
   await expect(page.getByRole('group', { name: 'bank.csv' })).toContainText('Undone');
-  await clickButton(page, 'Back');
+  await pressButton(page, 'Back');
   await expect(page.getByRole('button', { name: /coffee/ })).toBeVisible();
   await expect(page.getByRole('button', { name: /Bakery/ })).toBeHidden();
 });
@@ -71,7 +78,7 @@ test('an ambiguous file asks with examples before it shows totals', async ({
   const { page } = await openDevice({ user: owner, path: '/import' });
 
   await chooseFile(page, ['Date,Item,Cost', `03/04/${year},Books,20`, `05/04/${year},Shoes,60`]);
-  await expect(page.getByRole('button', { name: 'Continue' })).toBeDisabled();
+  await expect(getButton(page, 'Continue')).toBeDisabled();
   await page.getByRole('button', { name: `Apr 3, ${year}` }).click();
   await page.getByRole('button', { name: 'The other way round' }).click();
   await expect(page.getByText(`Apr 3, ${year} – Apr 5, ${year}`)).toBeVisible();
@@ -108,6 +115,6 @@ test("an export leaves out a partner's private rows, and imports into a new hous
   await expect(page.getByText('€487.50')).toBeVisible();
   await continueToStep(page, 'Categories');
   await continueToStep(page, 'Review');
-  await clickButton(page, 'Import 1 transaction');
+  await pressButton(page, 'Import 1 transaction');
   await expect(page.getByText('1 transaction imported')).toBeVisible();
 });

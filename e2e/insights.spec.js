@@ -1,14 +1,14 @@
 import { addMonths, getMonth } from '@kinpurse/domain';
 
+import { getButton, getVisibleText, pressButton, pressRadio } from './support/controls.js';
 import { expect, getToday, test } from './support/fixtures.js';
 
 const getMonthStart = (monthOffset) => addMonths(`${getMonth(getToday())}-01`, monthOffset);
 const getDonut = (page) => page.getByTestId('category-chart').getByRole('img').first();
-const getVisibleText = (page, text) => page.getByText(text).filter({ visible: true });
 
 let household;
 
-test.beforeAll(async ({ createHousehold }) => {
+test.beforeEach(async ({ createHousehold }) => {
   household = await createHousehold({ members: [{}, { displayName: 'Ben' }] });
   const { id: accountId } = await household.addAccount();
   const history = [-3, -2, -1].flatMap((monthOffset) =>
@@ -36,11 +36,11 @@ test('Home shows the totals of each month, and hiding amounts covers Home and th
   const { page, restart } = await openDevice({ user: household.owner });
   const monthTotals = page.getByTestId(/^month-(income|expenses|net)$/);
   await expect(monthTotals).toHaveText(['€2,400.00', '€167.00', '€2,233.00']);
-  await page.getByRole('button', { name: 'Previous month' }).click();
+  await pressButton(page, 'Previous month');
   await expect(monthTotals).toHaveText(['€0.00', '€50.00', '-€50.00']);
   await page.getByRole('button', { name: 'Go to this month' }).click();
 
-  await page.getByRole('button', { name: 'Hide amounts' }).click();
+  await pressButton(page, 'Hide amounts');
   await restart();
   await expect(monthTotals).toHaveText(['••••', '••••', '••••']);
   await page.getByRole('tab', { name: 'Insights' }).click();
@@ -55,13 +55,11 @@ test('the donut filters by member, and a slice or a bar opens its transactions',
 }) => {
   const { page } = await openDevice({ user: household.owner, path: '/insights' });
   await expect(getDonut(page)).toHaveAccessibleName(/€150\.00.*Groceries: €30\.00.*€12\.00$/);
-  await expect(page.getByRole('button', { name: 'Refunds exceed spending' })).toContainText(
-    '-€25.00',
-  );
+  await expect(getButton(page, 'Refunds exceed spending')).toContainText('-€25.00');
 
   await page.getByRole('radio', { name: 'Ben' }).click();
   await expect(getDonut(page)).toHaveAccessibleName('Spending by category. Groceries: €30.00');
-  await page.getByRole('radio', { name: 'Household' }).click();
+  await pressRadio(page, 'Household');
 
   // The largest slice starts at 12 o'clock and covers 3 o'clock.
   const { width, height } = await getDonut(page).boundingBox();

@@ -1,12 +1,8 @@
-import {
-  clickButton,
-  confirmDialog,
-  expectMonthExpenses,
-  recordExpense,
-} from './household/controls.js';
-import { expectStoredTexts } from './household/inspectDevice.js';
+import { confirmDialog, fillField, getField, pressButton, pressRadio } from './support/controls.js';
 import { signInUser } from './support/device.js';
 import { expect, test } from './support/fixtures.js';
+import { expectMonthExpenses, recordExpense } from './support/flows.js';
+import { expectStoredTexts } from './support/inspectDevice.js';
 
 test('two people share a household until one is removed', async ({
   createHousehold,
@@ -18,25 +14,25 @@ test('two people share a household until one is removed', async ({
   const owner = await openDevice({ user: household.owner, path: '/members' });
   const member = await openDevice({ user: await createUser() });
 
-  await clickButton(owner.page, 'Invite someone');
+  await pressButton(owner.page, 'Invite someone');
   const code = await owner.page.getByTestId('invite-code').textContent();
-  await member.page.getByRole('radio', { name: 'Join with a code' }).click();
-  await member.page.getByRole('textbox', { name: 'Invite code' }).fill(code.toLowerCase());
-  await member.page.getByRole('textbox', { name: 'Your name' }).fill('Ben');
-  await clickButton(member.page, 'Join household');
+  await pressRadio(member.page, 'Join with a code');
+  await fillField(member.page, 'Invite code', code.toLowerCase());
+  await fillField(member.page, 'Your name', 'Ben');
+  await pressButton(member.page, 'Join household');
   await expect(owner.page.getByRole('button', { name: 'Remove Ben' })).toBeVisible();
   await expect(owner.page.getByTestId('invite-code')).toHaveCount(0);
 
-  await clickButton(owner.page, 'Back');
-  await recordExpense(owner, { amount: '12.50', note: 'Sourdough' });
+  await pressButton(owner.page, 'Back');
+  await recordExpense(owner.page, { amount: '12.50', note: 'Sourdough' });
   await expectMonthExpenses([owner, member], '€12.50');
-  await recordExpense(member, { amount: '30', note: 'Cinema tickets' });
+  await recordExpense(member.page, { amount: '30', note: 'Cinema tickets' });
   await expectMonthExpenses([owner, member], '€42.50');
   const householdTexts = ['Maple Street', 'Joint account', 'Sourdough', 'Cinema tickets'];
   await expectStoredTexts(member, householdTexts, householdTexts);
 
   await owner.navigate('/members');
-  await clickButton(owner.page, 'Remove Ben');
+  await pressButton(owner.page, 'Remove Ben');
   await confirmDialog(owner.page, 'Remove');
   await expect(member.page.getByTestId('toast')).toContainText('no longer in “Maple Street”');
   await expect(member.page).toHaveURL('/onboarding');
@@ -53,9 +49,9 @@ test('an invite link survives signing in', async ({ createHousehold, createUser,
   await expect(page).toHaveURL('/sign-in');
   await signInUser(page, await createUser());
 
-  await expect(page.getByRole('textbox', { name: 'Invite code' })).toHaveValue(code);
-  await page.getByRole('textbox', { name: 'Your name' }).fill('Ben');
-  await clickButton(page, 'Join household');
+  await expect(getField(page, 'Invite code')).toHaveValue(code);
+  await fillField(page, 'Your name', 'Ben');
+  await pressButton(page, 'Join household');
   await expect(page.getByRole('button', { name: /Joint/ })).toBeVisible();
 });
 
@@ -70,12 +66,12 @@ test('the owner of an empty household joins another, but not with a revoked code
   const invite = await household.call(household.owner, 'createInvite');
   const { page } = await openDevice({ user: emptyHousehold.owner, path: '/members' });
 
-  await clickButton(page, 'Join another household');
-  await page.getByRole('textbox', { name: 'Invite code' }).fill(revokedInvite.code);
-  await clickButton(page, 'Join household');
+  await pressButton(page, 'Join another household');
+  await fillField(page, 'Invite code', revokedInvite.code);
+  await pressButton(page, 'Join household');
   await expect(page.getByText('That code does not work')).toBeVisible();
-  await page.getByRole('textbox', { name: 'Invite code' }).fill(invite.code);
-  await clickButton(page, 'Join household');
+  await fillField(page, 'Invite code', invite.code);
+  await pressButton(page, 'Join household');
   await expect(page.getByRole('button', { name: /Joint/ })).toBeVisible();
   await expect.poll(emptyHousehold.getWorkspace).toBeNull();
 });

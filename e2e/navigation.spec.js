@@ -1,6 +1,5 @@
+import { getHeading, pressButton } from './support/controls.js';
 import { expect, test } from './support/fixtures.js';
-
-const getHeading = (page, name) => page.getByRole('heading', { name, exact: true });
 
 test('the tabs, the drawer and back navigation reach each screen, also after a reload', async ({
   createHousehold,
@@ -16,21 +15,21 @@ test('the tabs, the drawer and back navigation reach each screen, also after a r
     await expect(getHeading(page, name === 'Home' ? 'Hello, Ana' : name)).toBeVisible();
   }
 
-  await page.getByRole('button', { name: 'Add transaction' }).click();
+  await pressButton(page, 'Add transaction');
   await expect(page).toHaveURL('/transaction/new');
   await page.goBack();
 
-  await page.getByRole('button', { name: 'Open menu' }).click();
+  await pressButton(page, 'Open menu');
   await page.getByRole('navigation').getByRole('button', { name: 'Settings' }).click();
   await expect(getHeading(page, 'Settings')).toBeVisible();
 
   await page.reload();
   await expect(getHeading(page, 'Settings')).toBeVisible();
-  await page.getByRole('button', { name: 'Back' }).click();
+  await pressButton(page, 'Back');
   await expect(getHeading(page, 'Hello, Ana')).toBeVisible();
 
   await restart('/unknown/route');
-  await page.getByRole('button', { name: 'Open Kinpurse' }).click();
+  await pressButton(page, 'Open Kinpurse');
   await expect(getHeading(page, 'Hello, Ana')).toBeVisible();
 });
 
@@ -41,7 +40,7 @@ test('a household route redirects to sign-in after signing out', async ({
   const household = await createHousehold();
   const { page, restart } = await openDevice({ user: household.owner, path: '/settings' });
 
-  await page.getByRole('button', { name: 'Sign out' }).click();
+  await pressButton(page, 'Sign out');
   await expect(page).toHaveURL('/sign-in');
 
   await restart('/settings');

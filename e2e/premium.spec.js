@@ -1,4 +1,4 @@
-import { clickButton } from './household/controls.js';
+import { pressButton } from './support/controls.js';
 import { expect, test } from './support/fixtures.js';
 
 test('a checkout is cancelled, fails and succeeds; the plan is cancelled and expires', async ({
@@ -14,66 +14,63 @@ test('a checkout is cancelled, fails and succeeds; the plan is cancelled and exp
   ).toBeChecked();
   await expect(page.getByRole('radio', { name: /Weekly.*€1.99 a week/ })).not.toBeChecked();
 
-  await clickButton(page, 'Start free trial');
-  await clickButton(page, 'Cancel checkout');
-  await clickButton(page, 'Start free trial');
-  await clickButton(page, 'Simulate a declined payment');
+  await pressButton(page, 'Start free trial');
+  await pressButton(page, 'Cancel checkout');
+  await pressButton(page, 'Start free trial');
+  await pressButton(page, 'Simulate a declined payment');
   await expect(page.getByText('The payment did not go through')).toBeVisible();
   expect(await getStoredPlan()).toBe('free');
 
-  await clickButton(page, 'Start free trial');
-  await clickButton(page, 'Simulate a successful payment');
+  await pressButton(page, 'Start free trial');
+  await pressButton(page, 'Simulate a successful payment');
   await expect(page.getByText(/Annual · Free trial until/)).toBeVisible();
   expect(await getStoredPlan()).toBe('premium');
-  await clickButton(page, 'Restore purchase');
+  await pressButton(page, 'Restore purchase');
   await expect(page.getByTestId('toast')).toContainText('Premium is active');
 
-  await clickButton(page, 'Manage subscription');
-  await clickButton(page, 'Cancel subscription');
+  await pressButton(page, 'Manage subscription');
+  await pressButton(page, 'Cancel subscription');
   await expect(page.getByText(/Cancelled. You keep Premium until/)).toBeVisible();
   expect(await getStoredPlan()).toBe('premium');
 
-  await clickButton(page, 'Manage subscription');
-  await clickButton(page, 'Simulate expiry');
+  await pressButton(page, 'Manage subscription');
+  await pressButton(page, 'Simulate expiry');
   await expect(page.getByText('Premium has ended')).toBeVisible();
   expect(await getStoredPlan()).toBe('free');
   await expect(page.getByText('7 days free')).toHaveCount(0);
 
   await page.getByRole('radio', { name: /Weekly/ }).click();
-  await clickButton(page, 'Get Premium');
-  await clickButton(page, 'Simulate a successful payment');
+  await pressButton(page, 'Get Premium');
+  await pressButton(page, 'Simulate a successful payment');
   await expect(page.getByText(/Weekly · Renews on/)).toBeVisible();
 });
 
-test('acceptance 3: a free household of two gets an upgrade prompt in place of an invite', async ({
+test('a free household of two gets an upgrade prompt in place of an invite', async ({
   createHousehold,
   openDevice,
 }) => {
   const household = await createHousehold({ members: [{}, { displayName: 'Ben' }] });
   const { page } = await openDevice({ user: household.owner, path: '/members' });
 
-  await clickButton(page, 'Invite someone');
+  await pressButton(page, 'Invite someone');
   await expect(page.getByText('Upgrade to invite more people')).toBeVisible();
   await expect(page.getByTestId('invite-code')).toHaveCount(0);
 
-  await clickButton(page, 'See Premium');
-  await clickButton(page, 'Start free trial');
-  await clickButton(page, 'Simulate a successful payment');
+  await pressButton(page, 'See Premium');
+  await pressButton(page, 'Start free trial');
+  await pressButton(page, 'Simulate a successful payment');
   await expect(page.getByText(/Free trial until/)).toBeVisible();
-  await clickButton(page, 'Back');
-  await clickButton(page, 'Invite someone');
+  await pressButton(page, 'Back');
+  await pressButton(page, 'Invite someone');
   await expect(page.getByTestId('invite-code')).toHaveCount(1);
 });
 
-test('acceptance 4: a Premium household of five is told its limit', async ({
-  createHousehold,
-  openDevice,
-}) => {
+test('a Premium household of five is told its limit', async ({ createHousehold, openDevice }) => {
   const members = ['Ana', 'Ben', 'Cleo', 'Dev', 'Eli'].map((displayName) => ({ displayName }));
   const household = await createHousehold({ plan: 'premium', members });
   const { page } = await openDevice({ user: household.owner, path: '/members' });
 
-  await clickButton(page, 'Invite someone');
+  await pressButton(page, 'Invite someone');
   await expect(page.getByTestId('toast')).toContainText('the limit of 5 people');
   await expect(page.getByTestId('invite-code')).toHaveCount(0);
   await expect(household.call(household.owner, 'createInvite')).rejects.toThrow(

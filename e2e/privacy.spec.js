@@ -1,8 +1,8 @@
-import { readdirSync } from 'node:fs';
-
-import { downloadText, expectMonthExpenses } from './household/controls.js';
-import { createTrafficRecorder, expectStoredTexts } from './household/inspectDevice.js';
+import { downloadText, getVisibleText } from './support/controls.js';
 import { expect, getToday, test } from './support/fixtures.js';
+import { expectMonthExpenses, sendAssistantRequest } from './support/flows.js';
+import { createTrafficRecorder, expectStoredTexts } from './support/inspectDevice.js';
+import { listHouseholdRoutes } from './support/routes.js';
 
 const SHARED_NOTE = 'Sourdough';
 const PRIVATE_TEXTS = ['Wristwatch', 'Counselling', 'private-row', 'private-schedule'];
@@ -11,12 +11,10 @@ const PRIVATE_PATTERN = new RegExp(PRIVATE_TEXTS.join('|'), 'i');
 // Home is inspected first. The other two redirect this member to another screen.
 const SKIPPED_ROUTES = ['/', '/checkout', '/delete-household'];
 
-/** Lists the signed-in routes that take no parameter, so a new screen is covered automatically. */
-function listStaticRoutes() {
-  return readdirSync(new URL('../mobile-app/app/(app)', import.meta.url), { recursive: true })
-    .filter((path) => path.endsWith('.jsx') && !/[_[]/.test(path))
-    .map((path) => `/${path.replace(/\(\w+\)\//g, '').replace(/\/?(index)?\.jsx$/, '')}`);
-}
+// Every route that takes no parameter, so that a new screen is covered automatically.
+const INSPECTED_ROUTES = listHouseholdRoutes().filter(
+  (route) => !route.includes('[') && !SKIPPED_ROUTES.includes(route),
+);
 
 test('another member sees the total of a private account, and none of its rows', async ({
   createHousehold,
@@ -74,17 +72,11 @@ test('another member sees the total of a private account, and none of its rows',
   }
 
   await expectNothingPrivateOnScreen();
-  for (const route of listStaticRoutes().filter((path) => !SKIPPED_ROUTES.includes(path)))
-    await inspectRoute(route);
+  for (const route of INSPECTED_ROUTES) await inspectRoute(route);
 
   for (const route of ['/insights', `/accounts/${accountId}`]) {
     await inspectRoute(route, () =>
-      expect(
-        page
-          .getByText(/^Gifts.*€115\.00/)
-          .filter({ visible: true })
-          .first(),
-      ).toBeVisible(),
+      expect(getVisibleText(page, /^Gifts.*€115\.00/).first()).toBeVisible(),
     );
   }
   await inspectRoute(`/transaction/${watch.id}`, () =>
@@ -106,9 +98,8 @@ test('another member sees the total of a private account, and none of its rows',
       ['How much did we spend on gifts this month?', '€115.00'],
       ['What were our largest expenses this month?', SHARED_NOTE],
     ]) {
-      await page.getByRole('textbox').fill(question);
-      await page.getByRole('button', { name: 'Send' }).click();
-      await expect(page.getByText(expectedAnswer).filter({ visible: true }).first()).toBeVisible();
+      await sendAssistantRequest(page, question);
+      await expect(getVisibleText(page, expectedAnswer).first()).toBeVisible();
     }
   });
 

@@ -1,5 +1,6 @@
 import { addDays } from '@kinpurse/domain';
 
+import { fillField, getButton, pressButton } from './support/controls.js';
 import { expect, getToday, test } from './support/fixtures.js';
 
 const EXPENSE_DATE = addDays(getToday(), -20);
@@ -17,17 +18,17 @@ test.beforeEach(async ({ createHousehold, openDevice }) => {
 });
 
 test('a missing rate is added with a date that covers the expense, then deleted', async () => {
-  await page.getByRole('button', { name: 'Add USD rate' }).click();
-  await page.getByRole('textbox', { name: 'Rate' }).fill('0,92');
-  await page.getByRole('button', { name: 'Save', exact: true }).click();
+  await pressButton(page, 'Add USD rate');
+  await fillField(page, 'Rate', '0,92');
+  await pressButton(page, 'Save');
   await expect(page.getByText('USD needs a rate')).toBeHidden();
   expect(await household.listDocuments('exchangeRates')).toMatchObject([
     { id: `USD_EUR_${EXPENSE_DATE}`, rate: '0.92', source: 'manual' },
   ]);
 
   await page.getByRole('button', { name: '1 USD = 0.92 EUR' }).click();
-  await page.getByRole('button', { name: 'Delete rate' }).click();
-  await page.getByRole('button', { name: 'Delete', exact: true }).click();
+  await pressButton(page, 'Delete rate');
+  await pressButton(page, 'Delete');
   await expect(page.getByText('USD needs a rate')).toBeVisible();
 });
 
@@ -37,7 +38,7 @@ test('automatic rates fill the history from the feed, and can be turned off', as
   await expect(page.getByText('USD needs a rate')).toBeHidden();
 
   await page.getByRole('switch', { name: 'Automatic rates', checked: true }).click();
-  await expect(page.getByRole('button', { name: 'Update now' })).toBeHidden();
+  await expect(getButton(page, 'Update now')).toBeHidden();
   expect(await household.getWorkspace()).toMatchObject({ isRateFeedEnabled: false });
 });
 

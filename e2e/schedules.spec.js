@@ -1,6 +1,7 @@
 import { addDays, addMonths } from '@kinpurse/domain';
 
 import { addSchedule } from '../dev/seed/planning.mjs';
+import { fillField, getButton, getHeading, pressButton, pressRadio } from './support/controls.js';
 import { expect, getToday, test } from './support/fixtures.js';
 
 async function listPostedRows(household) {
@@ -61,13 +62,13 @@ test('a member posts once on a double tap, skips, and edits one occurrence', asy
   await expect(getButtons('Post')).toHaveCount(2);
 
   await getButtons('Skip').first().click();
-  await page.getByRole('button', { name: 'Skip', exact: true }).click();
+  await pressButton(page, 'Skip');
   await expect(getButtons('Post')).toHaveCount(1);
 
   await getButtons('Edit').click();
-  await page.getByRole('textbox', { name: 'Amount' }).fill('52,30');
-  await page.getByRole('button', { name: 'Post', exact: true }).click();
-  await page.getByRole('radio', { name: 'Calendar' }).click();
+  await fillField(page, 'Amount', '52,30');
+  await pressButton(page, 'Post');
+  await pressRadio(page, 'Calendar');
   await expect(page.getByRole('button', { name: /^Cleaner.*€52\.30/ })).toBeVisible();
 
   expect(await listPostedRows(household)).toMatchObject([
@@ -86,26 +87,26 @@ test('a schedule is added, edited without posting twice, and deleted', async ({
   const household = await createHousehold();
   await household.addAccount({ id: 'joint' });
   const { page } = await openDevice({ user: household.owner, path: '/scheduled' });
-  await page.getByRole('button', { name: 'Add schedule' }).first().click();
-  await page.getByRole('textbox', { name: 'Amount' }).fill('29');
-  await page.getByRole('textbox', { name: 'Note' }).fill('Gym');
-  await page.getByRole('button', { name: 'Save' }).click();
+  await getButton(page, 'Add schedule').first().click();
+  await fillField(page, 'Amount', '29');
+  await fillField(page, 'Note', 'Gym');
+  await pressButton(page, 'Save');
   await page.getByRole('button', { name: 'Post: Gym' }).click();
-  await expect(page.getByRole('heading', { name: 'Due today' })).toBeHidden();
+  await expect(getHeading(page, 'Due today')).toBeHidden();
 
-  await page.getByRole('radio', { name: 'Schedules' }).click();
+  await pressRadio(page, 'Schedules');
   const scheduleRow = page.getByTestId('schedule-row');
   await scheduleRow.click();
-  await page.getByRole('textbox', { name: 'Every' }).fill('3');
-  await page.getByRole('button', { name: 'Save' }).click();
+  await fillField(page, 'Every', '3');
+  await pressButton(page, 'Save');
   await expect(scheduleRow).toContainText('Every 3 months');
   expect(await household.listDocuments('accounts/joint/schedules')).toMatchObject([
     { nextDate: addMonths(getToday(), 3) },
   ]);
 
   await scheduleRow.click();
-  await page.getByRole('button', { name: 'Delete' }).click();
+  await pressButton(page, 'Delete');
   await page.getByRole('dialog').getByRole('button', { name: 'Delete' }).click();
-  await expect(page.getByRole('heading', { name: 'Nothing scheduled' })).toBeVisible();
+  await expect(getHeading(page, 'Nothing scheduled')).toBeVisible();
   expect(await listPostedRows(household)).toHaveLength(1);
 });

@@ -1,3 +1,4 @@
+import { fillField, getField, getVisibleText, pressButton } from './support/controls.js';
 import { expect, test } from './support/fixtures.js';
 
 async function chooseOption(page, rowName, optionName) {
@@ -38,27 +39,27 @@ test('the profile, the household name and the base currency are saved', async ({
   await household.addTransactions([{ accountId: account.id, amountMinor: 1000 }]);
   const { page } = await openDevice({ user: household.owner, path: '/settings' });
 
-  await page.getByRole('button', { name: 'Edit profile' }).click();
-  await page.getByRole('textbox', { name: 'Your name' }).clear();
-  await page.getByRole('button', { name: 'Save', exact: true }).click();
+  await pressButton(page, 'Edit profile');
+  await getField(page, 'Your name').clear();
+  await pressButton(page, 'Save');
   await expect(page.getByRole('alert')).toContainText('Enter a name');
-  await page.getByRole('textbox', { name: 'Your name' }).pressSequentially('Eleni Pappas');
-  await page.getByRole('button', { name: 'Close', exact: true }).click();
-  await page.getByRole('button', { name: 'Keep editing' }).click();
-  await page.getByRole('button', { name: 'Save', exact: true }).click();
-  await expect(page.getByText('Eleni Pappas').filter({ visible: true })).toBeVisible();
+  await getField(page, 'Your name').pressSequentially('Eleni Pappas');
+  await pressButton(page, 'Close');
+  await pressButton(page, 'Keep editing');
+  await pressButton(page, 'Save');
+  await expect(getVisibleText(page, 'Eleni Pappas')).toBeVisible();
 
   await page.getByRole('button', { name: 'Household name' }).click();
-  await page.getByRole('textbox', { name: 'Household name' }).fill('Casa Azul');
+  await fillField(page, 'Household name', 'Casa Azul');
   await page.keyboard.press('Enter');
   await expect(page.getByRole('button', { name: 'Casa Azul' })).toBeVisible();
 
   await chooseOption(page, 'Base currency', 'USD');
-  await page.getByRole('button', { name: 'Change to USD' }).click();
+  await pressButton(page, 'Change to USD');
   await expect(page.getByRole('button', { name: 'Base currency' })).toContainText('USD');
   expect(await household.getWorkspace()).toMatchObject({ name: 'Casa Azul', baseCurrency: 'USD' });
 
-  await page.getByRole('button', { name: 'Back' }).click();
+  await pressButton(page, 'Back');
   await expect(page.getByTestId('month-expenses')).toHaveText('$0.00');
   await expect(page.getByText('1 transaction has no exchange rate')).toBeVisible();
 });

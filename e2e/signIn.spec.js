@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 
 import { getLocalUrl } from '../dev/seed/emulatorClient.mjs';
+import { fillField, getButton, pressButton } from './support/controls.js';
 import { expect, test } from './support/fixtures.js';
 
 const createEmail = () => `${randomUUID()}@kinpurse.test`;
@@ -21,22 +22,22 @@ async function requestCode(page, email, buttonName = 'Send code') {
   return (await findNewMail()).text.match(/\b\d{8}\b/)[0];
 }
 
-test('acceptance 1: a new user signs in, creates a EUR household and sees the empty state', async ({
+test('a new user signs in, creates a EUR household and sees the empty state', async ({
   openDevice,
 }) => {
   const { page } = await openDevice();
   const code = await requestCode(page, createEmail());
   await page.getByLabel('Sign-in code').fill(code === '00000000' ? '11111111' : '00000000');
-  await expect(page.getByRole('alert')).toContainText('That code isn’t right');
+  await expect(page.getByRole('alert')).toContainText('That code is not right');
   await page.getByLabel('Sign-in code').fill(code);
 
-  await page.getByRole('textbox', { name: 'Your name' }).fill('Ana');
-  await page.getByRole('textbox', { name: 'Household name' }).fill('Casa Lima');
+  await fillField(page, 'Your name', 'Ana');
+  await fillField(page, 'Household name', 'Casa Lima');
   await page.getByRole('button', { name: 'Base currency' }).click();
   const currencySheet = page.getByRole('dialog', { name: 'Base currency' });
   await currencySheet.getByLabel('Search').fill('euro');
   await currencySheet.getByRole('radio', { name: /^EUR/ }).click();
-  await page.getByRole('button', { name: 'Create household' }).click();
+  await pressButton(page, 'Create household');
 
   await expect(page.getByText('Add your first account').first()).toBeVisible();
   const replica = await page.evaluate(async () => {
@@ -58,14 +59,14 @@ test('sign-in offers a retry when the server is unreachable, and onboarding sign
   const email = createEmail();
   await page.route(`${getLocalUrl('functions')}/**`, (route) => route.abort(), { times: 1 });
   await page.getByLabel('E-mail address').fill(email);
-  await page.getByRole('button', { name: 'Send code' }).click();
+  await pressButton(page, 'Send code');
   await expect(page.getByRole('alert')).toBeVisible();
 
   const code = await requestCode(page, email, 'Try again');
   await page.getByLabel('Sign-in code').fill(code);
   await expect(page.getByText(`Signed in as ${email}`)).toBeVisible();
-  await page.getByRole('button', { name: 'Sign out' }).click();
-  await expect(page.getByRole('button', { name: 'Send code' })).toBeVisible();
+  await pressButton(page, 'Sign out');
+  await expect(getButton(page, 'Send code')).toBeVisible();
 });
 
 test('Google, Apple and a code reach the same user', async ({ openDevice }) => {

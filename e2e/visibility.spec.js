@@ -1,6 +1,6 @@
-import { expectMonthExpenses, recordExpense } from './household/controls.js';
-import { expectStoredTexts } from './household/inspectDevice.js';
 import { expect, test } from './support/fixtures.js';
+import { expectMonthExpenses, recordExpense } from './support/flows.js';
+import { expectStoredTexts } from './support/inspectDevice.js';
 
 async function createSharedAccount(createHousehold) {
   const household = await createHousehold({ members: [{}, { displayName: 'Ben' }] });
@@ -29,7 +29,7 @@ test("another member's offline device follows a change of visibility in both dir
   await expectMonthExpenses([device], '€90.00');
 
   await device.setOffline(true);
-  await recordExpense(device, { amount: '7', note: 'Queued lunch' });
+  await recordExpense(device.page, { amount: '7', note: 'Queued lunch' });
   await expectStoredTexts(device, notes, notes);
   await setVisibility('private_amounts');
   await device.setOffline(false);
@@ -54,7 +54,7 @@ test("the owner's entry, queued before the account turned private, syncs as priv
   await expectMonthExpenses([owner, member], '€90.00');
 
   await owner.setOffline(true);
-  await recordExpense(owner, { amount: '25', note: 'Engraving' });
+  await recordExpense(owner.page, { amount: '25', note: 'Engraving' });
   await setVisibility('private_amounts');
   await owner.setOffline(false);
   await expectMonthExpenses([owner, member], '€115.00');

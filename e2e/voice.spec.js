@@ -1,6 +1,7 @@
 import { fileURLToPath } from 'node:url';
 
 import { createLocalTranscriber } from '../dev/standIns/transcriber.mjs';
+import { getButton, getField, pressButton } from './support/controls.js';
 import { getLaunchOptions } from './support/device.js';
 import { expect, test } from './support/fixtures.js';
 
@@ -12,7 +13,7 @@ test.use({
 });
 
 async function holdRecordButton(page, seconds) {
-  const button = page.getByRole('button', { name: 'Hold to record' });
+  const button = getButton(page, 'Hold to record');
   await expect(button).toBeEnabled();
   await button.hover();
   await page.mouse.down();
@@ -21,7 +22,7 @@ async function holdRecordButton(page, seconds) {
   await expect.poll(readSeconds).toBeGreaterThanOrEqual(seconds);
 }
 
-test('without the microphone, Voice offers manual entry (acceptance check 7)', async ({
+test('without the microphone, Voice offers manual entry', async ({
   createHousehold,
   openDevice,
 }) => {
@@ -30,8 +31,8 @@ test('without the microphone, Voice offers manual entry (acceptance check 7)', a
   const { page } = await openDevice({ user: household.owner, path: '/voice', permissions: [] });
 
   await expect(page.getByText('Microphone access is off')).toBeVisible();
-  await page.getByRole('button', { name: 'Enter it manually' }).click();
-  await expect(page.getByRole('textbox', { name: 'Amount' })).toBeVisible();
+  await pressButton(page, 'Enter it manually');
+  await expect(getField(page, 'Amount')).toBeVisible();
 });
 
 test('a spoken recording becomes a voice draft, and a cancelled one sends nothing', async ({
@@ -51,7 +52,7 @@ test('a spoken recording becomes a voice draft, and a cancelled one sends nothin
   await page.mouse.up();
   const review = page.getByRole('dialog', { name: 'Review draft' });
   await expect(review.getByText(/“.*twenty five.*”/)).toBeVisible();
-  await review.getByRole('button', { name: 'Confirm' }).click();
+  await pressButton(review, 'Confirm');
   await expect(review).toBeHidden();
   expect(await household.listDocuments(`accounts/${account.id}/transactions`)).toContainEqual(
     expect.objectContaining({ amountMinor: 2500, source: 'voice' }),

@@ -1,4 +1,6 @@
-import { expect, test } from './syncFixtures.js';
+import { getVisibleElement, pressButton } from './support/controls.js';
+import { recordExpense } from './support/flows.js';
+import { expect, test } from './support/syncFixtures.js';
 
 /** Overwrites the start of the database. expo-sqlite keeps its own 4,096-byte header before it. */
 async function corruptDatabaseFiles() {
@@ -12,31 +14,31 @@ async function corruptDatabaseFiles() {
 }
 
 test('a damaged replica is downloaded again, and its unsent expense is kept', async ({
-  app,
+  device: { page, restart, setOffline },
   household,
 }) => {
-  await app.setOffline(true);
-  await app.addExpense('12.50');
-  await app.page.route('**/closed', (route) =>
-    route.fulfill({ contentType: 'text/html', body: '' }),
-  );
-  await app.page.goto('/closed');
-  await expect(() => app.page.evaluate(corruptDatabaseFiles)).toPass();
-  await app.setOffline(false);
+  await setOffline(true);
+  await recordExpense(page, { amount: '12.50' });
+  await page.route('**/closed', (route) => route.fulfill({ contentType: 'text/html', body: '' }));
+  await page.goto('/closed');
+  await expect(() => page.evaluate(corruptDatabaseFiles)).toPass();
+  await setOffline(false);
 
-  await app.restart();
-  await app.pressButton('Download my data again');
-  await expect(app.getVisible('month-expenses')).toHaveText('€52.50');
+  await restart();
+  await pressButton(page, 'Download my data again');
+  await expect(getVisibleElement(page, 'month-expenses')).toHaveText('€52.50');
   await expect.poll(() => household.listAmounts()).toEqual([1250, 4000]);
 });
 
-test('a second tab explains why it waits, and opens once the first closes', async ({ app }) => {
-  const secondPage = await app.context.newPage();
+test('a second tab explains why it waits, and opens once the first closes', async ({
+  device: { page, context },
+}) => {
+  const secondPage = await context.newPage();
   await secondPage.goto('/');
   await expect(
     secondPage.getByRole('heading', { name: 'Kinpurse is open in another tab' }),
   ).toBeVisible();
 
-  await app.page.close();
+  await page.close();
   await expect(secondPage.getByTestId('month-expenses')).toHaveText('€40.00');
 });

@@ -1,20 +1,20 @@
 import { addMonths } from '@kinpurse/domain';
 
-import { expect, getToday, test } from '../support/fixtures.js';
-import { createLedgerPage } from './ledgerPage.js';
+import {
+  fillField,
+  getTransactionRows,
+  pressButton,
+  pressRadio,
+  saveForm,
+  selectOption,
+} from './support/controls.js';
+import { expect, getToday, test } from './support/fixtures.js';
+import { listStoredRows } from './support/storedRows.js';
 
 let household;
 
-const listStoredRows = async (accountId) =>
-  (await household.listDocuments(`accounts/${accountId}/transactions`)).filter(
-    (row) => !row.deleted && !row.isOpeningBalance,
-  );
-
 const expectStoredRows = (accountId, expectedRows) =>
-  expect.poll(() => listStoredRows(accountId)).toMatchObject(expectedRows);
-
-const openList = async (openDevice) =>
-  createLedgerPage(await openDevice({ user: household.owner, path: '/transactions' }));
+  expect.poll(() => listStoredRows(household, accountId)).toMatchObject(expectedRows);
 
 test.beforeEach(async ({ createHousehold }) => {
   household = await createHousehold();
@@ -33,23 +33,23 @@ test('an expense becomes a transfer to a private account, survives Undo, and bec
   await household.addTransactions([
     { accountId: 'checking', amountMinor: 9000, categoryId: 'gifts', note: 'watch' },
   ]);
-  const app = await openList(openDevice);
-  await app.rows.click();
-  await app.pressRadio('Transfer');
-  await app.selectOption('To account', 'Personal');
-  await app.fillField('Amount received', '14,700');
-  await app.saveForm();
+  const { page } = await openDevice({ user: household.owner, path: '/transactions' });
+  await getTransactionRows(page).click();
+  await pressRadio(page, 'Transfer');
+  await selectOption(page, 'To account', 'Personal');
+  await fillField(page, 'Amount received', '14,700');
+  await saveForm(page);
 
-  await app.rows.filter({ hasText: 'Checking → Personal' }).click();
-  await app.pressButton(/^Delete/);
-  await app.pressButton('Undo');
+  await getTransactionRows(page).filter({ hasText: 'Checking → Personal' }).click();
+  await pressButton(page, /^Delete/);
+  await pressButton(page, 'Undo');
   await expectStoredRows('checking', [{ type: 'transfer', note: '', categoryId: null }]);
   await expectStoredRows('personal', [{ amountMinor: 14700, note: 'watch' }]);
 
-  await app.rows.click();
-  await app.pressRadio('Income');
-  await app.selectOption('Account', 'Personal');
-  await app.saveForm();
+  await getTransactionRows(page).click();
+  await pressRadio(page, 'Income');
+  await selectOption(page, 'Account', 'Personal');
+  await saveForm(page);
   await expectStoredRows('personal', [{ type: 'income', amountMinor: 90, currency: 'JPY' }]);
   await expectStoredRows('checking', []);
 });
@@ -60,9 +60,9 @@ test('a row outside the date range stays editable in an archived account', async
   await household.addAccount({ id: 'closed', name: 'Closed', archived: true });
   const date = addMonths(getToday(), -70);
   await household.addTransactions([{ accountId: 'closed', amountMinor: 500, date }]);
-  const app = await openList(openDevice);
-  await app.rows.click();
-  await app.fillField('Amount', '6');
-  await app.saveForm();
+  const { page } = await openDevice({ user: household.owner, path: '/transactions' });
+  await getTransactionRows(page).click();
+  await fillField(page, 'Amount', '6');
+  await saveForm(page);
   await expectStoredRows('closed', [{ amountMinor: 600, date }]);
 });
