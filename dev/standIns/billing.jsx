@@ -3,6 +3,8 @@ import { createHostedBilling } from '@kinpurse/mobile-app/features/premium';
 import { getDocument } from '@kinpurse/mobile-app/services';
 import { create } from 'zustand';
 
+import { callDevFunction } from './emulatedFirebase';
+
 const PERIOD_DAY_COUNTS = { weekly: 7, annual: 365 };
 
 const usePage = create(() => ({ page: null }));
@@ -50,9 +52,10 @@ async function openFakePage(url) {
   });
   usePage.setState({ page: null });
   if (event) {
-    const { getFunctions, httpsCallable } = await import('firebase/functions');
-    const sendEvent = httpsCallable(getFunctions(), 'billingProvider');
-    await sendEvent({ ...event, reference: searchParams.get('reference') });
+    await callDevFunction('billingProvider', {
+      ...event,
+      reference: searchParams.get('reference'),
+    });
   }
   return outcome;
 }

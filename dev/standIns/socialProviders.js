@@ -4,8 +4,7 @@ const SOCIAL_TEST_USER = { email: 'social@example.test', name: 'Robin Social' };
 function createEmulatorProvider(id) {
   return {
     id,
-    async signIn(auth) {
-      const { OAuthProvider, signInWithCredential } = await import('firebase/auth');
+    signIn(auth, { OAuthProvider, signInWithCredential }) {
       const idToken = JSON.stringify({
         ...SOCIAL_TEST_USER,
         sub: `${id}-test-user`,

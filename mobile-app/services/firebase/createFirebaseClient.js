@@ -1,6 +1,8 @@
 import { initializeApp } from 'firebase/app';
-import { initializeAuth, onAuthStateChanged, signInWithCustomToken, signOut } from 'firebase/auth';
-import { getFunctions, httpsCallable } from 'firebase/functions';
+import * as authSdk from 'firebase/auth';
+import * as firestoreSdk from 'firebase/firestore';
+import * as firestoreLiteSdk from 'firebase/firestore/lite';
+import * as functionsSdk from 'firebase/functions';
 
 import { createAppError } from '../appError';
 import { getAuthPersistence } from './authPersistence';
@@ -22,25 +24,30 @@ function throwAppError(cause) {
   throw createAppError(reason, { params, cause });
 }
 
-/** Initializes Firebase. Import this module with `import()`, so a warm start does not wait for it. */
-export async function createFirebaseClient({ options, functionsRegion, loadConfigurator }) {
-  // Auth starts its first request as soon as this task ends, so it must be configured before that.
-  const configureInstances = await loadConfigurator?.();
+/**
+ * Initializes Firebase. Import this module with `import()`, so a warm start does not wait for it.
+ * Callbacks receive the SDK modules: with a second importer, the web bundler would move them into
+ * the common chunk that loads at start-up.
+ */
+export function createFirebaseClient({ options, functionsRegion, onInitialize }) {
   const app = initializeApp(options);
-  const auth = initializeAuth(app, { persistence: getAuthPersistence() });
+  const auth = authSdk.initializeAuth(app, { persistence: getAuthPersistence() });
   const { firestore, firestoreLite } = initializeFirestores(app);
-  const functions = getFunctions(app, functionsRegion);
-  configureInstances?.({ auth, firestore, firestoreLite, functions });
+  const functions = functionsSdk.getFunctions(app, functionsRegion);
+  onInitialize?.(
+    { auth, firestore, firestoreLite, functions },
+    { authSdk, firestoreSdk, firestoreLiteSdk, functionsSdk },
+  );
 
   return {
     remote: createRemoteStore({ firestore, firestoreLite }),
-    subscribeToAuthUser: (listener) => onAuthStateChanged(auth, listener),
-    signInWithToken: (token) => signInWithCustomToken(auth, token).catch(throwAppError),
-    signInWithProvider: (provider) => provider.signIn(auth),
-    signOut: () => signOut(auth),
+    subscribeToAuthUser: (listener) => authSdk.onAuthStateChanged(auth, listener),
+    signInWithToken: (token) => authSdk.signInWithCustomToken(auth, token).catch(throwAppError),
+    signInWithProvider: (provider) => provider.signIn(auth, authSdk),
+    signOut: () => authSdk.signOut(auth),
 
     async callFunction(functionName, request, { timeoutMs }) {
-      const callable = httpsCallable(functions, functionName, { timeout: timeoutMs });
+      const callable = functionsSdk.httpsCallable(functions, functionName, { timeout: timeoutMs });
       return (await callable(request).catch(throwAppError)).data;
     },
   };

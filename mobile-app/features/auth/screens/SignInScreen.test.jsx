@@ -1,5 +1,4 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
-import { linkWithCredential } from 'firebase/auth';
 import { Text } from 'react-native';
 
 import { signInWithToken } from '../../../services';
@@ -8,16 +7,16 @@ import { SignInScreen } from './SignInScreen';
 
 const mockOperations = { requestSignInCode: jest.fn(), verifySignInCode: jest.fn() };
 const { requestSignInCode, verifySignInCode } = mockOperations;
+const mockAuthSdk = {
+  signInWithCustomToken: async (_auth, token) => ({ user: `user of ${token}` }),
+  linkWithCredential: jest.fn(),
+  OAuthProvider: { credentialFromError: () => 'credential' },
+};
 
 jest.mock('../../../services', () => ({
   useOperation: (name) => ({ run: mockOperations[name], isPending: false }),
   signInWithToken: jest.fn(),
-  signInWithProvider: (provider) => provider.signIn('auth'),
-}));
-jest.mock('firebase/auth', () => ({
-  signInWithCustomToken: async (_auth, token) => ({ user: `user of ${token}` }),
-  linkWithCredential: jest.fn(),
-  OAuthProvider: { credentialFromError: () => 'credential' },
+  signInWithProvider: (provider) => provider.signIn('auth', mockAuthSdk),
 }));
 
 const pressButton = (name) =>
@@ -111,6 +110,6 @@ test('links a provider after a code proves the address of an existing user', asy
   expect(requestSignInCode).toHaveBeenCalledWith({ email: 'ana@example.test' });
   await typeText('Sign-in code', '01234567');
   await waitFor(() =>
-    expect(linkWithCredential).toHaveBeenCalledWith('user of token', 'credential'),
+    expect(mockAuthSdk.linkWithCredential).toHaveBeenCalledWith('user of token', 'credential'),
   );
 });

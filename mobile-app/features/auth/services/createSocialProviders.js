@@ -30,16 +30,15 @@ async function requestAppleToken() {
 function createProvider(id, requestToken) {
   return {
     id,
-    async signIn(auth) {
+    async signIn(auth, { OAuthProvider, signInWithCredential }) {
       const token = await requestToken();
       if (!token) return null;
-      const { OAuthProvider, signInWithCredential } = await import('firebase/auth');
       return signInWithCredential(auth, new OAuthProvider(`${id}.com`).credential(token));
     },
   };
 }
 
-/** Returns the configured providers. `signIn(auth)` resolves to null if the user cancels. */
+/** Returns the configured providers. `signIn` resolves to null if the user cancels. */
 export function createSocialProviders({ googleWebClientId, googleIosClientId, isAppleEnabled }) {
   const isIos = Platform.OS === 'ios';
   const clientIds = { webClientId: googleWebClientId, iosClientId: googleIosClientId };

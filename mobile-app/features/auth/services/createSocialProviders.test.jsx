@@ -21,10 +21,11 @@ jest.mock('expo-crypto', () => ({
   digestStringAsync: async (algorithm, text) => `${algorithm}(${text})`,
   randomUUID: () => 'nonce',
 }));
-jest.mock('firebase/auth', () => ({
+
+const authSdk = {
   OAuthProvider: jest.fn((providerId) => ({ credential: (token) => ({ providerId, ...token }) })),
   signInWithCredential: async (_auth, credential) => credential,
-}));
+};
 
 const CONFIG = { googleWebClientId: 'web', googleIosClientId: 'ios', isAppleEnabled: true };
 const isIos = Platform.OS === 'ios';
@@ -33,7 +34,7 @@ const listProviderIds = (config) => createSocialProviders(config).map(({ id }) =
 const signInWith = (providerId) =>
   createSocialProviders(CONFIG)
     .find(({ id }) => id === providerId)
-    .signIn({});
+    .signIn({}, authSdk);
 
 test('lists only the providers that are configured for the platform', () => {
   expect(listProviderIds({})).toEqual([]);

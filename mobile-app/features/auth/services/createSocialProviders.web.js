@@ -7,9 +7,7 @@ const CANCELLATION_CODES = [
 function createPopupProvider(id) {
   return {
     id,
-    async signIn(auth) {
-      const { browserPopupRedirectResolver, OAuthProvider, signInWithPopup } =
-        await import('firebase/auth');
+    async signIn(auth, { browserPopupRedirectResolver, OAuthProvider, signInWithPopup }) {
       const provider = new OAuthProvider(`${id}.com`).addScope('email');
       try {
         return await signInWithPopup(auth, provider, browserPopupRedirectResolver);
@@ -21,7 +19,7 @@ function createPopupProvider(id) {
   };
 }
 
-/** Returns the configured providers. `signIn(auth)` resolves to null if the user cancels. */
+/** Returns the configured providers. `signIn` resolves to null if the user cancels. */
 export function createSocialProviders({ googleWebClientId, isAppleEnabled }) {
   return [googleWebClientId && 'google', isAppleEnabled && 'apple']
     .filter(Boolean)

@@ -9,9 +9,7 @@ export const requiresLinking = (error) =>
 /** Returns a provider that signs in with `token`, then links the credential in `linkingError`. */
 export function createLinkingProvider(token, linkingError) {
   return {
-    async signIn(auth) {
-      const { linkWithCredential, OAuthProvider, signInWithCustomToken } =
-        await import('firebase/auth');
+    async signIn(auth, { linkWithCredential, OAuthProvider, signInWithCustomToken }) {
       const { user } = await signInWithCustomToken(auth, token);
       return linkWithCredential(user, OAuthProvider.credentialFromError(linkingError));
     },
