@@ -9,6 +9,7 @@ import {
   useOperation,
   useTransactions,
 } from '.';
+import { getQuery } from './queries/queryCache';
 import { replicaStore, runtimeStore } from './session/stores';
 import { createLocalHousehold } from './testing/createLocalHousehold';
 
@@ -61,6 +62,16 @@ test('a screen that mounts again never starts from a stale row', async () => {
   const { result } = renderRow();
   expect(result.current.data).toBeUndefined();
   await waitForResult(() => expect(result.current.data).toMatchObject([{ amountMinor: 7 }]));
+});
+
+test('a mounted screen keeps its data while other queries fill the cache', async () => {
+  const balances = renderHook(useAccountBalances);
+  await waitForResult(() => expect(balances.result.current.data?.size).toBe(3));
+  for (let index = 0; index < 100; index += 1)
+    getQuery(`search ${index}`, { selectInputs: () => [] });
+
+  balances.rerender();
+  expect(balances.result.current.data?.size).toBe(3);
 });
 
 test('during a first download the month has figures, and anything that needs history has none', async () => {

@@ -136,6 +136,7 @@ export function createReplicaDraft(database, initialState) {
     },
 
     async putPullStates(pullStatesByPath) {
+      if (Object.keys(pullStatesByPath).length === 0) return;
       updateState({ pullStates: { ...state.pullStates, ...pullStatesByPath } });
       await database.run('REPLACE INTO pullStates SELECT key, value FROM json_each(?)', [
         JSON.stringify(pullStatesByPath),

@@ -85,14 +85,21 @@ export function createRemoteStore({ firestore, firestoreLite }) {
       return snapshots.map((snapshot) => toRecord(snapshot, source.collectionName));
     },
 
-    /** Atomically writes `documents` (`{ path, data }`) and `summaryRequests` (`{ path, months }`). */
-    commitBatch({ documents, summaryRequests = [] }) {
+    /**
+     * Atomically writes `documents` (`{ path, data }`) and `summaryRequests` (`{ path, months }`).
+     * The server computes the requested summaries as of the device's `today`.
+     */
+    commitBatch({ documents, summaryRequests = [], today }) {
       const batch = lite.writeBatch(firestoreLite);
       for (const { path, data } of documents) {
         batch.set(lite.doc(firestoreLite, path), { ...data, syncedAt: lite.serverTimestamp() });
       }
       for (const { path, months } of summaryRequests) {
-        const request = { months: lite.arrayUnion(...months), requestedAt: lite.serverTimestamp() };
+        const request = {
+          months: lite.arrayUnion(...months),
+          today,
+          requestedAt: lite.serverTimestamp(),
+        };
         batch.set(lite.doc(firestoreLite, path), request, { merge: true });
       }
       const timeoutMs = REQUEST_TIMEOUT_MS + documents.length * WRITE_TIMEOUT_PER_DOCUMENT_MS;

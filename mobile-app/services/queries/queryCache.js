@@ -5,7 +5,7 @@ import { shallow } from 'zustand/vanilla/shallow';
 import { getReplica, replicaStore } from '../session/stores';
 
 const EMPTY_SNAPSHOT = { data: undefined, error: null };
-const MAX_CACHED_QUERY_COUNT = 60;
+const MAX_INACTIVE_QUERY_COUNT = 50;
 const FIRST_RESULTS_TIMEOUT_MS = 1000;
 
 // Long enough for a list to paint a saved row before the totals behind it are recomputed.
@@ -113,8 +113,12 @@ export function getQuery(key, definition) {
   const query = queriesByKey.get(key) ?? createQuery(definition);
   queriesByKey.delete(key);
   queriesByKey.set(key, query);
-  if (queriesByKey.size > MAX_CACHED_QUERY_COUNT)
-    queriesByKey.delete(queriesByKey.keys().next().value);
+  if (queriesByKey.size > activeQueries.size + MAX_INACTIVE_QUERY_COUNT) {
+    const [oldestKey] = [...queriesByKey].find(
+      ([, cachedQuery]) => !activeQueries.has(cachedQuery),
+    );
+    queriesByKey.delete(oldestKey);
+  }
   return query;
 }
 

@@ -1,6 +1,10 @@
 import { addDays, getMonth, getMonthRange, getTransactionsPath } from '@kinpurse/domain';
 
-import { selectIsRangeLoaded, selectWorkspaceId } from '../database/selectors';
+import {
+  selectIsCollectionLoaded,
+  selectIsRangeLoaded,
+  selectWorkspaceId,
+} from '../database/selectors';
 import { readAccountBalances } from '../database/transactionQueries';
 import { createSyncScenario } from '../testing/createSyncScenario';
 import { retryStalledTests } from '../testing/retryStalledTests';
@@ -60,6 +64,48 @@ describe('downloads', () => {
     expect(device.network.readCount).toBeLessThan(300);
   });
 
+  test('a month of more than one page is complete before any other download starts', async () => {
+    await scenario.writeRows(buildRows(520), { syncedAt: Date.now() - ONE_HOUR_MS });
+    let releasePage;
+    const device = await scenario.startDevice(member, {
+      configureNetwork: (network) => {
+        network.onDownloadPage = ({ fromDate, cursor }) =>
+          fromDate && cursor && new Promise((resolve) => (releasePage = resolve));
+      },
+    });
+    await waitUntil(() => expect(releasePage).toBeDefined());
+    expect(selectIsCollectionLoaded(device.getState(), 'tags')).toBe(false);
+
+    device.network.onDownloadPage = null;
+    releasePage();
+    await device.waitUntilSynced();
+    await waitForRowCount(device, 520);
+  });
+
+  test('an account created on this device leaves its figures complete without a pull', async () => {
+    const device = await scenario.openDevice(owner);
+    device.network.setConnected(false);
+    const reply = await owner.request('saveAccount', {
+      accountId: 'wallet',
+      name: 'Wallet',
+      type: 'cash',
+      currency: 'EUR',
+      visibility: 'household',
+      archived: false,
+      openingBalanceMinor: 5000,
+    });
+    await device.applyReply(reply.documents);
+    const balances = await readAccountBalances(device.replica, scenario.backend.getToday());
+    expect(balances.get('wallet')).toBe(5000);
+    expect(selectIsRangeLoaded(device.getState())).toBe(true);
+    expect(selectIsCollectionLoaded(device.getState(), 'schedules')).toBe(true);
+
+    const rows = buildRows(1, () => ({ accountId: 'wallet' }));
+    await scenario.writeRows(rows, { syncedAt: Date.now() - ONE_HOUR_MS });
+    device.network.setConnected(true);
+    await waitForRowCount(device, 2);
+  });
+
   test('a row that commits after the watermark has passed its timestamp still arrives', async () => {
     const device = await scenario.openDevice(member);
     device.network.setConnected(false);
@@ -76,6 +122,18 @@ describe('downloads', () => {
 
     await scenario.addTransaction(owner, scenario.account);
     await waitForRowCount(device, 751);
+  });
+
+  test('a row that commits late during a burst arrives when the burst ends', async () => {
+    const device = await scenario.openDevice(member);
+    await scenario.writeRows(buildRows(300), { syncedAt: Date.now() });
+    await waitForRowCount(device, 300);
+
+    const lateSyncedAt = Date.now();
+    await scenario.writeRows(buildRows(300), { syncedAt: lateSyncedAt + 1 });
+    await waitForRowCount(device, 600);
+    await scenario.writeRows(buildRows(1), { syncedAt: lateSyncedAt });
+    await waitForRowCount(device, 601);
   });
 
   test('a warm start with 8 accounts reads at most 50 documents, and a new row costs one', async () => {

@@ -1,6 +1,7 @@
-import { addDays, getMonth, getMonthRange, toLocalDate } from '@kinpurse/domain';
+import { addDays } from '@kinpurse/domain';
 
-import { runAbortable, waitForDelay } from './cancellation';
+import { runAbortable } from './cancellation';
+import { MONTH_COLLECTIONS, waitForMonthFigures } from './downloadPriority';
 
 // Server timestamps are not in commit order, so each pull starts this long before its watermark.
 const PULL_OVERLAP_MS = 5 * 60 * 1000;
@@ -8,43 +9,63 @@ const BURST_OVERLAP_MS = 10_000;
 const PAGE_SIZE = 500;
 const LISTENER_LIMIT = 300;
 
+const listSyncTimes = (records) => records.map(({ data }) => data.syncedAt);
+
 /** Keeps one collection path in step with the server. Settles only by an error or by `signal`. */
 export async function pullSource(source, connection, signal) {
-  const { replica, remote, clock, recordWriter, connectedAt, syncClock, limitDownloads } =
-    connection;
+  const { replica, remote, clock, recordWriter, getConnectedAt, syncClock } = connection;
   const getPullState = () => replica.getState().pullStates[source.path];
   const getWatermark = () => getPullState()?.watermark ?? 0;
 
-  const storePage = (records, pullState) =>
-    recordWriter.storePage({
-      records,
-      pullStates: pullState && { [source.path]: pullState },
-      signal,
-    });
+  let latestSyncedAt = 0;
+
+  function storePage(records, pullState) {
+    latestSyncedAt = Math.max(latestSyncedAt, ...listSyncTimes(records));
+    const pullStates = pullState && { [source.path]: pullState };
+    return recordWriter.storePage({ records, pullStates, signal });
+  }
 
   /** Downloads the next page by date: the current month first, then history. */
-  async function downloadPage({ watermark, download }, fromDate) {
-    const { cursor } = download;
+  async function downloadPage(fromDate) {
+    const cursor = getPullState()?.download.cursor ?? null;
     const records = await remote.readByDate(source, { fromDate, cursor, limit: PAGE_SIZE });
     const lastRecord = records.at(-1);
     const nextCursor = lastRecord ? { date: lastRecord.data.date, id: lastRecord.id } : cursor;
     // A full page may end in the middle of a day.
     const loadedFromDate = records.length === PAGE_SIZE ? addDays(nextCursor.date, 1) : fromDate;
     await storePage(records, {
-      watermark,
+      watermark: getPullState()?.watermark ?? (await getConnectedAt()),
       download: loadedFromDate ? { cursor: nextCursor, loadedFromDate } : null,
     });
   }
 
-  async function downloadHistory() {
-    const { fromDate } = getMonthRange(getMonth(toLocalDate(clock.getTime())));
-    if (!getPullState()) {
-      await downloadPage({ watermark: connectedAt, download: { cursor: null } }, fromDate);
+  /** Pages through the changes since `fromTime`. `getNewWatermark` is stored with the last page. */
+  async function pageChanges(fromTime, getNewWatermark) {
+    let cursor = null;
+    do {
+      const page = await remote.readChanges(source, { fromTime, cursor, limit: PAGE_SIZE });
+      cursor = page.nextCursor;
+      const watermark = cursor ? null : await getNewWatermark?.();
+      await storePage(page.records, watermark && { watermark });
+    } while (cursor);
+  }
+
+  // The first page does not wait for the clock, whose timeout is far shorter than the overlap.
+  async function download() {
+    const { monthStartDate, limitDownloads } = connection;
+    if (source.collectionName === 'transactions') {
+      while (!getPullState() || getPullState().download?.loadedFromDate > monthStartDate) {
+        await downloadPage(monthStartDate);
+      }
+    } else if (!getPullState()) {
+      if (!MONTH_COLLECTIONS.includes(source.collectionName)) {
+        await waitForMonthFigures(connection, signal);
+      }
+      await pageChanges(0, getConnectedAt);
     }
-    while (getPullState().download) {
-      const pullState = getPullState();
-      await limitDownloads(() => downloadPage(pullState, null));
-    }
+    // The accounts listener must start at once: it removes an account whose download is denied.
+    if (source.collectionName !== 'accounts') await waitForMonthFigures(connection, signal);
+    while (getPullState().download) await limitDownloads(() => downloadPage(null));
   }
 
   /** Resolves to true when the listener overflows, or to false after `timeoutMs`. */
@@ -65,47 +86,36 @@ export async function pullSource(source, connection, signal) {
     });
   }
 
-  /** Pages through the changes since `fromTime`. Returns the server time before the first page. */
-  async function pageChanges(fromTime) {
-    const startedAt = await syncClock();
-    let cursor = null;
-    do {
-      const page = await remote.readChanges(source, { fromTime, cursor, limit: PAGE_SIZE });
-      await storePage(page.records);
-      cursor = page.nextCursor;
-    } while (cursor);
-    return startedAt;
-  }
+  const listenWithoutWatermark = (fromTime, timeoutMs) =>
+    listenUntilOverflow({ fromTime, timeoutMs, storeRecords: storePage });
 
   // A burst, such as an import, would overflow the full overlap again. Until it has left that
   // window, the overlap is short and the stored watermark stays put, so a later pass rereads it.
   async function followBurst(firstPagedAt) {
-    let pagedAt = firstPagedAt;
-    const listen = () =>
-      listenUntilOverflow({
-        fromTime: pagedAt - BURST_OVERLAP_MS,
-        timeoutMs: PULL_OVERLAP_MS,
-        storeRecords: storePage,
-      });
-    while (await listen()) {
-      await waitForDelay(clock, BURST_OVERLAP_MS / 2, signal);
-      pagedAt = await pageChanges(pagedAt - BURST_OVERLAP_MS);
+    let fromTime = firstPagedAt - BURST_OVERLAP_MS;
+    while (await listenWithoutWatermark(fromTime, PULL_OVERLAP_MS)) {
+      // New records come first. The overlap is reread for late commits once the burst has ended.
+      while (await listenWithoutWatermark(latestSyncedAt + 1, BURST_OVERLAP_MS)) {
+        await pageChanges(latestSyncedAt + 1);
+      }
+      const pagedAt = await syncClock();
+      await pageChanges(fromTime);
+      fromTime = pagedAt - BURST_OVERLAP_MS;
     }
   }
 
-  if (source.collectionName === 'transactions') await downloadHistory();
+  await download();
+  const connectedAt = await getConnectedAt();
   for (;;) {
     await listenUntilOverflow({
       fromTime: getWatermark() - PULL_OVERLAP_MS,
-      storeRecords(records) {
-        const syncTimes = records.map(({ data }) => data.syncedAt);
-        return storePage(records, {
-          watermark: Math.max(getWatermark(), connectedAt, ...syncTimes),
-        });
-      },
+      storeRecords: (records) =>
+        storePage(records, {
+          watermark: Math.max(getWatermark(), connectedAt, ...listSyncTimes(records)),
+        }),
     });
-    const watermark = await pageChanges(getWatermark() - PULL_OVERLAP_MS);
-    await storePage([], { watermark });
-    await followBurst(watermark);
+    const pagedAt = await syncClock();
+    await pageChanges(getWatermark() - PULL_OVERLAP_MS, () => pagedAt);
+    await followBurst(pagedAt);
   }
 }

@@ -6,7 +6,6 @@ import {
 
 import { selectReadableAccounts, selectWorkspace, selectWorkspaceId } from '../database/selectors';
 
-// In the order that Home needs them.
 const HOUSEHOLD_COLLECTIONS = [
   'accounts',
   'categories',

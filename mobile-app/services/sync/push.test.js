@@ -4,6 +4,7 @@ import {
   getSummaryRequestPath,
   mergeShoppingItems,
   addMonths,
+  toLocalDate,
 } from '@kinpurse/domain';
 
 import { readMonthlyTotals } from '../database/totalsQueries';
@@ -164,9 +165,10 @@ test('a queued edit requests summaries for an account and a month that changed m
 
   await reconnect(phone);
   expect(await scenario.listServerRows()).toMatchObject([{ amountMinor: 777, date: row.date }]);
-  expect((await scenario.backend.getDocument(requestPath)).months).toEqual(
-    [earlierDate, row.date].map(getMonth),
-  );
+  expect(await scenario.backend.getDocument(requestPath)).toMatchObject({
+    months: [earlierDate, row.date].map(getMonth),
+    today: toLocalDate(Date.now()),
+  });
 });
 
 test('a queued row in a category deleted elsewhere counts as uncategorized', async () => {

@@ -1,8 +1,22 @@
-import { getRecordKey } from '@kinpurse/domain';
+import { getRecordKey, getSchedulesPath, getTransactionsPath } from '@kinpurse/domain';
 
-import { selectWorkspaceId } from '../database/selectors';
+import { selectIsCollectionLoaded, selectWorkspaceId } from '../database/selectors';
 import { applyServerRecords } from './applyServerRecords';
 import { createAbortError } from './cancellation';
+
+// An account created since the last pull holds only changes, so it needs no first download, during
+// which every figure on the device would be hidden.
+function buildNewAccountPullStates(state, records) {
+  if (!selectIsCollectionLoaded(state, 'accounts')) return {};
+  const workspaceId = selectWorkspaceId(state);
+  const paths = records
+    .filter(
+      ({ collectionName, id }) =>
+        collectionName === 'accounts' && !state.collections.accounts?.has(id),
+    )
+    .flatMap(({ id }) => [getTransactionsPath(workspaceId, id), getSchedulesPath(workspaceId, id)]);
+  return Object.fromEntries(paths.map((path) => [path, { watermark: 0 }]));
+}
 
 /** Stores what arrives from the server. `onError` must abort the signals of all queued pages. */
 export function createRecordWriter(replica, { onError }) {
@@ -27,17 +41,16 @@ export function createRecordWriter(replica, { onError }) {
 
   async function applyPages(draft, pages) {
     const livePages = pages.filter(({ signal }) => !signal.aborted);
-    const pullStates = Object.assign({}, ...livePages.map((page) => page.pullStates));
+    const records = livePages.flatMap((page) => page.records);
     // Before the records, so that a purge among them clears its watermark.
-    if (Object.keys(pullStates).length > 0) await draft.putPullStates(pullStates);
-    await applyServerRecords(
-      draft,
-      livePages.flatMap((page) => page.records),
-      {
-        workspaceId: selectWorkspaceId(draft.state),
-        isNewer: isPulledRecordNewer,
-      },
+    await draft.putPullStates(
+      Object.assign(
+        buildNewAccountPullStates(draft.state, records),
+        ...livePages.map((page) => page.pullStates),
+      ),
     );
+    const workspaceId = selectWorkspaceId(draft.state);
+    await applyServerRecords(draft, records, { workspaceId, isNewer: isPulledRecordNewer });
   }
 
   // Pages that arrive during a write share the next transaction: a start opens over 30 listeners.
@@ -62,9 +75,10 @@ export function createRecordWriter(replica, { onError }) {
 
     /** Stores `records` of `workspaceId` from a callable or a single read, where they are newer. */
     storeReply(records, workspaceId) {
-      return replica.update((draft) =>
-        applyServerRecords(draft, records, { workspaceId, isNewer: isReplyRecordNewer }),
-      );
+      return replica.update(async (draft) => {
+        await draft.putPullStates(buildNewAccountPullStates(draft.state, records));
+        await applyServerRecords(draft, records, { workspaceId, isNewer: isReplyRecordNewer });
+      });
     },
   };
 }

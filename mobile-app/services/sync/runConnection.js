@@ -1,6 +1,6 @@
 import { getUserPath, getWorkspaceDocumentPath, getWorkspacePath } from '@kinpurse/domain';
 
-import { selectWorkspaceId } from '../database/selectors';
+import { selectUser, selectWorkspace, selectWorkspaceId } from '../database/selectors';
 import { isPermissionDenied, runAbortable } from './cancellation';
 import { runPull } from './runPull';
 import { runPush } from './runPush';
@@ -30,39 +30,52 @@ export async function runConnection(dependencies, { signal, onOnline }) {
   const { userId } = replica.getState().metadata;
   const workspaceId = selectWorkspaceId(replica.getState());
 
-  const pullDocument = (path, { absentRecord, onStored } = {}) =>
+  const storeRecord = (record) =>
+    recordWriter.storePage({ records: [record].filter(Boolean), signal });
+  const storeUser = (record) =>
+    storeRecord(record ?? { collectionName: 'users', id: userId, data: ABSENT_USER });
+  const followDocument = (path, handleRecord) =>
     runAbortable(signal, (_resolve, reject) =>
       remote.listenToDocument(path, {
-        onRecord(record) {
-          const records = [record ?? absentRecord].filter(Boolean);
-          recordWriter.storePage({ records, signal }).then(onStored, reject);
-        },
+        onRecord: (record) => handleRecord(record).catch(reject),
         onError: reject,
       }),
     );
 
   async function syncWorkspace(userReceipt) {
+    const workspacePath = getWorkspacePath(workspaceId);
     const clockPath = getWorkspaceDocumentPath(workspaceId, 'clockSyncs', userId);
     const syncClock = () => measureClock(dependencies, clockPath);
-    const connectedAt = await syncClock().catch(async (error) => {
+    const firstClockSync = syncClock();
+    const connection = { ...dependencies, syncClock, getConnectedAt: () => firstClockSync };
+    const readWorkspace = async () =>
+      recordWriter.storeReply([await remote.readDocument(workspacePath)], workspaceId);
+    try {
+      await Promise.all([
+        selectWorkspace(replica.getState()) ?? readWorkspace(),
+        runPull(connection, signal),
+        firstClockSync.then(() =>
+          Promise.all([
+            userReceipt.then(onOnline),
+            followDocument(workspacePath, storeRecord),
+            runPush(connection, signal),
+          ]),
+        ),
+      ]);
+    } catch (error) {
       // A removed member is denied here, and must stay connected until their user document arrives.
       if (isPermissionDenied(error)) await userReceipt;
       throw error;
-    });
-    const connection = { ...dependencies, syncClock, connectedAt };
-    await Promise.all([
-      userReceipt.then(onOnline),
-      pullDocument(getWorkspacePath(workspaceId)),
-      runPush(connection, signal),
-      runPull(connection, signal),
-    ]);
+    }
   }
 
+  // A read takes one round trip, and a first listener two. Storing a workspace id aborts `signal`.
+  if (!selectUser(replica.getState()))
+    await storeUser(await remote.readDocument(getUserPath(userId)));
   remote.connect();
   let userPull;
-  const userReceipt = new Promise((onStored) => {
-    const absentRecord = { collectionName: 'users', id: userId, data: ABSENT_USER };
-    userPull = pullDocument(getUserPath(userId), { absentRecord, onStored });
+  const userReceipt = new Promise((resolve) => {
+    userPull = followDocument(getUserPath(userId), (record) => storeUser(record).then(resolve));
   });
   await Promise.all([
     userPull,

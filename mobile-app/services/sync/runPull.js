@@ -1,3 +1,4 @@
+import { getMonth, getMonthRange, toLocalDate } from '@kinpurse/domain';
 import pLimit from 'p-limit';
 
 import { getRetryDelayMs, isPermissionDenied, runAbortable, waitForDelay } from './cancellation';
@@ -20,8 +21,12 @@ async function pullUntilAborted(source, connection, signal) {
 
 /** Pulls every readable collection, following changes of access, until an error or `signal`. */
 export function runPull(connection, signal) {
-  const { replica } = connection;
-  const sourceConnection = { ...connection, limitDownloads: pLimit(MAX_PARALLEL_DOWNLOAD_COUNT) };
+  const { replica, clock } = connection;
+  const sourceConnection = {
+    ...connection,
+    monthStartDate: getMonthRange(getMonth(toLocalDate(clock.getTime()))).fromDate,
+    limitDownloads: pLimit(MAX_PARALLEL_DOWNLOAD_COUNT),
+  };
 
   return runAbortable(signal, (_resolve, reject) => {
     const controllersByKey = new Map();

@@ -9,6 +9,7 @@ import {
   isVersionSuperseded,
   listSummaryRequests,
   listWrittenAccountIds,
+  toLocalDate,
 } from '@kinpurse/domain';
 import isDeepEqual from 'fast-deep-equal/es6';
 
@@ -97,8 +98,9 @@ export async function sendEntry(entry, connection, signal) {
   const { replica, remote, clock } = connection;
   const updateUnlessAborted = (task) => replica.update((draft) => signal.aborted || task(draft));
   const batch = buildBatch(entry, replica.getState());
+  const today = toLocalDate(clock.getTime() + replica.getState().metadata.clockOffsetMs);
   try {
-    await remote.commitBatch(batch);
+    await remote.commitBatch({ ...batch, today });
   } catch (error) {
     if (!isRefusal(error)) throw error;
     const serverVersions = await readServerVersions(entry, connection);
