@@ -1,3 +1,4 @@
+import { pickBy } from 'es-toolkit';
 import * as v from 'valibot';
 
 const MIN_SECRET_LENGTH = 32;
@@ -49,7 +50,7 @@ const settingsSchema = v.object(
 
 /** An empty string counts as unset. Throws one error that names every missing or invalid setting. */
 export function parseSettings(values) {
-  const settings = Object.fromEntries(Object.entries(values).filter(([, value]) => value));
+  const settings = pickBy(values, Boolean);
   const { output, issues = [] } = v.safeParse(settingsSchema, settings);
   const problems = [
     ...issues.map((issue) => `${v.getDotPath(issue)} ${issue.message}`),

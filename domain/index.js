@@ -1,5 +1,6 @@
 export * from './assistant/index.js';
 export * from './budgets/index.js';
+export * from './collections/index.js';
 export * from './dates/index.js';
 export * from './exports/index.js';
 export * from './goals/index.js';

@@ -80,9 +80,13 @@ const CASES = [
     buildData: () => buildSummaryRequest(TODAY),
     allowed: { get: ['member'], update: ['member'] },
   },
-  ...['inviteCodes', 'signInCodes', 'rateLimits', 'users/member/unknown', getPath('unknown')].map(
-    (collectionPath) => ({ path: `${collectionPath}/stored`, allowed: {} }),
-  ),
+  ...[
+    'inviteCodes',
+    'signInCodes',
+    'rateLimits',
+    'users/member/unknown',
+    ...['billingAccounts', 'importKeys', 'unknown'].map((name) => getPath(name)),
+  ].map((collectionPath) => ({ path: `${collectionPath}/stored`, allowed: {} })),
 ];
 
 async function listAllowedActors(sendRequest) {

@@ -4,6 +4,19 @@ import { createOperationError } from './operationError.js';
 export const isActiveMembership = (membership) =>
   membership?.status === 'active' && !membership.deleted;
 
+/** Throws unless the caller is now a member of `workspaceId`. */
+export function assertIsCurrentWorkspace(context, workspaceId) {
+  if (context.workspaceId !== workspaceId) {
+    throw createOperationError('permission-denied', 'operation.notMember');
+  }
+}
+
+export function assertIsOwner({ membership }) {
+  if (membership.role !== 'owner') {
+    throw createOperationError('permission-denied', 'operation.notOwner');
+  }
+}
+
 async function loadWorkspaceAccess(store, userId, workspaceId) {
   const [workspace, membership] = await store.getDocuments(
     workspaceId ? [getWorkspacePath(workspaceId), getMembershipPath(workspaceId, userId)] : [],
@@ -23,8 +36,6 @@ export async function authorizeCaller(store, { access, userId }) {
   if (access !== 'user' && !caller.membership) {
     throw createOperationError('permission-denied', 'operation.notMember');
   }
-  if (access === 'owner' && caller.membership.role !== 'owner') {
-    throw createOperationError('permission-denied', 'operation.notOwner');
-  }
+  if (access === 'owner') assertIsOwner(caller);
   return caller;
 }

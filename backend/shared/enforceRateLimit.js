@@ -1,8 +1,7 @@
 import { createHash } from 'node:crypto';
+import { millisecondsInMinute } from 'date-fns/constants';
 import { FieldValue, Timestamp } from 'firebase-admin/firestore';
 import { createOperationError } from './operationError.js';
-
-const MINUTE_MS = 60_000;
 
 /**
  * Counts one request for `key` in a fixed window, and throws 'resource-exhausted' past `maxCount`.
@@ -21,7 +20,7 @@ export async function enforceRateLimit({ firestore, now }, { key, maxCount, wind
   );
   if ((await counter.get()).get('requestCount') > maxCount) {
     throw createOperationError('resource-exhausted', 'operation.rateLimited', {
-      retryAfterMinutes: Math.ceil((windowEnd - now) / MINUTE_MS),
+      retryAfterMinutes: Math.ceil((windowEnd - now) / millisecondsInMinute),
     });
   }
   return () => counter.update({ requestCount: FieldValue.increment(-1) });

@@ -1,10 +1,11 @@
 import { createHash } from 'node:crypto';
 import { canReadAccount, getUserPath } from '@kinpurse/domain';
+import { millisecondsInDay } from 'date-fns/constants';
 import { Timestamp } from 'firebase-admin/firestore';
 import { createOperationError } from './operationError.js';
 import { listAccounts } from './readableRecords.js';
 
-const RECORD_LIFETIME_MS = 24 * 60 * 60 * 1000;
+const RECORD_LIFETIME_MS = millisecondsInDay;
 
 /** `input` is part of the id, so a form that is edited after a timeout is a new request. */
 export function getIdempotencyRecordPath(userId, { operation, idempotencyKey, input }) {

@@ -1,11 +1,13 @@
-export { isActiveMembership } from './authorizeCaller.js';
+export { assertWithinLimit } from './assertWithinLimit.js';
+export { assertIsCurrentWorkspace, assertIsOwner, isActiveMembership } from './authorizeCaller.js';
 export { defineOperation } from './defineOperation.js';
 export { createDocumentReader, runStoreTransaction } from './documentStore.js';
 export { enforceRateLimit } from './enforceRateLimit.js';
 export { createOperationError } from './operationError.js';
 export { parseInput } from './parseInput.js';
+export * from './queryFilters.js';
 export * from './readableRecords.js';
 export { runJobs } from './runJobs.js';
 export { getServerDate } from './serverDate.js';
 export * from './summaryRequests.js';
-export { writeTransactionRows } from './writeTransactionRows.js';
+export * from './transactionRows.js';

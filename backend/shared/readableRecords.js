@@ -6,10 +6,13 @@ import {
 } from '@kinpurse/domain';
 import { createOperationError } from './operationError.js';
 
-/** Includes other members' private accounts. */
-export function listAccounts({ store, workspaceId }) {
-  return store.listDocuments(getWorkspaceCollectionPath(workspaceId, 'accounts'));
+/** Calls `store.listDocuments` on a collection of the context's workspace. */
+export function listWorkspaceDocuments({ store, workspaceId }, collectionName, ...options) {
+  return store.listDocuments(getWorkspaceCollectionPath(workspaceId, collectionName), ...options);
 }
+
+/** Includes other members' private accounts. */
+export const listAccounts = (context) => listWorkspaceDocuments(context, 'accounts');
 
 /** Returns the accounts whose rows the caller may read, archived ones included. */
 export async function listReadableAccounts(context) {
@@ -24,27 +27,27 @@ export async function requireReadableAccount({ store, workspaceId, userId }, acc
   return account;
 }
 
-/**
- * Returns the rows that the caller may read. Both dates are inclusive, and `refineQuery`
- * applies to each account's query.
- */
-export async function listReadableTransactions(context, filter = {}) {
-  const { accountIds, fromDate, toDate, includeDeleted, refineQuery = (query) => query } = filter;
-
-  function applyFilter(baseQuery) {
-    let query = baseQuery;
-    if (fromDate) query = query.where('date', '>=', fromDate);
-    if (toDate) query = query.where('date', '<=', toDate);
-    return refineQuery(query);
-  }
-
+/** Returns the rows that the caller may read. `refineQuery` applies to each account's query. */
+export async function listReadableTransactions(
+  context,
+  { accountIds, includeDeleted, refineQuery } = {},
+) {
   const { store, workspaceId } = context;
   const rowsByAccount = await Promise.all(
     (await listReadableAccounts(context))
       .filter(({ id }) => !accountIds || accountIds.includes(id))
       .map(({ id }) =>
-        store.listDocuments(getTransactionsPath(workspaceId, id), applyFilter, { includeDeleted }),
+        store.listDocuments(getTransactionsPath(workspaceId, id), refineQuery, { includeDeleted }),
       ),
   );
   return rowsByAccount.flat();
+}
+
+/** Lists about `rowCount` of the latest rows of `accounts`, which category suggestions learn from. */
+export function listRecentTransactions(context, accounts, rowCount) {
+  return listReadableTransactions(context, {
+    accountIds: accounts.map(({ id }) => id),
+    refineQuery: (query) =>
+      query.orderBy('date', 'desc').limit(Math.ceil(rowCount / accounts.length)),
+  });
 }

@@ -23,7 +23,7 @@ export function requestFullSummary(context, account) {
   writeSummaryRequest(context, account, { isFullRebuild: true });
 }
 
-/** Requests every summary of every private account, after a change to rates or base currency. */
+/** Requests every summary of every private account, after a change of base currency. */
 export async function requestWorkspaceSummaries(context) {
   for (const account of (await listAccounts(context)).filter(isPrivateAccount)) {
     requestFullSummary(context, account);

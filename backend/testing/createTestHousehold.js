@@ -66,13 +66,6 @@ export async function createTestHousehold(
       amountMinor: 1000,
       currency: account.currency,
       date: backend.getToday(),
-      categoryId: null,
-      splits: null,
-      tagIds: [],
-      note: '',
-      isRefund: false,
-      toAccountId: null,
-      toAmountMinor: null,
       ...fields,
     };
     return runStoreTransaction(backend.firestore, async (store) => {

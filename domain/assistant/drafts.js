@@ -1,8 +1,14 @@
-import { findAccount, normalizeTransactionInput } from '../ledger/index.js';
+import { millisecondsInDay } from 'date-fns/constants';
+import {
+  buildNoteIndex,
+  findAccount,
+  normalizeTransactionInput,
+  suggestCategoryId,
+} from '../ledger/index.js';
 import { MAX_QUANTITY } from '../shopping/index.js';
 import { getDateRangeError, LIMITS } from '../validation/index.js';
 
-export const DRAFT_LIFETIME_MS = 7 * 24 * 60 * 60 * 1000;
+export const DRAFT_LIFETIME_MS = 7 * millisecondsInDay;
 
 /** Tells whether `draft` can be confirmed at `now`. Expiry does not wait for the daily job. */
 export function isDraftPending(draft, now) {
@@ -38,6 +44,18 @@ export function buildTransactionDraft(fields, { accounts, today }) {
     payload,
     flaggedFields: listFlaggedFields(payload, { accounts, today }),
   };
+}
+
+/** Gives each transaction draft the category that `categorizedTransactions` use for its note. */
+export function applyCategoryHistory(drafts, { categorizedTransactions, categories }) {
+  const noteIndex = buildNoteIndex(categorizedTransactions);
+  return drafts.map((draft) => {
+    if (draft.kind !== 'transaction') return draft;
+    const { note, type } = draft.payload;
+    const categoryIds = new Set(categories.filter(({ kind }) => kind === type).map(({ id }) => id));
+    const categoryId = suggestCategoryId(note, { noteIndex, categoryIds });
+    return categoryId ? { ...draft, payload: { ...draft.payload, categoryId } } : draft;
+  });
 }
 
 /** Builds a shopping item draft. With a null `listId`, Confirm chooses or creates the list. */

@@ -1,4 +1,4 @@
-import { getMonthRange } from '../dates/index.js';
+import { getMonthRange, isDateInRange } from '../dates/index.js';
 import {
   findAccount,
   foldText,
@@ -15,8 +15,7 @@ export function selectReportRows(
   return transactions.filter(
     (row) =>
       isIncomeOrExpense(row) &&
-      row.date >= fromDate &&
-      row.date <= toDate &&
+      isDateInRange(row.date, { fromDate, toDate }) &&
       (!memberId || row.createdBy === memberId) &&
       (!accountId || row.accountId === accountId) &&
       (!searchText || foldText(row.note).includes(foldText(searchText))),

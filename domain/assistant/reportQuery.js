@@ -1,4 +1,4 @@
-import { addDays, getMonth, getMonthRange } from '../dates/index.js';
+import { addDays, clampDate, getMonth, getMonthRange, isDateInRange } from '../dates/index.js';
 import { getAllowedDateRange } from '../validation/index.js';
 
 const DUE_HORIZON_DAY_COUNT = 30;
@@ -22,22 +22,21 @@ export const REPORT_KINDS = Object.keys(FILTERS_BY_KIND);
 
 function getReportPeriod({ kind, fromDate, toDate }, today) {
   const allowedRange = getAllowedDateRange(today);
-  const clampDate = (date) => [allowedRange.fromDate, date, allowedRange.toDate].sort()[1];
   if (kind === 'due') {
     return {
       fromDate: today,
-      toDate: toDate >= today ? clampDate(toDate) : addDays(today, DUE_HORIZON_DAY_COUNT),
+      toDate:
+        toDate >= today ? clampDate(toDate, allowedRange) : addDays(today, DUE_HORIZON_DAY_COUNT),
     };
   }
   const isCurrentOnly = ['forecast', 'safeToSpend', 'balance', 'goals'].includes(kind);
   if (isCurrentOnly || !fromDate || !toDate || fromDate > toDate)
     return getMonthRange(getMonth(today));
   if (kind === 'comparison' || kind === 'budget') {
-    return getMonthRange(
-      getMonth(clampDate(fromDate <= today && today <= toDate ? today : toDate)),
-    );
+    const date = isDateInRange(today, { fromDate, toDate }) ? today : toDate;
+    return getMonthRange(getMonth(clampDate(date, allowedRange)));
   }
-  return { fromDate: clampDate(fromDate), toDate: clampDate(toDate) };
+  return { fromDate: clampDate(fromDate, allowedRange), toDate: clampDate(toDate, allowedRange) };
 }
 
 /**

@@ -1,5 +1,6 @@
 import { getBudgetHistoryStart } from '../budgets/index.js';
 import { getMonth } from '../dates/index.js';
+import { getRateIndex } from '../money/index.js';
 import { getForecastRange } from '../planning/index.js';
 import {
   buildBudgetReport,
@@ -67,6 +68,6 @@ export function buildReport(query, data) {
     currency: data.baseCurrency,
     missingRateCount: 0,
     omitsPrivate: false,
-    ...REPORTS[query.kind].build(query, data),
+    ...REPORTS[query.kind].build(query, { ...data, rates: getRateIndex(data.rates) }),
   };
 }

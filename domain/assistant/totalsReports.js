@@ -1,6 +1,6 @@
-import { getMonth, getMonthRange, listMonths, shiftMonth } from '../dates/index.js';
+import { sumValues } from '../collections/index.js';
+import { clampDate, getMonth, getMonthRange, listMonths, shiftMonth } from '../dates/index.js';
 import { listBaseParts } from '../ledger/index.js';
-import { sumAmounts } from '../money/index.js';
 import {
   computePeriodTotals,
   selectOverlappingSummaries,
@@ -45,8 +45,8 @@ export function buildTotalReport(query, data) {
     getMonth([query.toDate, data.today].sort()[0]),
   ).map((month) => {
     const range = getMonthRange(month);
-    const fromDate = [range.fromDate, query.fromDate].sort()[1];
-    const toDate = [range.toDate, query.toDate].sort()[0];
+    const fromDate = clampDate(range.fromDate, query);
+    const toDate = clampDate(range.toDate, query);
     return { month, amountMinor: measurePeriod({ ...query, fromDate, toDate }, data).amountMinor };
   });
   return { ...report, rows: rows.length > 1 ? rows : [] };
@@ -84,10 +84,9 @@ export function buildLargestReport(query, data) {
     note,
     date,
     categoryId: query.categoryId ?? categoryId,
-    amountMinor: sumAmounts(
-      (parts ?? [])
-        .filter((part) => !query.categoryId || part.categoryId === query.categoryId)
-        .map((part) => ({ amountMinor: part.amountBaseMinor })),
+    amountMinor: sumValues(
+      (parts ?? []).filter((part) => !query.categoryId || part.categoryId === query.categoryId),
+      (part) => part.amountBaseMinor,
     ),
   }));
   return {

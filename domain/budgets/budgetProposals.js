@@ -1,3 +1,4 @@
+import { sumValues } from '../collections/index.js';
 import { shiftMonth } from '../dates/index.js';
 import { divideRounded, getCurrencyDigits } from '../money/index.js';
 import { getCategoryExpense } from './budgetStatus.js';
@@ -27,9 +28,8 @@ export function proposeBudgetLimits({ monthlyTotals, categories, baseCurrency })
   return categories
     .filter((category) => category.kind === 'expense' && !category.deleted)
     .map((category) => {
-      const spentMinor = recordedTotals.reduce(
-        (total, totals) => total + getCategoryExpense(totals, category.id),
-        0,
+      const spentMinor = sumValues(recordedTotals, (totals) =>
+        getCategoryExpense(totals, category.id),
       );
       return { category, averageMinor: divideRounded(spentMinor, recordedTotals.length) };
     })

@@ -1,10 +1,10 @@
 import { countDaysBetween, getMonth, getMonthRange, listMonths } from '../dates/index.js';
-import { convertAmount } from '../money/index.js';
+import { convertAmount, getRateIndex } from '../money/index.js';
 import { summarizeSharedOccurrences } from '../planning/index.js';
 import { findBudget, findRolloverStart } from './budgetHistory.js';
 
 /** Converts a limit at the latest rate on or before the last day of `month`, or returns `null`. */
-export function convertBudgetLimit(budget, { month, baseCurrency, rates }) {
+function convertBudgetLimit(budget, { month, baseCurrency, rates }) {
   if (budget.currency === baseCurrency) return budget.limitMinor;
   return convertAmount(budget.limitMinor, {
     fromCurrency: budget.currency,
@@ -55,14 +55,15 @@ const MISSING_RATE_STATUS = { availableMinor: null, leftMinor: null, state: 'rat
 export function listBudgetStatuses(options) {
   const { month, budgets, categories, monthlyTotals } = options;
   const totalsByMonth = new Map(monthlyTotals.map((totals) => [totals.month, totals]));
-  const scheduledTotals = summarizeSharedOccurrences(options);
+  const indexedOptions = { ...options, totalsByMonth, rates: getRateIndex(options.rates) };
+  const scheduledTotals = summarizeSharedOccurrences(indexedOptions);
 
   return categories.flatMap((category) => {
     const budget = findBudget(budgets, { categoryId: category.id, month });
     if (!budget || category.deleted) return [];
     const amounts = {
-      limitMinor: convertBudgetLimit(budget, options),
-      rolloverMinor: computeRollover(category.id, { ...options, totalsByMonth }),
+      limitMinor: convertBudgetLimit(budget, indexedOptions),
+      rolloverMinor: computeRollover(category.id, indexedOptions),
       spentMinor: getCategoryExpense(totalsByMonth.get(month), category.id),
       scheduledMinor: getCategoryExpense(scheduledTotals, category.id),
     };

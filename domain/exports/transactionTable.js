@@ -1,3 +1,4 @@
+import { compareChronologically } from '../dates/index.js';
 import { foldText, getSignedAmountMinor, listTransactionParts } from '../ledger/index.js';
 import { toDecimalString } from '../money/index.js';
 
@@ -47,11 +48,6 @@ function mapUniqueAccountNames(accounts) {
 
 function quoteTagName(name) {
   return /[",]/.test(name) ? `"${name.replaceAll('"', '""')}"` : name;
-}
-
-function compareChronologically(left, right) {
-  if (left.date !== right.date) return left.date < right.date ? -1 : 1;
-  return left.createdAt - right.createdAt;
 }
 
 /**

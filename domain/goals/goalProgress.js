@@ -1,4 +1,5 @@
-import { getMonth, listMonths, shiftMonth } from '../dates/index.js';
+import { groupItems } from '../collections/index.js';
+import { compareChronologically, getMonth, listMonths, shiftMonth } from '../dates/index.js';
 import { scaleAmount, sumAmounts } from '../money/index.js';
 
 const NO_PACE = { monthlyNeededMinor: null, neededThisMonthMinor: 0, isOnTrack: null };
@@ -13,10 +14,7 @@ const divideRoundingUp = (amountMinor, count) =>
 export function listGoalContributions(goal, contributions) {
   return contributions
     .filter(({ goalId }) => goalId === goal.id)
-    .sort((left, right) => {
-      if (left.date !== right.date) return left.date > right.date ? -1 : 1;
-      return right.createdAt - left.createdAt;
-    });
+    .sort((left, right) => compareChronologically(right, left));
 }
 
 function computePace(goal, contributions, { today, savedMinor }) {
@@ -82,10 +80,7 @@ export function listGoalBalances(goal, contributions, { today }) {
 
 /** Returns each contributor's net `{ userId, totalMinor }`, largest first. */
 export function listContributorTotals(contributions) {
-  return [...new Set(contributions.map(({ createdBy }) => createdBy))]
-    .map((userId) => ({
-      userId,
-      totalMinor: sumAmounts(contributions.filter(({ createdBy }) => createdBy === userId)),
-    }))
+  return [...groupItems(contributions, ({ createdBy }) => createdBy)]
+    .map(([userId, ownContributions]) => ({ userId, totalMinor: sumAmounts(ownContributions) }))
     .sort((left, right) => right.totalMinor - left.totalMinor);
 }

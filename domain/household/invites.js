@@ -1,3 +1,4 @@
+import { millisecondsInDay } from 'date-fns/constants';
 import * as v from 'valibot';
 import { nameSchema } from '../validation/index.js';
 
@@ -5,7 +6,7 @@ import { nameSchema } from '../validation/index.js';
 const CODE_ALPHABET = '23456789ACDEFHJKMNPQRTVWXY';
 const CODE_LENGTH = 8;
 
-export const INVITE_LIFETIME_MS = 7 * 24 * 60 * 60 * 1000;
+export const INVITE_LIFETIME_MS = 7 * millisecondsInDay;
 
 /** `getRandomIndex(count)` returns a cryptographically random integer below `count`. */
 export function generateInviteCode(getRandomIndex) {
@@ -18,7 +19,7 @@ export function formatInviteCode(code) {
 }
 
 /** Accepts any letter case, spaces and hyphens, and a pasted message that holds an invite link. */
-export function normalizeInviteCode(text) {
+function normalizeInviteCode(text) {
   const code = text.match(/\/join\/(\w+)/)?.[1] ?? text;
   return code.replace(/[\s-]/g, '').toUpperCase();
 }

@@ -1,3 +1,4 @@
+import { compareText } from '../collections/index.js';
 import { sumAmounts } from '../money/index.js';
 
 /**
@@ -10,7 +11,7 @@ export function listCategoryShares(categoryTotals) {
     .filter(({ amountMinor }) => amountMinor !== 0)
     .sort(
       (left, right) =>
-        right.amountMinor - left.amountMinor || (left.categoryId < right.categoryId ? -1 : 1),
+        right.amountMinor - left.amountMinor || compareText(left.categoryId, right.categoryId),
     );
   const positiveTotalMinor = sumAmounts(categories.filter(({ amountMinor }) => amountMinor > 0));
   return categories.map((category) => ({

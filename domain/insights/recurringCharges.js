@@ -1,4 +1,5 @@
-import { countDaysBetween } from '../dates/index.js';
+import { groupItems } from '../collections/index.js';
+import { compareChronologically, countDaysBetween } from '../dates/index.js';
 import { foldText } from '../ledger/index.js';
 import { findOccurrenceAfter } from '../planning/index.js';
 
@@ -20,19 +21,18 @@ const getPayeeKey = (note) =>
     .replace(/[\s!-@]+/g, ' ')
     .trim();
 
+function getSeriesKey({ accountId, note, scheduleId }) {
+  const payeeKey = getPayeeKey(note) || scheduleId;
+  return payeeKey && `${accountId}/${payeeKey}`;
+}
+
 function groupCharges(transactions, today) {
-  const chargesByKey = new Map();
-  for (const row of transactions) {
-    if (row.type !== 'expense' || row.isRefund || row.deleted || row.date > today) continue;
-    const seriesKey = getPayeeKey(row.note) || row.scheduleId;
-    if (!seriesKey) continue;
-    const key = `${row.accountId}/${seriesKey}`;
-    if (!chargesByKey.has(key)) chargesByKey.set(key, []);
-    chargesByKey.get(key).push(row);
-  }
-  return [...chargesByKey.values()].map((charges) =>
-    charges.sort((left, right) => (left.date < right.date ? 1 : -1)),
+  const expenses = transactions.filter(
+    (row) => row.type === 'expense' && !row.isRefund && !row.deleted && row.date <= today,
   );
+  return [...groupItems(expenses, getSeriesKey)]
+    .filter(([seriesKey]) => seriesKey)
+    .map(([, charges]) => charges.sort((left, right) => compareChronologically(right, left)));
 }
 
 /** Returns the cadence of the newest of `charges` (newest first), unless the series has lapsed. */

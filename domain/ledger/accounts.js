@@ -31,6 +31,12 @@ export const accountInputSchema = v.pipe(
   })),
 );
 
+export const reconciliationInputSchema = v.object({
+  accountId: idSchema,
+  actualBalanceMinor: signedAmountMinorSchema,
+  expectedBalanceMinor: v.nullish(v.pipe(v.number(), v.safeInteger()), null),
+});
+
 /** Returns the `accountInputSchema` input that saves a stored account unchanged. */
 export function toAccountInput({ id, name, type, currency, visibility, archived }) {
   return { accountId: id, name, type, currency, visibility, archived };

@@ -1,4 +1,4 @@
-import { convertAmount } from '../money/index.js';
+import { convertAmount, getRateIndex } from '../money/index.js';
 
 /** Returns the change that `transaction` makes to its account's balance. */
 export function getSignedAmountMinor({ type, amountMinor, isRefund, fromAccountId }) {
@@ -23,11 +23,12 @@ export function computeBalance(transactions, { accountId, today }) {
  * ids to minor units. Returns `{ totalMinor, missingCurrencies }`: those have no rate, and are left out.
  */
 export function sumBalances(accounts, { balances, baseCurrency, rates, today }) {
+  const conversion = { toCurrency: baseCurrency, date: today, rates: getRateIndex(rates) };
   const missingCurrencies = new Set();
   let totalMinor = 0;
   for (const { id, currency } of accounts) {
     if (!balances.get(id)) continue;
-    const options = { fromCurrency: currency, toCurrency: baseCurrency, date: today, rates };
+    const options = { ...conversion, fromCurrency: currency };
     const balanceBaseMinor = convertAmount(balances.get(id), options);
     if (balanceBaseMinor === null) missingCurrencies.add(currency);
     else totalMinor += balanceBaseMinor;

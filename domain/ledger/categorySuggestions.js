@@ -1,3 +1,4 @@
+import { compareText } from '../collections/index.js';
 import { listDefaultCategories } from '../workspace/index.js';
 import { foldText } from './foldText.js';
 
@@ -44,8 +45,7 @@ function listPhrases(note) {
 }
 
 function compareUsages(left, right) {
-  if (left.useCount !== right.useCount) return right.useCount - left.useCount;
-  return Number(left.lastDate < right.lastDate) - Number(left.lastDate > right.lastDate);
+  return right.useCount - left.useCount || compareText(right.lastDate, left.lastDate);
 }
 
 /**

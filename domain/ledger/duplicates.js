@@ -1,4 +1,4 @@
-import { addDays } from '../dates/index.js';
+import { addDays, isDateInRange } from '../dates/index.js';
 import { getSignedAmountMinor } from './balances.js';
 
 const DUPLICATE_WINDOW_DAY_COUNT = 2;
@@ -16,7 +16,7 @@ export function getDuplicateDateRange(date) {
  * amount and direction, within two days of it.
  */
 export function findPartnerDuplicates(input, { transactions, userId }) {
-  const { fromDate, toDate } = getDuplicateDateRange(input.date);
+  const dateRange = getDuplicateDateRange(input.date);
   return transactions.filter(
     (transaction) =>
       !transaction.deleted &&
@@ -24,7 +24,6 @@ export function findPartnerDuplicates(input, { transactions, userId }) {
       transaction.createdBy !== userId &&
       transaction.accountId === input.accountId &&
       getSignedAmountMinor(transaction) === getSignedAmountMinor(input) &&
-      transaction.date >= fromDate &&
-      transaction.date <= toDate,
+      isDateInRange(transaction.date, dateRange),
   );
 }

@@ -58,7 +58,7 @@ function createTotalsAccumulator(categoryIds) {
  *
  * Returns `{ incomeMinor, expenseMinor, missingRateCount, categoryTotals }`.
  */
-export function summarizeTransactions(transactions, { baseCurrency, rates = [], categoryIds }) {
+export function summarizeTransactions(transactions, { baseCurrency, rates, categoryIds }) {
   const conversionOptions = { baseCurrency, rates: getRateIndex(rates) };
   const { addAmount, buildTotals } = createTotalsAccumulator(categoryIds);
   let missingRateCount = 0;

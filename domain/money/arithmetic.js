@@ -1,4 +1,5 @@
 import Big from 'big.js';
+import { sumValues } from '../collections/index.js';
 import { getCurrencyDigits } from './currencies.js';
 
 /**
@@ -18,7 +19,7 @@ export function scaleAmount(amountMinor, numerator, denominator) {
 
 /** Adds the `amountMinor` of each item. A `null` amount counts as zero. */
 export function sumAmounts(items) {
-  return items.reduce((totalMinor, item) => totalMinor + (item.amountMinor ?? 0), 0);
+  return sumValues(items, (item) => item.amountMinor);
 }
 
 /**
@@ -26,7 +27,7 @@ export function sumAmounts(items) {
  * remainder method, so the parts add up to `totalMinor` exactly. The lower index wins a tie.
  */
 export function allocateAmount(totalMinor, weights) {
-  const totalWeight = BigInt(weights.reduce((sum, weight) => sum + weight, 0));
+  const totalWeight = BigInt(sumValues(weights));
   const parts = weights.map((weight, index) => {
     const product = BigInt(totalMinor) * BigInt(weight);
     return {

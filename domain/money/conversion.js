@@ -8,7 +8,7 @@ const getMinorUnitScale = (currency) => BigInt(10 ** getCurrencyDigits(currency)
  * Converts a transaction at the rate of its date, rounding once, half away from zero.
  * Returns `{ amountBaseMinor, rateUsed }`, both `null` if the rate is missing.
  */
-export function convertToBase({ amountMinor, currency, date }, { baseCurrency, rates = [] }) {
+export function convertToBase({ amountMinor, currency, date }, { baseCurrency, rates }) {
   if (currency === baseCurrency) return { amountBaseMinor: amountMinor, rateUsed: '1' };
   const match = findRate(rates, { fromCurrency: currency, toCurrency: baseCurrency, date });
   if (!match) return { amountBaseMinor: null, rateUsed: null };

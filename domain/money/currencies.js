@@ -1,4 +1,5 @@
 import isoCurrencies from 'currency-codes/data.js';
+import { compareText } from '../collections/index.js';
 
 // ISO 4217 codes for metals, funds, accounting units and testing, which no household holds.
 const NON_CIRCULATING_CODE_PATTERN = /^(BOV|CHE|CHW|CLF|COU|MXV|USN|UYI|UYW|X(?!AF|CD|OF|PF)..)$/;
@@ -13,7 +14,7 @@ function getCurrenciesByCode() {
     isoCurrencies
       .filter(({ code }) => !NON_CIRCULATING_CODE_PATTERN.test(code))
       .concat(ADDITIONAL_CURRENCIES)
-      .sort((left, right) => (left.code < right.code ? -1 : 1))
+      .sort((left, right) => compareText(left.code, right.code))
       .map(({ code, currency, digits }) => [code, { code, name: currency.trim(), digits }]),
   );
   return currenciesByCode;

@@ -55,14 +55,15 @@ function buildRateIndex(records) {
 
 /**
  * Returns the cached index of `rates`, rebuilt if the array or an element has changed. That check
- * is linear, so a loop of conversions passes the index in place of `rates`.
+ * is linear, so a loop of conversions passes the index in place of `rates`. A caller whose array
+ * never changes skips the check with `isImmutable`.
  */
-export function getRateIndex(rates) {
+export function getRateIndex(rates = [], { isImmutable = false } = {}) {
   if (!Array.isArray(rates)) return rates;
   const records = rateIndexes.get(rates)?.records;
   const isCurrent =
     records?.length === rates.length &&
-    records.every((record, index) => isSameRecord(record, rates[index]));
+    (isImmutable || records.every((record, index) => isSameRecord(record, rates[index])));
   if (!isCurrent) rateIndexes.set(rates, buildRateIndex(rates.map(copyRecord)));
   return rateIndexes.get(rates);
 }

@@ -1,4 +1,12 @@
-import { addDays, countDaysBetween, getMonth, getMonthRange } from '../dates/index.js';
+import { sumValues } from '../collections/index.js';
+import {
+  addDays,
+  countDaysBetween,
+  findDateRange,
+  getMonth,
+  getMonthRange,
+  isDateInRange,
+} from '../dates/index.js';
 import { isIncomeOrExpense, summarizeTransactions } from '../ledger/index.js';
 import { scaleAmount } from '../money/index.js';
 import { listUnresolvedOccurrences } from './occurrences.js';
@@ -14,22 +22,11 @@ export function getForecastRange(today) {
   };
 }
 
-function selectDated(transactions, { fromDate, toDate }) {
-  return transactions.filter(({ date }) => date >= fromDate && date <= toDate);
-}
+const selectDated = (rows, range) => rows.filter(({ date }) => isDateInRange(date, range));
 
-function sumField(items, field) {
-  return items.reduce((total, item) => total + (item[field] ?? 0), 0);
-}
+const sumField = (items, field) => sumValues(items, (item) => item[field]);
 
-function findEarliestDate(dates) {
-  return dates
-    .filter(Boolean)
-    .reduce(
-      (earliestDate, date) => (earliestDate && earliestDate < date ? earliestDate : date),
-      null,
-    );
-}
+const findEarliestDate = (dates) => findDateRange(dates).fromDate;
 
 /** Tells whether `transaction` is a payment of the same bill from before `schedule` existed. */
 function precedesSchedule(

@@ -1,6 +1,7 @@
+import { groupItems } from '../collections/index.js';
 import { addDays, countDaysBetween, getMonth, getMonthRange } from '../dates/index.js';
 import { summarizeTransactions } from '../ledger/index.js';
-import { scaleAmount } from '../money/index.js';
+import { getRateIndex, scaleAmount } from '../money/index.js';
 import { computeForecast, computeMonthNet, listUnpostedOccurrences } from './forecast.js';
 
 export function listMonthDates(month) {
@@ -11,10 +12,12 @@ export function listMonthDates(month) {
 
 /** Returns the running net of `rows` at the end of each of `dates`. */
 function listRunningNets(rows, dates, { baseCurrency, rates }) {
+  const conversionOptions = { baseCurrency, rates: getRateIndex(rates) };
+  const rowsByDate = groupItems(rows, ({ date }) => date);
   let netMinor = 0;
   return dates.map((date) => {
-    const dayRows = rows.filter((row) => row.date === date);
-    const { incomeMinor, expenseMinor } = summarizeTransactions(dayRows, { baseCurrency, rates });
+    const dayRows = rowsByDate.get(date) ?? [];
+    const { incomeMinor, expenseMinor } = summarizeTransactions(dayRows, conversionOptions);
     netMinor += incomeMinor - expenseMinor;
     return netMinor;
   });

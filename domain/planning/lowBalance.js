@@ -1,4 +1,5 @@
-import { addDays } from '../dates/index.js';
+import { groupItems, sumValues } from '../collections/index.js';
+import { addDays, compareChronologically } from '../dates/index.js';
 import { getSignedAmountMinor } from '../ledger/index.js';
 import { listUpcomingRows } from './upcomingRows.js';
 
@@ -11,18 +12,15 @@ export function getLowBalanceRange(today) {
 
 /** Nets `rows` by day, in date order. An overdue row counts on `today`. */
 function listDailyChanges(rows, today) {
-  const changesByDate = new Map();
-  for (const row of rows) {
-    const date = row.date < today ? today : row.date;
-    changesByDate.set(date, (changesByDate.get(date) ?? 0) + getSignedAmountMinor(row));
-  }
-  return [...changesByDate].sort(([leftDate], [rightDate]) => (leftDate < rightDate ? -1 : 1));
+  return [...groupItems(rows, ({ date }) => (date < today ? today : date))]
+    .map(([date, dayRows]) => ({ date, changeMinor: sumValues(dayRows, getSignedAmountMinor) }))
+    .sort(compareChronologically);
 }
 
 function findShortfall(currentBalanceMinor, dailyChanges) {
   let balanceMinor = currentBalanceMinor;
   let shortfall = null;
-  for (const [date, changeMinor] of dailyChanges) {
+  for (const { date, changeMinor } of dailyChanges) {
     balanceMinor += changeMinor;
     if (changeMinor >= 0 || balanceMinor >= 0) continue;
     shortfall ??= { date, shortfallMinor: -balanceMinor, maxShortfallMinor: 0 };
@@ -52,5 +50,5 @@ export function listLowBalanceWarnings({ today, accounts, balances, transactions
       const shortfall = findShortfall(balances.get(account.id), dailyChanges);
       return shortfall ? [{ account, ...shortfall }] : [];
     })
-    .sort((left, right) => (left.date < right.date ? -1 : Number(left.date > right.date)));
+    .sort(compareChronologically);
 }

@@ -1,6 +1,6 @@
+import { groupItems, sumValues } from '../collections/index.js';
 import { addDays, getMonth, getMonthRange } from '../dates/index.js';
-import { getSignedAmountMinor } from '../ledger/index.js';
-import { convertToBase } from '../money/index.js';
+import { getSignedAmountMinor, sumBalances } from '../ledger/index.js';
 import { computeForecast } from './forecast.js';
 import { listUpcomingRows } from './upcomingRows.js';
 
@@ -24,19 +24,14 @@ export function computeMonthEndBalance(forecastOptions, { balances, futureRows }
     getMonthRange(getMonth(today)),
   );
 
-  let totalMinor = 0;
-  for (const { id, currency, archived } of accounts) {
-    if (archived || !balances.has(id)) continue;
-    const amountMinor = rows
-      .filter((row) => row.accountId === id)
-      .reduce((total, row) => total + getSignedAmountMinor(row), balances.get(id));
-    if (amountMinor === 0) continue;
-    const { amountBaseMinor } = convertToBase(
-      { amountMinor, currency, date: today },
-      forecastOptions,
-    );
-    if (amountBaseMinor === null) return null;
-    totalMinor += amountBaseMinor;
-  }
-  return totalMinor - projectedSpendMinor;
+  const rowsByAccountId = groupItems(rows, ({ accountId }) => accountId);
+  const finalBalances = [...balances].map(([accountId, balanceMinor]) => [
+    accountId,
+    balanceMinor + sumValues(rowsByAccountId.get(accountId) ?? [], getSignedAmountMinor),
+  ]);
+  const { totalMinor, missingCurrencies } = sumBalances(
+    accounts.filter(({ archived }) => !archived),
+    { ...forecastOptions, balances: new Map(finalBalances) },
+  );
+  return missingCurrencies.length > 0 ? null : totalMinor - projectedSpendMinor;
 }

@@ -1,11 +1,11 @@
+import { compareText } from '../collections/index.js';
 import { getMonthRange } from '../dates/index.js';
 import { isPrivateAccount, summarizeTransactions } from '../ledger/index.js';
 import { isSchedulePaused } from './scheduleAccounts.js';
 import { getOccurrenceId, listUnresolvedDates } from './scheduleProgress.js';
 
 export function compareOccurrences(left, right) {
-  if (left.date !== right.date) return left.date < right.date ? -1 : 1;
-  return left.id < right.id ? -1 : 1;
+  return compareText(left.date, right.date) || compareText(left.id, right.id);
 }
 
 /**

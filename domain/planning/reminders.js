@@ -1,4 +1,5 @@
 import { setHours } from 'date-fns/setHours';
+import { groupItems } from '../collections/index.js';
 import { addDays, addMonths, fromLocalDate, toLocalDate } from '../dates/index.js';
 import { listUnresolvedOccurrences } from './occurrences.js';
 
@@ -22,12 +23,12 @@ export function listReminders(schedules, { accounts, leadDays, now }) {
   const bills = listUnresolvedOccurrences(schedules, { ...range, accounts }).filter(
     ({ type, isRefund }) => type !== 'income' && !isRefund,
   );
-  return [...new Set(bills.map(({ date }) => date))]
-    .map((dueDate) => ({ dueDate, time: getReminderTime(addDays(dueDate, -leadDays)) }))
+  return [...groupItems(bills, ({ date }) => date)]
+    .map(([dueDate, occurrences]) => ({
+      dueDate,
+      time: getReminderTime(addDays(dueDate, -leadDays)),
+      occurrences,
+    }))
     .filter(({ time }) => time > now)
-    .slice(0, MAX_REMINDER_COUNT)
-    .map((reminder) => ({
-      ...reminder,
-      occurrences: bills.filter(({ date }) => date === reminder.dueDate),
-    }));
+    .slice(0, MAX_REMINDER_COUNT);
 }

@@ -1,4 +1,5 @@
-import { convertAmount } from '../money/index.js';
+import { sumValues } from '../collections/index.js';
+import { convertAmount, getRateIndex } from '../money/index.js';
 
 /**
  * Computes what the household can still spend this month. `forecast` is the result of
@@ -6,12 +7,13 @@ import { convertAmount } from '../money/index.js';
  * month. The daily amount is rounded down, so the days never add up to more than the total.
  */
 export function computeSafeToSpend({ forecast, goalNeeds, today, baseCurrency, rates }) {
+  const conversion = { toCurrency: baseCurrency, date: today, rates: getRateIndex(rates) };
   const convertedNeeds = goalNeeds
     .filter(({ amountMinor }) => amountMinor > 0)
     .map(({ amountMinor, currency: fromCurrency }) =>
-      convertAmount(amountMinor, { fromCurrency, toCurrency: baseCurrency, date: today, rates }),
+      convertAmount(amountMinor, { ...conversion, fromCurrency }),
     );
-  const goalNeedMinor = convertedNeeds.reduce((total, needMinor) => total + (needMinor ?? 0), 0);
+  const goalNeedMinor = sumValues(convertedNeeds);
   const totalMinor = forecast.currentNetMinor + forecast.scheduledNetMinor - goalNeedMinor;
   const dayCount = forecast.remainingDayCount + 1;
   return {

@@ -1,5 +1,5 @@
 import Big from 'big.js';
-import { convertAmount } from '../money/index.js';
+import { convertAmount, getRateIndex } from '../money/index.js';
 import { getItemAddedAt, groupShoppingChanges, mergeShoppingItem } from './itemChanges.js';
 
 /** Returns quantity × unit price in the price's currency, rounded once. */
@@ -10,8 +10,9 @@ export function computeItemTotalMinor({ qty, estPrice }) {
 /** Totals `items` in `currency`. An item with no price, or no rate for it, counts as unpriced. */
 export function estimateShoppingTotal(items, { currency, date, rates }) {
   const estimate = { totalMinor: 0, unpricedCount: 0 };
+  const target = { toCurrency: currency, date, rates: getRateIndex(rates) };
   for (const item of items) {
-    const conversion = { fromCurrency: item.estPrice?.currency, toCurrency: currency, date, rates };
+    const conversion = { ...target, fromCurrency: item.estPrice?.currency };
     const amountMinor = item.estPrice && convertAmount(computeItemTotalMinor(item), conversion);
     if (amountMinor === null) estimate.unpricedCount += 1;
     else estimate.totalMinor += amountMinor;

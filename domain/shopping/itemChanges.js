@@ -1,3 +1,4 @@
+import { compareText, groupItems } from '../collections/index.js';
 import { foldText } from '../ledger/index.js';
 
 /** The values that put an item on its list, whatever happened to it before. */
@@ -41,13 +42,7 @@ export function mergeShoppingItem(changes) {
 }
 
 /** Returns a Map from item id to that item's change documents. */
-export function groupShoppingChanges(changes) {
-  const changesByItemId = new Map();
-  for (const change of changes) {
-    changesByItemId.set(change.itemId, [...(changesByItemId.get(change.itemId) ?? []), change]);
-  }
-  return changesByItemId;
-}
+export const groupShoppingChanges = (changes) => groupItems(changes, ({ itemId }) => itemId);
 
 /**
  * A check-out clears an item only while it is checked, so an item that another device unchecked or
@@ -71,7 +66,7 @@ export function mergeShoppingItems(changes) {
     .map(mergeShoppingItem)
     .sort(
       (left, right) =>
-        getItemAddedAt(right) - getItemAddedAt(left) || (left.id < right.id ? -1 : 1),
+        getItemAddedAt(right) - getItemAddedAt(left) || compareText(left.id, right.id),
     );
 }
 

@@ -5,7 +5,7 @@ import { isItemOnList } from './itemChanges.js';
  * Returns `{ name, foldedName, qty, estPrice, purchaseCount }` for each distinct name among the
  * merged `items` (newest addition first), with its latest price, most often bought first.
  */
-export function listPurchaseHistory(items) {
+function listPurchaseHistory(items) {
   const entries = new Map();
   for (const { name, qty, estPrice, purchaseCount } of items) {
     if (!name) continue;

@@ -7,7 +7,6 @@ import {
   idSchema,
   nameSchema,
   rateSchema,
-  signedAmountMinorSchema,
 } from '../validation/index.js';
 import { CATEGORY_COLORS, CATEGORY_ICONS } from './categoryStyles.js';
 
@@ -33,12 +32,6 @@ export const workspaceChangesSchema = v.partial(
 export const profileChangesSchema = v.partial(
   v.object({ displayName: nameSchema, locale: localeSchema }),
 );
-
-export const reconciliationInputSchema = v.object({
-  accountId: idSchema,
-  actualBalanceMinor: signedAmountMinorSchema,
-  expectedBalanceMinor: v.nullish(v.pipe(v.number(), v.safeInteger()), null),
-});
 
 export const categoryInputSchema = v.object({
   categoryId: idSchema,

@@ -10,13 +10,19 @@ import { listAccountSchedules, removeSchedule } from '../schedules/index.js';
 import { assertAccountOwner, hasOtherMembersSchedules, hasTransactions } from './accountChecks.js';
 import { deleteOpeningBalance } from './openingBalance.js';
 
+/** Deletes `account`, which has no transactions or schedules, with its opening balance and summaries. */
+export async function removeAccount(context, account) {
+  await deleteOpeningBalance(context, account);
+  if (isPrivateAccount(account)) requestFullSummary(context, account);
+  context.store.deleteDocument(getAccountPath(context.workspaceId, account.id));
+}
+
 export const deleteAccount = defineOperation({
   access: 'member',
   inputSchema: v.object({ accountId: idSchema }),
   async handle(context, { accountId }) {
     const { store, workspaceId } = context;
-    const path = getAccountPath(workspaceId, accountId);
-    const account = await store.requireDocument(path);
+    const account = await store.requireDocument(getAccountPath(workspaceId, accountId));
     assertAccountOwner(context, account);
     if (await hasTransactions(context, accountId)) {
       throw createOperationError('failed-precondition', 'operation.accountHasTransactions');
@@ -28,8 +34,6 @@ export const deleteAccount = defineOperation({
 
     const accounts = await listAccounts(context);
     for (const schedule of schedules) removeSchedule(context, schedule, accounts);
-    await deleteOpeningBalance(context, account);
-    if (isPrivateAccount(account)) requestFullSummary(context, account);
-    store.deleteDocument(path);
+    await removeAccount(context, account);
   },
 });

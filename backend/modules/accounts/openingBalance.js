@@ -1,7 +1,7 @@
 import { buildAdjustmentRow, getOpeningBalanceId, getTransactionPath } from '@kinpurse/domain';
-import { reviseRow } from './reviseRow.js';
+import { reviseRow } from '../../shared/index.js';
 
-const getOpeningRowPath = ({ workspaceId }, { id }) =>
+export const getOpeningRowPath = ({ workspaceId }, { id }) =>
   getTransactionPath(workspaceId, id, getOpeningBalanceId(id));
 
 /**

@@ -1,4 +1,4 @@
-import { computeBalance, getTransactionsPath } from '@kinpurse/domain';
+import { computeBalance, getTransactionsPath, sumValues } from '@kinpurse/domain';
 
 // Every row but an adjustment is in exactly one group. An outgoing row has no fromAccountId.
 const ROW_GROUPS = [
@@ -24,9 +24,5 @@ export async function queryBalance({ store, workspaceId, today }, accountId) {
     store.listDocuments(path, (query) => query.where('type', '==', 'adjustment')),
     ...ROW_GROUPS.map(sumGroup),
   ]);
-  const adjustmentsMinor = computeBalance(adjustments, { accountId, today });
-  return groupTotals.reduce(
-    (balanceMinor, totalMinor) => balanceMinor + totalMinor,
-    adjustmentsMinor,
-  );
+  return computeBalance(adjustments, { accountId, today }) + sumValues(groupTotals);
 }

@@ -1,5 +1,10 @@
-import { accountInputSchema, getAccountPath, isPrivateAccount, LIMITS } from '@kinpurse/domain';
-import { createOperationError, defineOperation, listAccounts } from '../../shared/index.js';
+import { accountInputSchema, getAccountPath, isPrivateAccount } from '@kinpurse/domain';
+import {
+  assertWithinLimit,
+  createOperationError,
+  defineOperation,
+  listAccounts,
+} from '../../shared/index.js';
 import { listAccountSchedules } from '../schedules/index.js';
 import { assertAccountOwner, hasTransactions } from './accountChecks.js';
 import { saveOpeningBalance } from './openingBalance.js';
@@ -11,13 +16,6 @@ async function findOwnAccount(context, accountId) {
   if (account?.deleted) throw createOperationError('not-found', 'operation.notFound');
   if (account) assertAccountOwner(context, account);
   return account;
-}
-
-function assertWithinAccountLimit(accounts) {
-  const limit = LIMITS.activeAccounts;
-  if (accounts.filter(({ archived }) => !archived).length > limit) {
-    throw createOperationError('resource-exhausted', 'operation.accountLimit', { limit });
-  }
 }
 
 async function assertCurrencyUnused(context, accountId) {
@@ -38,7 +36,7 @@ async function writeAccount(context, { accountId, openingBalanceMinor, ...fields
   const accounts = [...storedAccounts.filter(({ id }) => id !== accountId), account];
   const hasChanged = (field) => storedAccount !== null && storedAccount[field] !== account[field];
 
-  if (!account.archived) assertWithinAccountLimit(accounts);
+  if (!account.archived) assertWithinLimit('accounts', accounts);
   if (hasChanged('currency')) await assertCurrencyUnused(context, accountId);
   if (hasChanged('visibility')) await applyVisibilityChange(context, account, accounts);
   await saveOpeningBalance(context, account, openingBalanceMinor);

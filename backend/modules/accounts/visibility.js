@@ -1,24 +1,39 @@
 import {
+  canReadAccount,
   getTransactionPath,
   getTransactionsPath,
-  getTransferRowIds,
   isPrivateAccount,
 } from '@kinpurse/domain';
-import { createOperationError, requestFullSummary } from '../../shared/index.js';
+import {
+  createOperationError,
+  listEntryPaths,
+  requestFullSummary,
+  reviseRow,
+} from '../../shared/index.js';
 import { listAccountSchedules, relocateSchedules } from '../schedules/index.js';
 import { hasOtherMembersRows, hasOtherMembersSchedules } from './accountChecks.js';
-import { reviseRow } from './reviseRow.js';
 
 const NO_DETAILS = { note: '', tagIds: [] };
 const REDACTED_FIELDS = { ...NO_DETAILS, amountMinor: 0, categoryId: null, splits: null };
 
 const hasDetails = ({ note, tagIds }) => note !== '' || tagIds.length > 0;
 
-function getCounterpartPath(workspaceId, { transferId, toAccountId, fromAccountId }) {
-  const [outgoingId, incomingId] = getTransferRowIds(transferId);
-  return toAccountId
-    ? getTransactionPath(workspaceId, toAccountId, incomingId)
-    : getTransactionPath(workspaceId, fromAccountId, outgoingId);
+const getCounterpartPath = (workspaceId, row) =>
+  listEntryPaths(workspaceId, row)[row.toAccountId ? 1 : 0];
+
+/** Lists the transfer rows of `account` whose other account has the other visibility. */
+async function listMixedTransfers({ store, workspaceId, userId }, account, accounts) {
+  const path = getTransactionsPath(workspaceId, account.id);
+  const rowLists = await Promise.all(
+    accounts
+      .filter((other) => canReadAccount(other, userId) && other.visibility !== account.visibility)
+      .flatMap(({ id }) =>
+        ['fromAccountId', 'toAccountId'].map((field) =>
+          store.listDocuments(path, (query) => query.where(field, '==', id)),
+        ),
+      ),
+  );
+  return rowLists.flat();
 }
 
 /** Between a private and a household account, only the private row may hold the note and tags. */
@@ -31,9 +46,7 @@ async function moveTransferDetails(context, account, accounts) {
       reviseRow(context, row, { note, tagIds }),
     );
 
-  const rows = await store.listDocuments(getTransactionsPath(workspaceId, account.id), (query) =>
-    query.where('type', '==', 'transfer'),
-  );
+  const rows = await listMixedTransfers(context, account, accounts);
   const counterparts = await store.getDocuments(
     rows.map((row) => getCounterpartPath(workspaceId, row)),
   );

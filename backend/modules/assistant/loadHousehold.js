@@ -1,14 +1,7 @@
-import {
-  canRecordInAccount,
-  getWorkspaceCollectionPath,
-  selectActiveMemberships,
-} from '@kinpurse/domain';
+import { canRecordInAccount, selectActiveMemberships } from '@kinpurse/domain';
+import { listWorkspaceDocuments } from '../../shared/index.js';
 
 const compareCreationTimes = (left, right) => left.createdAt - right.createdAt;
-
-export function listWorkspaceDocuments({ store, workspaceId }, collectionName, refineQuery) {
-  return store.listDocuments(getWorkspaceCollectionPath(workspaceId, collectionName), refineQuery);
-}
 
 /** Lists the shopping lists, the oldest first. */
 export async function listShoppingLists(context) {

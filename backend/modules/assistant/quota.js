@@ -1,10 +1,16 @@
 import { getAiQuota, getWorkspacePath } from '@kinpurse/domain';
+import { millisecondsInHour } from 'date-fns/constants';
 import * as logger from 'firebase-functions/logger';
 import { AiServiceError } from '../../services/openAiCompatibleApi.js';
-import { createOperationError, defineOperation, enforceRateLimit } from '../../shared/index.js';
+import {
+  assertIsCurrentWorkspace,
+  createOperationError,
+  defineOperation,
+  enforceRateLimit,
+} from '../../shared/index.js';
 
 // Failed requests are free, so this is what bounds their cost to the operator.
-const ATTEMPT_LIMIT = { maxCount: 200, windowMs: 60 * 60 * 1000 };
+const ATTEMPT_LIMIT = { maxCount: 200, windowMs: millisecondsInHour };
 
 const lastCommits = new Map();
 
@@ -43,8 +49,7 @@ async function enqueueCommit(workspaceId, runCommit) {
 export function commitWithQuotaUnit({ workspaceId, commit }, work) {
   return enqueueCommit(workspaceId, () =>
     commit((context) => {
-      if (context.workspaceId !== workspaceId)
-        throw createOperationError('permission-denied', 'operation.notMember');
+      assertIsCurrentWorkspace(context, workspaceId);
       spendQuotaUnit(context);
       return work(context);
     }),

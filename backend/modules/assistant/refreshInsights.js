@@ -6,6 +6,7 @@ import {
   listInsightFacts,
   toDecimalString,
 } from '@kinpurse/domain';
+import { mapValues } from 'es-toolkit';
 import * as v from 'valibot';
 import { AiServiceError } from '../../services/openAiCompatibleApi.js';
 import { createOperationError } from '../../shared/index.js';
@@ -28,12 +29,7 @@ const replySchema = v.strictObject({ sentences: v.array(v.string()) });
 async function requestTemplates({ services, locale }, facts) {
   const modelFacts = facts.map(({ amounts, ...fact }) => ({
     ...fact,
-    ...Object.fromEntries(
-      Object.entries(amounts).map(([name, amountMinor]) => [
-        name,
-        toDecimalString(amountMinor, fact.currency),
-      ]),
-    ),
+    ...mapValues(amounts, (amountMinor) => toDecimalString(amountMinor, fact.currency)),
   }));
   const { sentences } = await services.languageModel.completeJson({
     instructions: INSTRUCTIONS,

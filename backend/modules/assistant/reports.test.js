@@ -147,3 +147,28 @@ test('insights store computed facts for one unit', async () => {
   );
   assert.equal(await fixture.getUsedCount(), usedCount + 1);
 });
+
+test('a rollover counts the split parts and refunds of earlier months', async () => {
+  const { owner, checking, addTransaction, sendText } = await createAssistantFixture(backend);
+  const budget = {
+    categoryId: 'groceries',
+    fromMonth: '2027-01',
+    limitMinor: 10_000,
+    currency: 'EUR',
+    rollover: true,
+  };
+  await owner.call('saveBudgets', { budgets: [budget] });
+  const splits = [
+    { categoryId: 'groceries', amountMinor: 700 },
+    { categoryId: 'pets', amountMinor: 300 },
+  ];
+  await addTransaction(owner, checking, { date: '2027-01-01', splits });
+  await addTransaction(owner, checking, {
+    date: '2027-02-28',
+    categoryId: 'groceries',
+    amountMinor: 50,
+    isRefund: true,
+  });
+  const { report } = await sendText('how much is left for groceries?');
+  assert.equal(report.amountMinor, 30_000 - 700 + 50);
+});

@@ -1,4 +1,5 @@
 import {
+  applyCategoryHistory,
   buildReport,
   getSupportedLanguage,
   LIMITS,
@@ -9,7 +10,7 @@ import {
 import {
   createOperationError,
   defineOperation,
-  listReadableTransactions,
+  listRecentTransactions,
 } from '../../shared/index.js';
 import { writeDrafts } from './drafts/draftStore.js';
 import { loadHousehold } from './loadHousehold.js';
@@ -21,13 +22,11 @@ const HISTORY_ROW_COUNT = 400;
 // Whisper marks what is not speech as "[BLANK_AUDIO]" or "(music)".
 const ANNOTATION_PATTERN = /\[[^\]]*\]|\([^)]*\)/g;
 
-/** Lists the latest rows, from which a note's usual category is learned. */
-function listRecentTransactions(context, accounts) {
-  return listReadableTransactions(context, {
-    accountIds: accounts.map(({ id }) => id),
-    refineQuery: (query) =>
-      query.orderBy('date', 'desc').limit(Math.ceil(HISTORY_ROW_COUNT / accounts.length)),
-  });
+/** Reads recent rows only if a draft has a note to look up. */
+async function categorizeDrafts(context, { usableAccounts, categories }, drafts) {
+  if (!drafts.some(({ payload }) => payload.note)) return drafts;
+  const rows = await listRecentTransactions(context, usableAccounts, HISTORY_ROW_COUNT);
+  return applyCategoryHistory(drafts, { categorizedTransactions: rows, categories });
 }
 
 async function interpretRequest(context, household, { text, defaultAccountId, recentRequests }) {
@@ -40,7 +39,6 @@ async function interpretRequest(context, household, { text, defaultAccountId, re
     userId,
     recentRequests,
     defaultAccountId: (accounts.find(({ id }) => id === defaultAccountId) ?? accounts[0])?.id,
-    categorizedTransactions: await listRecentTransactions(context, accounts),
   };
   // Deferred imports keep the parser's libraries out of the other functions' cold starts.
   if (!services.languageModel)
@@ -63,12 +61,13 @@ async function answerRequest(context, request) {
     throw createOperationError('failed-precondition', 'assistant.noAccount');
   }
 
+  const categorizedDrafts = await categorizeDrafts(context, household, drafts);
   const report =
     reportQuery &&
     buildReport(reportQuery, await loadReportData(context, household, [reportQuery]));
   return commitWithQuotaUnit(context, (commitContext) => ({
     text,
-    draftIds: writeDrafts(commitContext, drafts, { source, requestText: text }),
+    draftIds: writeDrafts(commitContext, categorizedDrafts, { source, requestText: text }),
     report,
   }));
 }

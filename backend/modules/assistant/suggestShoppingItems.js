@@ -9,9 +9,8 @@ import {
   mergeShoppingItems,
 } from '@kinpurse/domain';
 import * as v from 'valibot';
-import { createOperationError } from '../../shared/index.js';
+import { createOperationError, listWorkspaceDocuments } from '../../shared/index.js';
 import { writeDrafts } from './drafts/draftStore.js';
-import { listWorkspaceDocuments } from './loadHousehold.js';
 import { DATA_NOTICE } from './model/interpretationPrompt.js';
 import { commitWithQuotaUnit, defineMeteredOperation } from './quota.js';
 

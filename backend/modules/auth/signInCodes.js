@@ -1,9 +1,10 @@
 import { createHmac, randomInt, timingSafeEqual } from 'node:crypto';
 import { SIGN_IN_CODE_LENGTH, SIGN_IN_CODE_LIFETIME_MINUTES } from '@kinpurse/domain';
+import { millisecondsInMinute } from 'date-fns/constants';
 import { Timestamp } from 'firebase-admin/firestore';
 
 const MAX_ATTEMPT_COUNT = 5;
-const CODE_LIFETIME_MS = SIGN_IN_CODE_LIFETIME_MINUTES * 60_000;
+const CODE_LIFETIME_MS = SIGN_IN_CODE_LIFETIME_MINUTES * millisecondsInMinute;
 
 /** Keyed, because an unkeyed hash of an address or of eight digits can be brute-forced. */
 export function computeKeyedHash({ services }, ...values) {

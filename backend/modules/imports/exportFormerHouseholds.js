@@ -1,22 +1,21 @@
-import { getSchedulesPath, isPrivateAccount } from '@kinpurse/domain';
+import { isPrivateAccount } from '@kinpurse/domain';
 
 import {
   defineOperation,
   listReadableAccounts,
   listReadableTransactions,
 } from '../../shared/index.js';
+import { listSchedules } from '../schedules/index.js';
 
 async function readPrivateRecords(context) {
-  const { store, workspaceId } = context;
   const accounts = (await listReadableAccounts(context)).filter(isPrivateAccount);
-  const accountIds = accounts.map(({ id }) => id);
-  const [transactions, ...schedules] = await Promise.all([
-    listReadableTransactions(context, { accountIds }),
-    ...accountIds.map((id) => store.listDocuments(getSchedulesPath(workspaceId, id))),
+  const [transactions, schedules] = await Promise.all([
+    listReadableTransactions(context, { accountIds: accounts.map(({ id }) => id) }),
+    listSchedules(context, accounts),
   ]);
   return {
-    workspace: { id: workspaceId },
-    collections: { accounts, transactions, schedules: schedules.flat() },
+    workspace: { id: context.workspaceId },
+    collections: { accounts, transactions, schedules },
   };
 }
 

@@ -1,9 +1,10 @@
 import { randomUUID } from 'node:crypto';
+import { millisecondsInMinute } from 'date-fns/constants';
 
 import { createOperationError, runStoreTransaction } from '../../shared/index.js';
 import { getLockPath } from './importPaths.js';
 
-const LEASE_DURATION_MS = 2 * 60 * 1000;
+const LEASE_DURATION_MS = 2 * millisecondsInMinute;
 
 /**
  * Runs `work(runStep)` as the workspace's only import or undo, since a plan is valid only while no

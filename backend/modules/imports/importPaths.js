@@ -6,6 +6,9 @@ export const getJobPath = (workspaceId, importId) =>
 export const getLockPath = (workspaceId) =>
   getWorkspaceDocumentPath(workspaceId, 'importLocks', 'current');
 
+export const getFingerprintKeyPath = (workspaceId) =>
+  getWorkspaceDocumentPath(workspaceId, 'importKeys', 'current');
+
 /** Holds, for each import, the fingerprints of the rows that it folded into the opening balance. */
 export const getFoldedRowsPath = (workspaceId, accountId) =>
   `${getAccountPath(workspaceId, accountId)}/importedBalances`;

@@ -1,30 +1,47 @@
 import {
   getAccountPath,
-  getSchedulesPath,
   getTransactionsPath,
-  getWorkspaceCollectionPath,
   getWorkspaceDocumentPath,
-  isPrivateAccount,
   listTransactionParts,
 } from '@kinpurse/domain';
+import { millisecondsInMinute } from 'date-fns/constants';
 
-import { listAccounts, requestFullSummary } from '../../shared/index.js';
-import { deleteOpeningBalance } from '../accounts/openingBalance.js';
+import { listAccounts, listWorkspaceDocuments } from '../../shared/index.js';
+import { removeAccount } from '../accounts/index.js';
+import { listSchedules } from '../schedules/index.js';
+import { getJobPath } from './importPaths.js';
+
+// `syncedAt` is the time of a request, which can precede its commit.
+const COMMIT_MARGIN_MS = 5 * millisecondsInMinute;
+
+/** Only a row written after an import began can refer to something that the import created. */
+async function listRowsWrittenSinceImport({ firestore, store, workspaceId }, accounts, importId) {
+  const { createTime } = await firestore.doc(getJobPath(workspaceId, importId)).get();
+  const selectReferences = (query) =>
+    query
+      .where('syncedAt', '>=', new Date(createTime.toMillis() - COMMIT_MARGIN_MS))
+      .select('deleted', 'categoryId', 'splits', 'tagIds');
+  // Including tombstones avoids a composite index.
+  const rowLists = await Promise.all(
+    accounts.map(({ id }) =>
+      store.listDocuments(getTransactionsPath(workspaceId, id), selectReferences, {
+        includeDeleted: true,
+      }),
+    ),
+  );
+  return rowLists.flat().filter(({ deleted }) => !deleted);
+}
 
 /**
- * The ids of the categories, tags and accounts that any row, schedule or budget refers to. It reads
- * other members' private accounts too, so the result must not reach the caller.
+ * Returns a Set with the id of each of the import's categories, tags and accounts that is in use.
+ * It holds ids from other members' private records too, so it must not reach the caller.
  */
-export async function listReferencedIds(context) {
-  const { store, workspaceId } = context;
+export async function listReferencedIds(context, importId) {
   const accounts = await listAccounts(context);
-  const selectReferences = (query) => query.select('categoryId', 'splits', 'tagIds');
   const documents = await Promise.all([
-    store.listDocuments(getWorkspaceCollectionPath(workspaceId, 'budgets')),
-    ...accounts.map(({ id }) => store.listDocuments(getSchedulesPath(workspaceId, id))),
-    ...accounts.map(({ id }) =>
-      store.listDocuments(getTransactionsPath(workspaceId, id), selectReferences),
-    ),
+    listWorkspaceDocuments(context, 'budgets'),
+    listSchedules(context, accounts),
+    listRowsWrittenSinceImport(context, accounts, importId),
   ]);
   return new Set(
     documents.flat().flatMap((document) => {
@@ -37,17 +54,12 @@ export async function listReferencedIds(context) {
 
 async function removeAccountIfEmpty(context, accountId) {
   const { store, workspaceId, userId } = context;
-  const path = getAccountPath(workspaceId, accountId);
-  const account = await store.getDocument(path);
+  const account = await store.getDocument(getAccountPath(workspaceId, accountId));
   if (!account || account.deleted || account.ownerUserId !== userId) return;
   const rows = await store.listDocuments(getTransactionsPath(workspaceId, accountId), (query) =>
     query.limit(2),
   );
-  if (rows.some(({ amountMinor }) => amountMinor !== 0)) return;
-
-  await deleteOpeningBalance(context, account);
-  if (isPrivateAccount(account)) requestFullSummary(context, account);
-  store.deleteDocument(path);
+  if (rows.every(({ amountMinor }) => amountMinor === 0)) await removeAccount(context, account);
 }
 
 /** Deletes the accounts, categories and tags that an import created and nothing else uses. */

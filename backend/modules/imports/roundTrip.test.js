@@ -3,13 +3,13 @@ import { after, test } from 'node:test';
 import {
   buildTransactionTable,
   getMonth,
+  groupItems,
   listTransactionParts,
   summarizeTransactions,
 } from '@kinpurse/domain';
 import Papa from 'papaparse';
 
 import { createTestBackend } from '../../testing/index.js';
-import { groupItems } from './collections.js';
 import { createFile, createImportHousehold } from './testing/createImportHousehold.js';
 
 const backend = createTestBackend();

@@ -1,9 +1,9 @@
 import { createHash } from 'node:crypto';
 import { idSchema, importRequestSchema } from '@kinpurse/domain';
+import { chunk } from 'es-toolkit';
 import * as v from 'valibot';
 
 import { createOperationError, defineOperation } from '../../shared/index.js';
-import { splitIntoChunks } from './collections.js';
 import { ENTRIES_PER_STEP, findOwnJob, updateJob } from './importJob.js';
 import { runWithImportLock } from './importLock.js';
 import { prepareImport } from './prepareImport.js';
@@ -35,7 +35,7 @@ async function importFile(context, input, runStep) {
   }
 
   if (!job) await runStep((stepContext) => startJob(stepContext, request, preparation));
-  for (const entries of splitIntoChunks(preparation.entries, ENTRIES_PER_STEP)) {
+  for (const entries of chunk(preparation.entries, ENTRIES_PER_STEP)) {
     await runStep((stepContext) => writeEntries(stepContext, entries, preparation), {
       includeInReply: false,
     });

@@ -40,7 +40,7 @@ describe('duplicates', () => {
     const file = createBankFile([METRO_LINE, '2027-02-04,Bakery,-3.00']);
     await household.importFile(file);
     const [editedRow, deletedRow] = await household.listRows(account);
-    await updateRow(editedRow, { note: 'Renamed', amountMinor: 999, date: '2027-02-20' });
+    await updateRow(editedRow, { note: 'Renamed', amountMinor: 999, date: '2025-02-20' });
     await updateRow(deletedRow, { deleted: true });
     assert.equal((await household.importFile(file, { client: household.member })).importedCount, 0);
   });
@@ -207,6 +207,22 @@ describe('access', () => {
       getSummaryRequestPath(household.workspaceId, privateAccount.id),
     );
     assert.deepEqual(months, ['2027-02']);
+  });
+
+  test("the id of a transfer's household half cannot be derived from its private half", async () => {
+    const importTransfer = async ({ owner, addAccount, importFile, listRows }) => {
+      await addAccount(owner, { accountId: 'own', name: 'Own', visibility: 'private_amounts' });
+      const jointAccount = await addAccount(owner, { accountId: 'joint', name: 'Joint' });
+      const lines = ['2027-02-01,Joint,Transfer,-200', '2027-02-01,Own,Ring fund,200'];
+      await importFile(createFile(['Date,Account,Description,Amount', ...lines]), {
+        importId: 'same',
+      });
+      return (await listRows(jointAccount))[0].transferId;
+    };
+    assert.notEqual(
+      await importTransfer(household),
+      await importTransfer(await createImportHousehold(backend)),
+    );
   });
 
   test('a preview stores nothing, and a job holds nothing of the content', async () => {

@@ -6,9 +6,8 @@ import {
   getTransactionPath,
 } from '@kinpurse/domain';
 
-import { createOperationError } from '../../shared/index.js';
-import { reviseRow } from '../accounts/reviseRow.js';
-import { getCreatedDocumentId } from './plan/fingerprints.js';
+import { createOperationError, reviseRow } from '../../shared/index.js';
+import { hashParts } from './plan/fingerprints.js';
 
 /**
  * Adds `changeMinor` to what `account` starts with. Only its owner may write the opening balance,
@@ -20,7 +19,7 @@ export async function shiftOpeningBalance(context, { account, changeMinor, impor
   const isOpeningBalance = account.ownerUserId === userId;
   const id = isOpeningBalance
     ? getOpeningBalanceId(account.id)
-    : getCreatedDocumentId(importId, account.id);
+    : `imp_${hashParts(userId, importId)}`;
   const path = getTransactionPath(workspaceId, account.id, id);
   const storedRow = await store.getDocument(path);
   if (changeMinor === 0 || storedRow?.deleted) return 0;

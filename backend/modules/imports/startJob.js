@@ -1,26 +1,17 @@
-import { getWorkspaceCollectionPath, getWorkspaceDocumentPath, LIMITS } from '@kinpurse/domain';
+import { getWorkspaceDocumentPath, groupItems } from '@kinpurse/domain';
 
-import { createOperationError } from '../../shared/index.js';
-import { groupItems, sumSignedAmounts } from './collections.js';
+import { assertWithinLimit, listWorkspaceDocuments } from '../../shared/index.js';
+import { sumSignedAmounts } from './aggregates.js';
+import { writeFingerprintKey } from './fingerprintKey.js';
 import { getFoldedRowsPath, getJobPath } from './importPaths.js';
 import { shiftOpeningBalance } from './shiftOpeningBalance.js';
 import { assertAccountsUnchanged } from './writeEntries.js';
 
-const COLLECTION_LIMITS = {
-  accounts: { limit: LIMITS.activeAccounts, reason: 'operation.accountLimit' },
-  categories: { limit: LIMITS.categories, reason: 'categories.categoryLimit' },
-  tags: { limit: LIMITS.tags, reason: 'categories.tagLimit' },
-};
-
-async function createDocuments({ store, workspaceId }, collectionName, documents) {
+async function createDocuments(context, collectionName, documents) {
   if (documents.length === 0) return [];
-  const { limit, reason } = COLLECTION_LIMITS[collectionName];
-  const storedDocuments = await store.listDocuments(
-    getWorkspaceCollectionPath(workspaceId, collectionName),
-  );
-  if (storedDocuments.filter(({ archived }) => !archived).length + documents.length > limit) {
-    throw createOperationError('resource-exhausted', reason, { limit });
-  }
+  const { store, workspaceId } = context;
+  const storedDocuments = await listWorkspaceDocuments(context, collectionName);
+  assertWithinLimit(collectionName, [...storedDocuments, ...documents]);
   for (const document of documents) {
     store.setDocument(getWorkspaceDocumentPath(workspaceId, collectionName, document.id), document);
   }
@@ -50,7 +41,11 @@ const mapByKey = (targets, getValue) =>
   Object.fromEntries(targets.map((target) => [target.key, getValue(target)]));
 
 /** Creates the job with its accounts, categories and tags, and folds the old rows, all or nothing. */
-export async function startJob(context, { importId, file, fileHash, options }, { plan, currency }) {
+export async function startJob(
+  context,
+  { importId, file, fileHash, options },
+  { plan, state, currency },
+) {
   const targets = plan.accountTargets.filter(({ account }) => account);
   const listAccounts = (action) =>
     targets.filter(({ choice }) => choice.action === action).map(({ account }) => account);
@@ -59,6 +54,7 @@ export async function startJob(context, { importId, file, fileHash, options }, {
     .filter(({ choice }) => choice.action === 'create')
     .map(({ category }) => category);
 
+  writeFingerprintKey(context, state.fingerprintKey);
   context.store.setDocument(getJobPath(context.workspaceId, importId), {
     userId: context.userId,
     status: 'running',

@@ -1,37 +1,22 @@
-import {
-  findAccount,
-  getSignedAmountMinor,
-  getTransactionPath,
-  getTransferRowIds,
-  idSchema,
-} from '@kinpurse/domain';
+import { findAccount, getSignedAmountMinor, groupItems, idSchema } from '@kinpurse/domain';
+import { chunk } from 'es-toolkit';
 import * as v from 'valibot';
 
 import {
   createOperationError,
   defineOperation,
+  listEntryPaths,
   listReadableAccounts,
   listReadableTransactions,
+  reviseRow,
   writeTransactionRows,
 } from '../../shared/index.js';
-import { reviseRow } from '../accounts/reviseRow.js';
-import { groupItems, splitIntoChunks } from './collections.js';
 import { ENTRIES_PER_STEP, findOwnJob, updateJob } from './importJob.js';
 import { runWithImportLock } from './importLock.js';
 import { getFoldedRowsPath } from './importPaths.js';
 import { buildReleasedTombstone } from './plan/buildEntries.js';
 import { listReferencedIds, removeCreatedDocuments } from './removeCreatedDocuments.js';
 import { shiftOpeningBalance } from './shiftOpeningBalance.js';
-
-/** The path of `row`, or the paths of both rows of its transfer. */
-function listEntryPaths(workspaceId, { id, accountId, transferId, fromAccountId, toAccountId }) {
-  if (!transferId) return [getTransactionPath(workspaceId, accountId, id)];
-  const [outgoingId, incomingId] = getTransferRowIds(transferId);
-  return [
-    getTransactionPath(workspaceId, fromAccountId ?? accountId, outgoingId),
-    getTransactionPath(workspaceId, toAccountId ?? accountId, incomingId),
-  ];
-}
 
 /** A transfer's half that came from another import becomes a single row again. */
 function unpairTransferRow(context, row, job) {
@@ -84,8 +69,8 @@ async function undoJob(context, importId, runStep) {
     refineQuery: (query) => query.where('importId', '==', importId),
   });
   const entries = [...groupItems(rows, ({ id, transferId }) => transferId ?? id).values()];
-  for (const chunk of splitIntoChunks(entries, ENTRIES_PER_STEP)) {
-    const paths = chunk.flatMap(([row]) => listEntryPaths(context.workspaceId, row));
+  for (const stepEntries of chunk(entries, ENTRIES_PER_STEP)) {
+    const paths = stepEntries.flatMap(([row]) => listEntryPaths(context.workspaceId, row));
     await runStep((stepContext) => removeEntries(stepContext, paths, job), {
       includeInReply: false,
     });
@@ -93,7 +78,9 @@ async function undoJob(context, importId, runStep) {
   await runStep((stepContext) => restoreOpeningBalances(stepContext, job));
 
   const hasCreatedDocuments = Object.values(job.createdIds).flat().length > 0;
-  const referencedIds = hasCreatedDocuments ? await listReferencedIds(context) : new Set();
+  const referencedIds = hasCreatedDocuments
+    ? await listReferencedIds(context, importId)
+    : new Set();
   await runStep(async (stepContext) => {
     await removeCreatedDocuments(stepContext, job.createdIds, referencedIds);
     updateJob(stepContext, importId, { status: 'undone', optionsJson: null });

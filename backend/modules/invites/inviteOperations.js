@@ -2,14 +2,17 @@ import { randomInt } from 'node:crypto';
 import {
   generateInviteCode,
   getMemberCapUsage,
-  getWorkspaceCollectionPath,
   getWorkspacePath,
   INVITE_LIFETIME_MS,
   inviteCodeSchema,
 } from '@kinpurse/domain';
 import { Timestamp } from 'firebase-admin/firestore';
 import * as v from 'valibot';
-import { createOperationError, defineOperation } from '../../shared/index.js';
+import {
+  createOperationError,
+  defineOperation,
+  listWorkspaceDocuments,
+} from '../../shared/index.js';
 import { listActiveMemberships } from '../members/index.js';
 import { getInviteIndexPath, getInvitePath } from './invitePaths.js';
 
@@ -27,7 +30,10 @@ export const createInvite = defineOperation({
     const { store, workspaceId, workspace, now } = context;
     const [memberships, invites] = await Promise.all([
       listActiveMemberships(context),
-      store.listDocuments(getWorkspaceCollectionPath(workspaceId, 'invites')),
+      // Including tombstones avoids a composite index.
+      listWorkspaceDocuments(context, 'invites', (query) => query.where('expiresAt', '>', now), {
+        includeDeleted: true,
+      }),
     ]);
     const { isFull, plan, limit } = getMemberCapUsage({ workspace, memberships, invites, now });
     if (isFull) {

@@ -5,13 +5,14 @@ import {
   getWorkspacePath,
   joinInputSchema,
 } from '@kinpurse/domain';
+import { millisecondsInHour } from 'date-fns/constants';
 import { createOperationError, defineOperation, enforceRateLimit } from '../../shared/index.js';
 import { finishCleanupJobs, listActiveMemberships } from '../members/index.js';
 import { saveUser } from '../workspaces/index.js';
 import { discardEmptyWorkspace } from './discardEmptyWorkspace.js';
 import { getInviteIndexPath, getInvitePath } from './invitePaths.js';
 
-const FAILURE_WINDOW_MS = 60 * 60 * 1000;
+const FAILURE_WINDOW_MS = millisecondsInHour;
 const MAX_FAILURES_PER_USER = 10;
 const MAX_FAILURES_PER_ADDRESS = 100;
 

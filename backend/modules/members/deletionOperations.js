@@ -1,9 +1,8 @@
 import { getUserPath, idSchema } from '@kinpurse/domain';
 import * as v from 'valibot';
-import { defineOperation } from '../../shared/index.js';
+import { assertIsCurrentWorkspace, assertIsOwner, defineOperation } from '../../shared/index.js';
 import { enqueueCleanupJob, finishCleanupJobs } from './cleanup/cleanupJobs.js';
 import { defineCleanupOperation } from './defineCleanupOperation.js';
-import { assertIsCurrentWorkspace, assertIsOwner } from './memberships.js';
 import { startDeparture } from './startDeparture.js';
 import { startWorkspaceDeletion } from './startWorkspaceDeletion.js';
 

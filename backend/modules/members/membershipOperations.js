@@ -1,8 +1,8 @@
 import { getMembershipPath, getWorkspacePath, idSchema } from '@kinpurse/domain';
 import * as v from 'valibot';
-import { defineOperation } from '../../shared/index.js';
+import { assertIsCurrentWorkspace, assertIsOwner, defineOperation } from '../../shared/index.js';
 import { defineCleanupOperation } from './defineCleanupOperation.js';
-import { assertIsCurrentWorkspace, assertIsOtherMember, assertIsOwner } from './memberships.js';
+import { assertIsOtherMember } from './memberships.js';
 import { startDeparture } from './startDeparture.js';
 
 const memberInputSchema = v.object({ userId: idSchema });

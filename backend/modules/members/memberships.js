@@ -1,16 +1,18 @@
 import {
   getMembershipPath,
   getUserPath,
-  getWorkspaceCollectionPath,
   isPrivateAccount,
   selectActiveMemberships,
 } from '@kinpurse/domain';
 import { FieldValue } from 'firebase-admin/firestore';
-import { createOperationError, isActiveMembership } from '../../shared/index.js';
+import {
+  createOperationError,
+  isActiveMembership,
+  listWorkspaceDocuments,
+} from '../../shared/index.js';
 
-export async function listActiveMemberships({ store, workspaceId }) {
-  const path = getWorkspaceCollectionPath(workspaceId, 'memberships');
-  return selectActiveMemberships(await store.listDocuments(path));
+export async function listActiveMemberships(context) {
+  return selectActiveMemberships(await listWorkspaceDocuments(context, 'memberships'));
 }
 
 /** Throws unless `userId` is an active member other than the workspace owner. */
@@ -18,19 +20,6 @@ export async function assertIsOtherMember({ store, workspaceId }, userId) {
   const membership = await store.getDocument(getMembershipPath(workspaceId, userId));
   if (!isActiveMembership(membership) || membership.role === 'owner') {
     throw createOperationError('not-found', 'members.memberNotFound');
-  }
-}
-
-/** Throws unless the caller is now a member of `workspaceId`, which the client confirmed. */
-export function assertIsCurrentWorkspace(context, workspaceId) {
-  if (context.workspaceId !== workspaceId) {
-    throw createOperationError('permission-denied', 'operation.notMember');
-  }
-}
-
-export function assertIsOwner({ membership }) {
-  if (membership.role !== 'owner') {
-    throw createOperationError('permission-denied', 'operation.notOwner');
   }
 }
 

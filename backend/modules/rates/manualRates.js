@@ -6,11 +6,8 @@ import {
   idSchema,
 } from '@kinpurse/domain';
 import * as v from 'valibot';
-import {
-  createOperationError,
-  defineOperation,
-  requestWorkspaceSummaries,
-} from '../../shared/index.js';
+import { createOperationError, defineOperation } from '../../shared/index.js';
+import { requestRateSummaries } from './requestRateSummaries.js';
 
 export const saveExchangeRate = defineOperation({
   access: 'member',
@@ -23,7 +20,7 @@ export const saveExchangeRate = defineOperation({
     }
     const rateId = getExchangeRateId(rate);
     store.setDocument(getExchangeRatePath(workspaceId, rateId), { ...rate, source: 'manual' });
-    await requestWorkspaceSummaries(context);
+    await requestRateSummaries(context, rate.date);
     return { rateId };
   },
 });
@@ -34,8 +31,9 @@ export const deleteExchangeRate = defineOperation({
   async handle(context, { rateId }) {
     const { store, workspaceId } = context;
     const path = getExchangeRatePath(workspaceId, rateId);
-    if (!(await store.getDocument(path))) return;
+    const rate = await store.getDocument(path);
+    if (!rate) return;
     store.deleteDocument(path);
-    await requestWorkspaceSummaries(context);
+    await requestRateSummaries(context, rate.date);
   },
 });

@@ -1,6 +1,6 @@
 import assert from 'node:assert/strict';
 import { afterEach, beforeEach, test } from 'node:test';
-import { getSummaryRequestPath, getWorkspacePath } from '@kinpurse/domain';
+import { getSummaryRequestPath, getWorkspacePath, listMonths } from '@kinpurse/domain';
 import {
   assertRejectsWithReason,
   createTestBackend,
@@ -32,7 +32,7 @@ const listRates = async ({ listDocuments } = household) =>
 
 test('a manual rate is saved, corrected and deleted, each requesting private summaries', async () => {
   const { owner, member, workspaceId, addAccount } = household;
-  const account = await addAccount(owner, { visibility: 'private_amounts' });
+  const account = await addAccount(owner, { visibility: 'private_amounts', currency: 'USD' });
   const summaryRequest = backend.firestore.doc(getSummaryRequestPath(workspaceId, account.id));
 
   for (const [operation, input, expectedRates] of [
@@ -43,8 +43,11 @@ test('a manual rate is saved, corrected and deleted, each requesting private sum
     await summaryRequest.delete();
     await member.call(operation, input);
     assert.deepEqual(await listRates(), expectedRates);
-    assert.equal((await summaryRequest.get()).get('isFullRebuild'), true);
+    assert.deepEqual((await summaryRequest.get()).get('months'), listMonths('2027-03', '2029-04'));
   }
+
+  await member.call('saveExchangeRate', { ...manualRate, date: '2001-01-01' });
+  assert.equal((await summaryRequest.get()).get('isFullRebuild'), true);
 });
 
 test('an invalid manual rate is rejected with its reason', async () => {

@@ -1,22 +1,19 @@
-import {
-  addDays,
-  getExchangeRateId,
-  getExchangeRatePath,
-  getWorkspaceCollectionPath,
-} from '@kinpurse/domain';
-import { requestWorkspaceSummaries } from '../../shared/index.js';
+import { addDays, findDateRange, getExchangeRateId, getExchangeRatePath } from '@kinpurse/domain';
+import { listWorkspaceDocuments } from '../../shared/index.js';
+import { requestRateSummaries } from './requestRateSummaries.js';
 
 // The length of the ECB's short history feed. A longer feed would flood every device's replica.
 const HISTORY_DAY_COUNT = 90;
 const COLLECTIONS_WITH_CURRENCY = ['accounts', 'budgets', 'goals'];
 
-async function listCurrenciesInUse({ store, workspaceId, workspace }) {
+async function listCurrenciesInUse(context) {
   const collections = await Promise.all(
-    COLLECTIONS_WITH_CURRENCY.map((name) =>
-      store.listDocuments(getWorkspaceCollectionPath(workspaceId, name)),
-    ),
+    COLLECTIONS_WITH_CURRENCY.map((name) => listWorkspaceDocuments(context, name)),
   );
-  return new Set([workspace.baseCurrency, ...collections.flat().map(({ currency }) => currency)]);
+  return new Set([
+    context.workspace.baseCurrency,
+    ...collections.flat().map(({ currency }) => currency),
+  ]);
 }
 
 const getInverseId = ({ fromCurrency, toCurrency, date }) =>
@@ -41,9 +38,8 @@ export async function storeFetchedRates(context, feedRates) {
 
   const fromDate = addDays(today, -HISTORY_DAY_COUNT);
   const recentRates = feedRates.filter(({ date }) => date >= fromDate);
-  const storedRates = await store.listDocuments(
-    getWorkspaceCollectionPath(workspaceId, 'exchangeRates'),
-    (query) => query.where('date', '>=', fromDate),
+  const storedRates = await listWorkspaceDocuments(context, 'exchangeRates', (query) =>
+    query.where('date', '>=', fromDate),
   );
   const storedRatesById = new Map(storedRates.map((rate) => [rate.id, rate]));
   const updatedRates = recentRates.filter(
@@ -54,7 +50,8 @@ export async function storeFetchedRates(context, feedRates) {
     const path = getExchangeRatePath(workspaceId, getExchangeRateId(rate));
     store.setDocument(path, { ...rate, source: 'fetched' });
   }
-  if (updatedRates.length > 0) await requestWorkspaceSummaries(context);
+  const firstUpdatedDate = findDateRange(updatedRates.map(({ date }) => date)).fromDate;
+  if (firstUpdatedDate) await requestRateSummaries(context, firstUpdatedDate);
 
   const feedCurrencies = new Set(
     recentRates.flatMap((rate) => [rate.fromCurrency, rate.toCurrency]),

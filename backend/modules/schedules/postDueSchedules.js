@@ -2,12 +2,13 @@ import {
   canReadAccount,
   CATCH_UP_LIMIT,
   findAccount,
-  getWorkspaceDocumentPath,
   isPrivateAccount,
   isSchedulePaused,
   listUnresolvedDates,
+  sumValues,
 } from '@kinpurse/domain';
 import { defineOperation, listAccounts, requestSummary } from '../../shared/index.js';
+import { getForecastSummaryPath } from '../summaries/index.js';
 import { postOccurrences } from './postOccurrences.js';
 import { getPathOfSchedule, listSchedules } from './scheduleStore.js';
 
@@ -33,9 +34,7 @@ async function catchUpSchedule(context, listedSchedule) {
 async function listAccountsWithStaleForecast({ store, workspaceId, today }, accounts) {
   const privateAccounts = accounts.filter(isPrivateAccount);
   const summaries = await store.getDocuments(
-    privateAccounts.map(({ id }) =>
-      getWorkspaceDocumentPath(workspaceId, 'accountSummaries', `${id}_forecast`),
-    ),
+    privateAccounts.map(({ id }) => getForecastSummaryPath(workspaceId, id)),
   );
   return privateAccounts.filter(
     (_, index) => !summaries[index] || summaries[index].asOfDate < today,
@@ -66,7 +65,7 @@ export const postDueSchedules = defineOperation({
     const staleAccounts = await listAccountsWithStaleForecast(context, accounts);
     return context.commit((transactionContext) => {
       for (const account of staleAccounts) requestSummary(transactionContext, account);
-      return { postedCount: postedCounts.reduce((total, count) => total + count, 0) };
+      return { postedCount: sumValues(postedCounts) };
     });
   },
 });

@@ -9,14 +9,19 @@ import { writeSchedule } from './scheduleStore.js';
 
 /**
  * Writes the transactions of the unresolved occurrences on `dates` and the advanced `schedule`.
- * `editedInput` replaces the template of a single occurrence.
+ * `editedInput` replaces the template of a single occurrence, and `createdBy` names its editor.
  */
-export async function postOccurrences(context, schedule, { dates, accounts, editedInput = null }) {
+export async function postOccurrences(
+  context,
+  schedule,
+  { dates, accounts, editedInput, createdBy },
+) {
   const rows = dates.flatMap((date) =>
     buildTransactionRows(editedInput ?? { ...schedule.template, date }, {
       id: getOccurrenceId(schedule.id, date),
       accounts,
       userId: schedule.ownerUserId,
+      createdBy,
       now: context.now,
       source: 'schedule',
       scheduleId: schedule.id,

@@ -45,7 +45,12 @@ export const postOccurrence = defineOperation({
       createTransactionInputSchema({ accounts: ownerAccounts, today, userId }),
       transaction ?? { ...schedule.template, date: occurrenceDate },
     );
-    await postOccurrences(context, schedule, { dates: [occurrenceDate], accounts, editedInput });
+    await postOccurrences(context, schedule, {
+      dates: [occurrenceDate],
+      accounts,
+      editedInput,
+      createdBy: transaction && userId,
+    });
     return { transactionId: getOccurrenceId(schedule.id, occurrenceDate) };
   },
 });

@@ -93,3 +93,24 @@ test('an occurrence of an archived account cannot be posted', async () => {
   await updateAccount(account, { archived: true });
   await assertRejectsWithReason(owner.call('postOccurrence', occurrence), 'schedules.paused');
 });
+
+test("an edited occurrence names the member who posted it, and keeps the schedule's owner", async () => {
+  const { owner, member, account, saveSchedule, listPostedRows } = await createScheduleFixture(
+    backend,
+    '2027-03-15',
+  );
+  const transaction = {
+    type: 'expense',
+    accountId: account.id,
+    amountMinor: 5000,
+    currency: 'EUR',
+    date: '2027-03-15',
+  };
+  await member.call('postOccurrence', {
+    ...(await saveSchedule()),
+    occurrenceDate: '2027-03-15',
+    transaction,
+  });
+  const [{ createdBy, ownerUserId }] = await listPostedRows();
+  assert.deepEqual([createdBy, ownerUserId], [member.userId, owner.userId]);
+});

@@ -4,20 +4,20 @@ import {
   getMonth,
   getSchedulesPath,
   getTransactionsPath,
+  groupItems,
+  isDateInRange,
   isIncomeOrExpense,
   summarizeTransactions,
 } from '@kinpurse/domain';
-import { listDocumentsInRanges, listRatesForRanges } from './rangeQueries.js';
+import { selectFirstEntry } from '../../shared/index.js';
+import { listDocumentsInRanges, loadRateIndex } from './rangeQueries.js';
+import { getSummaryId } from './summaryPaths.js';
 
-export const getSummaryId = (accountId, suffix) => `${accountId}_${suffix}`;
-
-function buildMonthSummaries(rows, { fromDate, toDate }, { account, baseCurrency, rates }) {
-  const rowsByMonth = {};
-  for (const row of rows.filter(isIncomeOrExpense)) {
-    if (row.date < fromDate || row.date > toDate) continue;
-    (rowsByMonth[getMonth(row.date)] ??= []).push(row);
-  }
-  return Object.entries(rowsByMonth).map(([month, monthRows]) => ({
+function buildMonthSummaries(rows, ranges, { account, baseCurrency, rates }) {
+  const countedRows = rows.filter(
+    (row) => isIncomeOrExpense(row) && ranges.some((range) => isDateInRange(row.date, range)),
+  );
+  return [...groupItems(countedRows, ({ date }) => getMonth(date))].map(([month, monthRows]) => ({
     id: getSummaryId(account.id, month),
     kind: 'month',
     accountId: account.id,
@@ -27,20 +27,17 @@ function buildMonthSummaries(rows, { fromDate, toDate }, { account, baseCurrency
   }));
 }
 
-/** Builds the forecast summary of `account`, and its month summaries in `monthsRange`, if any. */
-export async function buildSummaries(context, { account, baseCurrency, asOfDate, monthsRange }) {
+/** Builds the forecast summary of `account`, and its month summaries in `monthRanges`. */
+export async function buildSummaries(context, { account, baseCurrency, asOfDate, monthRanges }) {
   const { store, workspaceId } = context;
   const transactionsPath = getTransactionsPath(workspaceId, account.id);
-  const forecastRange = getForecastRange(asOfDate);
-  const ranges = [forecastRange, monthsRange].filter(Boolean);
+  const ranges = [getForecastRange(asOfDate), ...monthRanges];
 
   const [rows, rates, schedules, [firstRow]] = await Promise.all([
     listDocumentsInRanges(store, transactionsPath, ranges),
-    account.currency === baseCurrency ? [] : listRatesForRanges(context, ranges),
+    account.currency === baseCurrency ? [] : loadRateIndex(context, ranges),
     store.listDocuments(getSchedulesPath(workspaceId, account.id)),
-    store.listDocuments(transactionsPath, (query) =>
-      query.where('type', 'in', ['expense', 'income']).orderBy('date').limit(1),
-    ),
+    store.listDocuments(transactionsPath, selectFirstEntry),
   ]);
 
   const options = { account, baseCurrency, rates };
@@ -53,6 +50,6 @@ export async function buildSummaries(context, { account, baseCurrency, asOfDate,
   });
   return [
     { ...forecastSummary, id: getSummaryId(account.id, 'forecast') },
-    ...(monthsRange ? buildMonthSummaries(rows, monthsRange, options) : []),
+    ...buildMonthSummaries(rows, monthRanges, options),
   ];
 }

@@ -2,7 +2,8 @@ import { getSummaryRequestPath } from '@kinpurse/domain';
 import { onDocumentWritten } from 'firebase-functions/firestore';
 import { processSummaryRequest } from './processSummaryRequest.js';
 
-export { listRatesForRanges } from './rangeQueries.js';
+export { loadRateIndex } from './rangeQueries.js';
+export { getForecastSummaryPath } from './summaryPaths.js';
 
 const TRIGGER_OPTIONS = {
   document: getSummaryRequestPath('{workspaceId}', '{accountId}'),

@@ -4,21 +4,24 @@ import {
   getAccountPath,
   getMonth,
   getMonthRange,
-  getWorkspaceCollectionPath,
-  getWorkspaceDocumentPath,
   getWorkspacePath,
   isPrivateAccount,
 } from '@kinpurse/domain';
 import { FieldPath } from 'firebase-admin/firestore';
-import { getServerDate } from '../../shared/index.js';
-import { buildSummaries, getSummaryId } from './buildSummaries.js';
+import { getServerDate, listWorkspaceDocuments } from '../../shared/index.js';
+import { buildSummaries } from './buildSummaries.js';
+import { getForecastSummaryPath, getSummaryId } from './summaryPaths.js';
 
 const ALL_DATES = { fromDate: '0001-01-01', toDate: '9999-12-31' };
 
-/** Returns the date range that spans `months`, or null if there are none. */
-function getSpannedRange(months = []) {
-  const ranges = months.toSorted().map(getMonthRange);
-  return ranges.length > 0 ? { fromDate: ranges[0].fromDate, toDate: ranges.at(-1).toDate } : null;
+/** Returns one date range for each run of consecutive `months`. */
+function listMonthRanges(months = []) {
+  const ranges = [];
+  for (const { fromDate, toDate } of [...new Set(months)].sort().map(getMonthRange)) {
+    if (ranges.at(-1)?.toDate === addDays(fromDate, -1)) ranges.at(-1).toDate = toDate;
+    else ranges.push({ fromDate, toDate });
+  }
+  return ranges;
 }
 
 /** Returns the latest of `reportedDates` within a day of the server's date, or else that date. */
@@ -28,8 +31,8 @@ function selectAsOfDate(reportedDates, now) {
   return currentDates.find((date) => reportedDates.includes(date)) ?? serverDate;
 }
 
-function listMonthSummaries({ store, workspaceId }, accountId, { fromDate, toDate }) {
-  return store.listDocuments(getWorkspaceCollectionPath(workspaceId, 'accountSummaries'), (query) =>
+function listMonthSummaries(context, accountId, { fromDate, toDate }) {
+  return listWorkspaceDocuments(context, 'accountSummaries', (query) =>
     query
       .where('accountId', '==', accountId)
       .orderBy(FieldPath.documentId())
@@ -58,19 +61,19 @@ export async function listSummaryChanges(context, accountId, request) {
   const [workspace, account, storedForecast] = await store.getDocuments([
     getWorkspacePath(workspaceId),
     getAccountPath(workspaceId, accountId),
-    getWorkspaceDocumentPath(workspaceId, 'accountSummaries', getSummaryId(accountId, 'forecast')),
+    getForecastSummaryPath(workspaceId, accountId),
   ]);
   if (!workspace || workspace.deleted) return [];
 
   const needsSummaries = account && !account.deleted && isPrivateAccount(account);
-  const monthsRange =
-    needsSummaries && !request.isFullRebuild ? getSpannedRange(request.months) : ALL_DATES;
+  const monthRanges =
+    needsSummaries && !request.isFullRebuild ? listMonthRanges(request.months) : [ALL_DATES];
   const asOfDate = selectAsOfDate([request.today, storedForecast?.asOfDate], now);
   const { baseCurrency } = workspace;
 
   const [storedMonths, summaries] = await Promise.all([
-    monthsRange ? listMonthSummaries(context, accountId, monthsRange) : [],
-    needsSummaries ? buildSummaries(context, { account, baseCurrency, asOfDate, monthsRange }) : [],
+    Promise.all(monthRanges.map((range) => listMonthSummaries(context, accountId, range))),
+    needsSummaries ? buildSummaries(context, { account, baseCurrency, asOfDate, monthRanges }) : [],
   ]);
-  return diffSummaries([storedForecast, ...storedMonths].filter(Boolean), summaries);
+  return diffSummaries([storedForecast, ...storedMonths.flat()].filter(Boolean), summaries);
 }

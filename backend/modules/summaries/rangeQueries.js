@@ -1,15 +1,15 @@
-import { getWorkspaceCollectionPath } from '@kinpurse/domain';
+import { getRateIndex, getWorkspaceCollectionPath } from '@kinpurse/domain';
+import { uniqBy } from 'es-toolkit';
+import { filterByDateRange } from '../../shared/index.js';
 
 /** Returns each document whose `date` is in one of `ranges`, once. */
 export async function listDocumentsInRanges(store, collectionPath, ranges) {
   const documentsByRange = await Promise.all(
-    ranges.map(({ fromDate, toDate }) =>
-      store.listDocuments(collectionPath, (query) =>
-        query.where('date', '>=', fromDate).where('date', '<=', toDate),
-      ),
+    ranges.map((range) =>
+      store.listDocuments(collectionPath, (query) => filterByDateRange(query, range)),
     ),
   );
-  return [...new Map(documentsByRange.flat().map((document) => [document.id, document])).values()];
+  return uniqBy(documentsByRange.flat(), ({ id }) => id);
 }
 
 /** Skip-scans the rate table for each pair's last rate before `date`, in two reads a pair. */
@@ -37,12 +37,12 @@ async function listRatesBefore(store, ratesPath, date) {
   return rates;
 }
 
-/** Returns the part of the rate table that decides every conversion dated in `ranges`. */
-export async function listRatesForRanges({ store, workspaceId }, ranges) {
+/** Indexes the part of the rate table that decides every conversion dated in `ranges`. */
+export async function loadRateIndex({ store, workspaceId }, ranges) {
   const ratesPath = getWorkspaceCollectionPath(workspaceId, 'exchangeRates');
   const rateLists = await Promise.all([
     listDocumentsInRanges(store, ratesPath, ranges),
     ...ranges.map(({ fromDate }) => listRatesBefore(store, ratesPath, fromDate)),
   ]);
-  return rateLists.flat();
+  return getRateIndex(rateLists.flat());
 }

@@ -13,10 +13,11 @@ import { randomUUID } from 'node:crypto';
 import {
   createOperationError,
   listAccounts,
+  listWorkspaceDocuments,
   parseInput,
   writeTransactionRows,
 } from '../../../shared/index.js';
-import { listShoppingLists, listWorkspaceDocuments } from '../loadHousehold.js';
+import { listShoppingLists } from '../loadHousehold.js';
 
 const FIRST_LIST_NAMES = { en: 'Groceries', es: 'La compra', fr: 'Courses', el: 'Ψώνια' };
 
@@ -46,15 +47,17 @@ function createFirstList({ store, workspaceId, locale, now }) {
 export async function writeShoppingItems(context, drafts) {
   if (drafts.length === 0) return;
   const { store, workspaceId, userId, now } = context;
-  const [storedLists, changes] = await Promise.all([
-    listShoppingLists(context),
-    listWorkspaceDocuments(context, 'shoppingItems'),
-  ]);
+  const storedLists = await listShoppingLists(context);
   const lists = storedLists.length > 0 ? storedLists : [createFirstList(context)];
+
+  const getListId = ({ payload }) => (lists.find(({ id }) => id === payload.listId) ?? lists[0]).id;
+  const changes = await listWorkspaceDocuments(context, 'shoppingItems', (query) =>
+    query.where('listId', 'in', [...new Set(drafts.map(getListId))]),
+  );
 
   for (const draft of drafts) {
     const input = parseInput(shoppingDraftPayloadSchema, draft.payload);
-    const listId = (lists.find(({ id }) => id === input.listId) ?? lists[0]).id;
+    const listId = getListId(draft);
     const items = mergeShoppingItems(changes.filter((change) => change.listId === listId));
     if (items.filter(isItemOnList).length >= LIMITS.itemsPerList) {
       throw createOperationError('failed-precondition', 'assistant.listFull', {

@@ -1,5 +1,4 @@
 import {
-  buildNoteIndex,
   buildReportQuery,
   buildShoppingItemDraft,
   buildTransactionDraft,
@@ -7,7 +6,6 @@ import {
   isValidDate,
   LIMITS,
   parseAmount,
-  suggestCategoryId,
 } from '@kinpurse/domain';
 import { AiServiceError } from '../../../services/openAiCompatibleApi.js';
 import { listStatedAmounts } from '../parser/index.js';
@@ -58,13 +56,9 @@ function toTransactionDraft({ amount, ...fields }, options) {
     ({ id }) => id === (fields.accountId ?? options.defaultAccountId),
   );
   const currency = fields.currency ?? account?.currency ?? options.baseCurrency;
-  const note = fields.note.trim().slice(0, LIMITS.noteLength);
-  const categoryIds = new Set(
-    options.categories.filter(({ kind }) => kind === type).map(({ id }) => id),
+  const category = options.categories.find(
+    ({ id, kind }) => id === fields.categoryId && kind === type,
   );
-  const categoryId =
-    suggestCategoryId(note, { noteIndex: options.noteIndex, categoryIds }) ??
-    (categoryIds.has(fields.categoryId) ? fields.categoryId : null);
   return buildTransactionDraft(
     {
       type,
@@ -74,14 +68,14 @@ function toTransactionDraft({ amount, ...fields }, options) {
       amountMinor: readStatedAmount(amount, currency, options),
       currency,
       date: fields.date ?? options.today,
-      categoryId,
-      note,
+      categoryId: category?.id,
+      note: fields.note.trim().slice(0, LIMITS.noteLength),
     },
     options,
   );
 }
 
-/** The model's counterpart of `parseUtterance`, with the same options and result. */
+/** The model's counterpart of `parseUtterance`, with the same result. */
 export async function interpretWithModel(languageModel, text, options) {
   const reply = await languageModel.completeJson({
     instructions: INTERPRETATION_INSTRUCTIONS,
@@ -90,13 +84,8 @@ export async function interpretWithModel(languageModel, text, options) {
   });
   assertFieldsValid(reply, options);
 
-  const draftOptions = {
-    ...options,
-    text,
-    noteIndex: buildNoteIndex(options.categorizedTransactions),
-  };
   const transactionDrafts = reply.transactions.map((fields) =>
-    toTransactionDraft(fields, draftOptions),
+    toTransactionDraft(fields, { ...options, text }),
   );
   const itemDrafts = reply.shoppingItems
     .filter(({ name }) => name.trim())

@@ -1,4 +1,5 @@
 import { REPORT_KINDS } from '@kinpurse/domain';
+import { pick } from 'es-toolkit';
 import * as v from 'valibot';
 
 export const DATA_NOTICE =
@@ -55,9 +56,7 @@ export const interpretationSchema = v.strictObject({
 });
 
 const pickFields = (documents, ...fields) =>
-  documents.map((document) =>
-    Object.fromEntries(['id', 'name', ...fields].map((field) => [field, document[field]])),
-  );
+  documents.map((document) => pick(document, ['id', 'name', ...fields]));
 
 /** Returns all that the model sees of a request: the caller's words and the household's names. */
 export function buildInterpretationData(text, options) {

@@ -1,7 +1,9 @@
-import { LIMITS } from '@kinpurse/domain';
+import { applyCategoryHistory, LIMITS } from '@kinpurse/domain';
+import { isNil, omitBy } from 'es-toolkit';
 import { AMOUNT_RANK, containsAmount, rankAmount, readAmountMinor } from './entries/amounts.js';
 import { createCategoryMatcher } from './entries/categories.js';
 import { parseEntries } from './entries/parseEntries.js';
+import { dropIncidentalCues } from './incidentalCues.js';
 import { parseQuestion } from './parseQuestion.js';
 import { isShoppingRequest, parseShoppingItems } from './parseShoppingItems.js';
 import {
@@ -40,8 +42,7 @@ function normalizeRequest(text) {
 }
 
 function createContext(text, tokens, givenOptions) {
-  const definedEntries = Object.entries(givenOptions).filter(([, value]) => value != null);
-  const options = { ...DEFAULT_OPTIONS, ...Object.fromEntries(definedEntries) };
+  const options = { ...DEFAULT_OPTIONS, ...omitBy(givenOptions, isNil) };
   const context = {
     ...options,
     text,
@@ -74,15 +75,14 @@ export async function parseUtterance(text, options) {
   const tokens = tokenize(requestText);
   const context = createContext(requestText, tokens, options);
   const { periodPatterns, datePatterns } = context.language;
+  const readRequestTerms = (patterns) => dropIncidentalCues(readTerms(tokens, context, patterns));
 
   const reportQuery = parseQuestion(
-    readTerms(tokens, context, [...periodPatterns, ...datePatterns]),
+    readRequestTerms([...periodPatterns, ...datePatterns]),
     context,
   );
-  return {
-    drafts: reportQuery ? [] : parseDrafts(readTerms(tokens, context), context),
-    reportQuery,
-  };
+  const drafts = reportQuery ? [] : parseDrafts(readRequestTerms(datePatterns), context);
+  return { drafts: applyCategoryHistory(drafts, context), reportQuery };
 }
 
 /** Lists every amount that `text` states, in minor units of `currency`. A count is not one. */

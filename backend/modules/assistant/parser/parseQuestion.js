@@ -1,4 +1,4 @@
-import { buildReportQuery } from '@kinpurse/domain';
+import { buildReportQuery, compareText } from '@kinpurse/domain';
 import { containsAmount } from './entries/amounts.js';
 import { rankSubjects } from './entries/categories.js';
 import { resolveMonthPeriod, resolvePeriod } from './resolvePeriod.js';
@@ -42,7 +42,7 @@ function findPeriods(terms, { language, today }) {
 /** A comparison is of a month with the one before, so "than last month" means this month. */
 function selectPeriod(kind, terms, context) {
   const periods = findPeriods(terms, context).sort((left, right) =>
-    right.fromDate.localeCompare(left.fromDate),
+    compareText(right.fromDate, left.fromDate),
   );
   const namesOnlyBaseline =
     periods.length === 1 && findTagValue(terms, 'date')?.phrase === 'last month';

@@ -12,14 +12,14 @@ import {
   splitTerms,
   trimTerms,
 } from './terms/termList.js';
+import { PRODUCT_CONCEPTS } from './vocabulary/concepts.js';
 
-const PRODUCT_CONCEPTS = ['groceries', 'supplies', 'toiletries', 'alcohol', 'snacks'];
 const MIN_UNPUNCTUATED_ITEM_COUNT = 3;
 const MAX_NAME_WORD_COUNT = 3;
 const MAX_MEASURED_QUANTITY = 20;
 
 const isProduct = (term) =>
-  PRODUCT_CONCEPTS.includes(term?.tags.concept) && !hasTag(term, 'categoryId', 'uncountable');
+  PRODUCT_CONCEPTS.has(term?.tags.concept) && !hasTag(term, 'categoryId', 'uncountable');
 
 /** Tells whether a number is a price: the 4 of "buy milk 4", but not the 12 of "buy 12 eggs". */
 function containsPrice(terms) {
@@ -37,13 +37,19 @@ function containsPrice(terms) {
       (_, index) =>
         rankAmount(terms, index) > AMOUNT_RANK.none &&
         !isQuantity(index) &&
-        !(rankAmount(terms, index) === AMOUNT_RANK.doubtful && isContentTerm(terms[index + 1])),
+        !(rankAmount(terms, index) === AMOUNT_RANK.ambiguous && isContentTerm(terms[index + 1])),
     )
   );
 }
 
 export function isShoppingRequest(terms) {
-  if (containsTag(terms, 'list')) return !(containsTag(terms, 'expense') && containsPrice(terms));
+  const listIndex = terms.findIndex((term) => hasTag(term, 'list'));
+  if (listIndex >= 0) {
+    // A list word after a noun may be what was bought: "12 for a bread basket".
+    const isCompoundNoun =
+      isContentTerm(terms[listIndex - 1]) && !containsTag(terms, 'add', 'need');
+    return !((isCompoundNoun || containsTag(terms, 'expense')) && containsPrice(terms));
+  }
   return (
     containsTag(terms, 'need', 'add') &&
     !containsTag(terms, 'expense', 'income', 'account') &&

@@ -97,6 +97,7 @@ test('reads shopping items', () =>
     'remove wine from the list and add beer': 'item 1 beer',
     'do me a favor and put rice on the list, we used the last of it': 'item 1 rice',
     'take carrots off the list': '',
+    'shopping list eggs 12': 'item 12 eggs',
     'add 20 for taxi': 'expense 2000 03-17 main car',
   }));
 
@@ -150,6 +151,11 @@ test('returns nothing for a request that is not about money', async () => {
     'remind me to pay rent 1200',
     'budget 500 for groceries and 200 for fuel',
     'Sam owes me 20',
+    'grocery budget 400',
+    'my balance is 90',
+    'presupuesto de comida 300',
+    'budget de 400 pour les courses',
+    'delete coffee 4',
     'I have 500 in my account',
     'see you at 5',
     'either one',

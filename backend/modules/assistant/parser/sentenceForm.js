@@ -1,4 +1,4 @@
-import { containsTag, hasTag } from './terms/termList.js';
+import { containsTag, hasTag, isContentTerm } from './terms/termList.js';
 import { joinKeys } from './terms/tokenize.js';
 
 /** "Can you add 20 for taxi?" is an instruction, whatever its grammar. */
@@ -15,11 +15,22 @@ function isInverted(terms, { lexicon }) {
   return Boolean(lexicon.get(firstWord)?.auxiliary && lexicon.get(secondWord)?.subjectPronoun);
 }
 
+/** Tells whether "when" opens a subordinate clause: "when I was in town I spent 30". */
+function opensWithTimeClause(terms) {
+  const verbIndex = terms.findIndex((term) => hasTag(term, 'pastTense'));
+  return (
+    hasTag(findOpeningTerm(terms), 'when') &&
+    verbIndex > 0 &&
+    terms.slice(0, verbIndex).some(isContentTerm) &&
+    containsTag(terms.slice(verbIndex), 'number')
+  );
+}
+
 /** Tells whether `terms` are a question even if they state an amount. */
 export function isCertainQuestion(terms, { language }) {
   const firstCue = terms.find((term) => hasTag(term, 'inquiry', 'number', 'expense', 'income'));
   return (
-    hasTag(findOpeningTerm(terms), 'interrogative') ||
+    (hasTag(findOpeningTerm(terms), 'interrogative') && !opensWithTimeClause(terms)) ||
     (!isInstruction(terms) && (hasTag(firstCue, 'inquiry') || isInverted(terms, language)))
   );
 }

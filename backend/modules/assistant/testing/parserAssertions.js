@@ -1,6 +1,5 @@
 import assert from 'node:assert/strict';
 import { parseUtterance } from '../parser/index.js';
-import { formatDrafts } from '../parser/samples/scoreSamples.js';
 
 const EXPENSE_NAMES = {
   food: 'Food',
@@ -35,6 +34,22 @@ const OPTIONS = {
   ],
   goals: [{ id: 'japan', name: 'Japan trip' }],
 };
+
+/**
+ * Formats drafts in the notation of phrases.tsv, joined by " | ": `item <qty> <name>`, or
+ * `<type> <amountMinor> <[YYYY-]MM-DD> <accountId> <categoryId or toAccountId> [flagged currency]`.
+ */
+export function formatDrafts(drafts, today) {
+  return drafts
+    .map(({ kind, payload, flaggedFields }) => {
+      if (kind === 'shopping_item') return `item ${payload.qty} ${payload.name.toLowerCase()}`;
+      const type = payload.isRefund ? 'refund' : payload.type;
+      const target = payload.toAccountId ?? payload.categoryId;
+      const currency = flaggedFields.includes('currency') ? ` ${payload.currency}` : '';
+      return `${type} ${payload.amountMinor} ${payload.date?.replace(today.slice(0, 5), '') ?? null} ${payload.accountId} ${target}${currency}`;
+    })
+    .join(' | ');
+}
 
 export const parseText = (text, options) => parseUtterance(text, { ...OPTIONS, ...options });
 

@@ -1,7 +1,6 @@
-import { findAccount, foldText, LIMITS } from '@kinpurse/domain';
+import { findAccount, foldText, groupItems, LIMITS } from '@kinpurse/domain';
 
 import { createOperationError } from '../../../shared/index.js';
-import { groupItems } from '../collections.js';
 import { getCreatedDocumentId, hashParts } from './fingerprints.js';
 import { truncateText } from './truncateText.js';
 
@@ -30,8 +29,10 @@ function listSources({ rows, layoutName, table, format }, fileName) {
     };
   });
   return sources.map((source) => {
-    const hasNamesake = sources.some((other) => other !== source && other.name === source.name);
-    const name = `${source.name ?? fallbackName} ${hasNamesake ? source.currency : ''}`;
+    const hasDuplicateName = sources.some(
+      (other) => other !== source && other.name === source.name,
+    );
+    const name = `${source.name ?? fallbackName} ${hasDuplicateName ? source.currency : ''}`;
     return {
       ...source,
       createChoice: { ...NEW_ACCOUNT_CHOICE, name: truncateText(name, LIMITS.nameLength) },
@@ -45,26 +46,26 @@ function isEligible(account, source) {
 
 function suggestChoice(source, { accounts, jobs, userId }) {
   const eligibleAccounts = accounts.filter((account) => isEligible(account, source));
-  const namesakes = eligibleAccounts.filter(
+  const sameNameAccounts = eligibleAccounts.filter(
     ({ name }) => foldText(name) === foldText(source.createChoice.name),
   );
   const account =
     jobs.map((job) => findAccount(eligibleAccounts, job.accountIds[source.key])).find(Boolean) ??
-    namesakes.find(({ ownerUserId }) => ownerUserId === userId) ??
-    namesakes[0] ??
+    sameNameAccounts.find(({ ownerUserId }) => ownerUserId === userId) ??
+    sameNameAccounts[0] ??
     (!source.name && eligibleAccounts.length === 1 ? eligibleAccounts[0] : null);
   return account ? { action: 'match', accountId: account.id } : source.createChoice;
 }
 
 function resolveAccount(source, { action, accountId, name, type, visibility }, state) {
-  const { accounts, importId, userId, now } = state;
+  const { accounts, userId, now } = state;
   if (action === 'skip') return null;
   if (action === 'match') {
     const account = findAccount(accounts, accountId);
     if (account && isEligible(account, source)) return account;
     throw createOperationError('permission-denied', 'imports.accountUnavailable');
   }
-  const id = getCreatedDocumentId(importId, source.key);
+  const id = getCreatedDocumentId(state, source.key);
   return (
     findAccount(accounts, id) ?? {
       id,

@@ -3,13 +3,15 @@ import {
   buildNoteIndex,
   buildTombstoneRows,
   buildTransactionRows,
+  compareText,
   findAccount,
   LIMITS,
   suggestCategoryId,
 } from '@kinpurse/domain';
+import { uniqBy } from 'es-toolkit';
 
-import { reviseRow } from '../../accounts/reviseRow.js';
-import { createIdAllocator, getImportedFingerprint } from './fingerprints.js';
+import { reviseRow } from '../../../shared/index.js';
+import { createIdAllocator, getImportedDate, getImportedFingerprint } from './importedIds.js';
 
 const isStored = (half) => 'id' in half;
 
@@ -23,9 +25,8 @@ function createCategoryResolver({ categoryTargets }, { categories, recentRows, s
   const categoriesByPart = new Map(
     categoryTargets.flatMap(({ parts, category }) => parts.map((part) => [part, category])),
   );
-  const categoryIds = new Map(categories.map((category) => [category.id, category]));
-  const history = new Map(storedRows.concat(recentRows).map((row) => [row.id, row]));
-  const noteIndex = buildNoteIndex(history.values());
+  const categoriesById = new Map(categories.map((category) => [category.id, category]));
+  const noteIndex = buildNoteIndex(uniqBy(storedRows.concat(recentRows), ({ id }) => id));
   return (part) => {
     const type = part.signedAmountMinor < 0 ? 'expense' : 'income';
     if (categoriesByPart.has(part)) {
@@ -34,7 +35,9 @@ function createCategoryResolver({ categoryTargets }, { categories, recentRows, s
     }
     // A file that states each row's kind was categorized by its author, so none is suggested.
     if (part.kind || !part.note) return null;
-    return categoryIds.get(suggestCategoryId(part.note, { noteIndex, type, categoryIds }));
+    return categoriesById.get(
+      suggestCategoryId(part.note, { noteIndex, type, categoryIds: categoriesById }),
+    );
   };
 }
 
@@ -61,14 +64,14 @@ function buildIncomeOrExpense(row, { resolveCategory, getTagIds, allocateId, row
       amountMinor: Math.abs(split.signedAmountMinor),
     })),
   };
-  return buildTransactionRows(input, { ...rowOptions, id: allocateId(row.fingerprint) });
+  return buildTransactionRows(input, { ...rowOptions, id: allocateId(row.date, row.fingerprint) });
 }
 
 function buildAdjustment(row, { getTagIds, allocateId, rowOptions }) {
   const account = findAccount(rowOptions.accounts, row.accountId);
   const adjustment = buildAdjustmentRow(
     { account, amountMinor: row.signedAmountMinor, date: row.date },
-    { ...rowOptions, id: allocateId(row.fingerprint) },
+    { ...rowOptions, id: allocateId(row.date, row.fingerprint) },
   );
   return [{ ...adjustment, note: row.note, tagIds: getTagIds(row) }];
 }
@@ -90,7 +93,10 @@ function buildTransfer(halves, { getTagIds, allocateId, rowOptions }) {
     note: detailedHalf.note,
     tagIds: getTagIds(detailedHalf),
   };
-  const id = allocateId(...halves.map((half) => half.fingerprint ?? getImportedFingerprint(half)));
+  const id = allocateId(
+    storedHalf ? getImportedDate(storedHalf) : input.date,
+    ...halves.map((half) => half.fingerprint ?? getImportedFingerprint(half)),
+  );
   const rows = buildTransactionRows(input, { ...rowOptions, id });
   if (!storedHalf) return rows;
 
@@ -113,7 +119,5 @@ export function buildEntries(plan, state) {
     ...plan.categorizableRows.map((row) => buildIncomeOrExpense(row, builderContext)),
     ...plan.adjustmentRows.map((row) => buildAdjustment(row, builderContext)),
     ...plan.transferPairs.map((halves) => buildTransfer(halves, builderContext)),
-  ].sort(
-    ([first], [second]) => Number(second.date > first.date) - Number(second.date < first.date),
-  );
+  ].sort(([first], [second]) => compareText(second.date, first.date));
 }

@@ -1,12 +1,13 @@
 import {
   CATEGORY_COLORS,
   foldText,
+  groupItems,
   LIMITS,
   listDefaultCategories,
   SUPPORTED_LANGUAGES,
 } from '@kinpurse/domain';
 
-import { groupItems, sumSignedAmounts } from '../collections.js';
+import { sumSignedAmounts } from '../aggregates.js';
 import { isKeyword } from '../parser/values/keywordText.js';
 import { getCreatedDocumentId, hashParts } from './fingerprints.js';
 import { truncateText } from './truncateText.js';
@@ -15,7 +16,7 @@ const CATEGORY_KINDS_BY_ROW_KIND = { expense: 'expense', refund: 'expense', inco
 
 const toCategoryName = ({ categoryName }) => truncateText(categoryName, LIMITS.nameLength);
 
-/** Returns a lookup by name. A default category also answers to its name in the other languages. */
+/** Returns a lookup by name. A default category also matches its name in the other languages. */
 function createNameLookup(categories) {
   const translations = SUPPORTED_LANGUAGES.flatMap((language) => listDefaultCategories(language));
   const entries = [
@@ -63,7 +64,8 @@ function listSources(rows, findByName) {
  * Pairs each category name of the file with a household `category`, or null for none. `parts` are
  * the rows and splits that use it. Past the category limit, the rarest names get no category.
  */
-export function resolveCategoryTargets(rows, categoryChoices, { categories, importId }) {
+export function resolveCategoryTargets(rows, categoryChoices, state) {
+  const { categories } = state;
   const findByName = createNameLookup(categories);
   let categoryCount = categories.length;
 
@@ -72,7 +74,7 @@ export function resolveCategoryTargets(rows, categoryChoices, { categories, impo
     categoryCount += 1;
     const color = CATEGORY_COLORS[categoryCount % CATEGORY_COLORS.length];
     return {
-      id: getCreatedDocumentId(importId, key),
+      id: getCreatedDocumentId(state, key),
       name,
       kind,
       color,

@@ -1,6 +1,6 @@
-import { toDecimalString } from '@kinpurse/domain';
+import { findDateRange, groupItems, toDecimalString } from '@kinpurse/domain';
 
-import { countMatches, groupItems, sumSignedAmounts } from '../collections.js';
+import { countMatches, sumSignedAmounts } from '../aggregates.js';
 
 const SAMPLE_ROW_COUNT = 5;
 
@@ -25,12 +25,6 @@ function listTotals(rows) {
   }));
 }
 
-/** The first and last date of `rows`, both null if there are none. */
-export function findDateRange(rows) {
-  const dates = [...new Set(rows.map(({ date }) => date))].sort();
-  return { fromDate: dates[0] ?? null, toDate: dates.at(-1) ?? null };
-}
-
 function describeAccountTargets({ accountTargets, addedRows, foldedRows }, today) {
   const countedRows = foldedRows.concat(addedRows.filter(({ date }) => date <= today));
   const rowsByAccountId = groupItems(countedRows, ({ accountId }) => accountId);
@@ -51,7 +45,7 @@ export function describePlan({ statement, plan, entries, state }) {
   const oldRows = plan.foldedRows.filter(({ kind }) => kind !== 'opening_balance');
   return {
     ...fileFacts,
-    ...findDateRange(rows),
+    ...findDateRange(rows.map(({ date }) => date)),
     rowCount: rows.length,
     totals: listTotals(rows),
     sampleRows: rows.slice(0, SAMPLE_ROW_COUNT).map(describeRow),

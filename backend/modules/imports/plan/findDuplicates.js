@@ -1,5 +1,6 @@
-import { groupItems } from '../collections.js';
-import { computeFingerprint, getImportedFingerprint } from './fingerprints.js';
+import { groupItems } from '@kinpurse/domain';
+import { computeFingerprint } from './fingerprints.js';
+import { getImportedFingerprint } from './importedIds.js';
 
 /**
  * Pairs rows with `candidates` of the same fingerprint, one to one, so that a file with a third
@@ -15,7 +16,8 @@ export function matchByFingerprint(rows, candidates, getFingerprint) {
 }
 
 /** Returns a Map from each row that the household already has to the record of it. */
-export function findDuplicates(rows, { storedRows, foldedFingerprints }) {
+export function findDuplicates(rows, state) {
+  const { storedRows, foldedFingerprints } = state;
   const duplicates = new Map();
   function addMatches(candidates, getFingerprint) {
     const openRows = rows.filter((row) => !duplicates.has(row));
@@ -36,7 +38,7 @@ export function findDuplicates(rows, { storedRows, foldedFingerprints }) {
   const isCopy = (row) => row.importId && !getImportedFingerprint(row) && row.type !== 'adjustment';
   addMatches(
     storedRows.filter((row) => !row.deleted && !matchedRows.has(row) && !isCopy(row)),
-    computeFingerprint,
+    (row) => computeFingerprint(state, row),
   );
   return duplicates;
 }

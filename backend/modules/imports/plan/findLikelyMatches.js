@@ -1,4 +1,4 @@
-import { getImportedFingerprint } from './fingerprints.js';
+import { getImportedFingerprint } from './importedIds.js';
 import { matchNearbyRows } from './matchNearbyRows.js';
 
 const getKey = ({ accountId, signedAmountMinor }) => `${accountId} ${signedAmountMinor}`;

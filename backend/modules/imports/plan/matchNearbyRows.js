@@ -1,9 +1,9 @@
-import { addDays } from '@kinpurse/domain';
+import { addDays, groupItems } from '@kinpurse/domain';
+import { memoize } from 'es-toolkit';
 
-import { groupItems, memoize } from '../collections.js';
-
-/** A card payment or a transfer reaches the statement within this many days. */
 const DAY_OFFSETS = [0, -1, 1, -2, 2, -3, 3, -4, 4];
+/** A card payment or a transfer reaches the statement within this many days. */
+export const MAX_DAY_OFFSET = Math.max(...DAY_OFFSETS);
 /** Keeps the search linear in a file with thousands of identical rows. */
 const MAX_COMPARISON_COUNT = 50;
 

@@ -1,8 +1,7 @@
-import { foldText } from '@kinpurse/domain';
+import { foldText, groupItems } from '@kinpurse/domain';
 
-import { groupItems } from '../collections.js';
 import { containsKeyword } from '../parser/values/keywordText.js';
-import { getImportedFingerprint } from './fingerprints.js';
+import { getImportedFingerprint } from './importedIds.js';
 import { matchNearbyRows } from './matchNearbyRows.js';
 
 function areOppositeHalves(first, second) {

@@ -4,7 +4,8 @@ import { resolveAccountTargets } from './accountTargets.js';
 import { resolveCategoryTargets } from './categoryTargets.js';
 import { findDuplicates, matchByFingerprint } from './findDuplicates.js';
 import { findLikelyMatches } from './findLikelyMatches.js';
-import { computeFingerprint, getImportedFingerprint } from './fingerprints.js';
+import { computeFingerprint } from './fingerprints.js';
+import { getImportedFingerprint } from './importedIds.js';
 import { pairTransfers } from './pairTransfers.js';
 import { resolveTags } from './tagTargets.js';
 import { truncateText } from './truncateText.js';
@@ -20,7 +21,7 @@ function expandUnsupportedSplit(row) {
   return isSupported ? row : splits.map((split) => ({ ...row, ...split, splits: null }));
 }
 
-function assignRowsToAccounts(statementRows, accountTargets) {
+function assignRowsToAccounts(statementRows, accountTargets, state) {
   const accountIds = new Map(
     accountTargets.flatMap(({ rows, account }) => rows.map((row) => [row, account?.id])),
   );
@@ -31,14 +32,15 @@ function assignRowsToAccounts(statementRows, accountTargets) {
       note: truncateText(row.note, LIMITS.noteLength),
     }))
     .flatMap(expandUnsupportedSplit)
-    .map((row, index) => Object.assign(row, { index, fingerprint: computeFingerprint(row) }))
+    .map((row, index) => Object.assign(row, { index, fingerprint: computeFingerprint(state, row) }))
     .filter(({ accountId }) => accountId);
 }
 
 /** Sorts rows into duplicates, rows outside the date range, likely matches and rows to add. */
-function classifyRows(rows, { storedRows, foldedFingerprints, unmatchedRowIndexes, today }) {
+function classifyRows(rows, state) {
+  const { storedRows, unmatchedRowIndexes, today } = state;
   const { fromDate, toDate } = getAllowedDateRange(today);
-  const duplicates = findDuplicates(rows, { storedRows, foldedFingerprints });
+  const duplicates = findDuplicates(rows, state);
   const newRows = rows.filter((row) => !duplicates.has(row));
   const isFolded = ({ kind, date }) => kind === 'opening_balance' || date < fromDate;
   const datedRows = newRows.filter((row) => !isFolded(row) && row.date <= toDate);
@@ -79,7 +81,7 @@ export function planImport(statement, { fileName, options }, state) {
   const accountTargets = resolveAccountTargets(statement, { fileName, accountChoices }, state);
   const isWritten = ({ importId }) => importId === state.importId;
   const storedRows = state.storedRows.filter((row) => !isWritten(row));
-  const classes = classifyRows(assignRowsToAccounts(statement.rows, accountTargets), {
+  const classes = classifyRows(assignRowsToAccounts(statement.rows, accountTargets, state), {
     ...state,
     storedRows,
     unmatchedRowIndexes,

@@ -1,4 +1,4 @@
-import { convertToBase, isIncomeOrExpense } from '@kinpurse/domain';
+import { convertToBase, getRateIndex, isIncomeOrExpense } from '@kinpurse/domain';
 
 import { useDocuments, useWorkspace } from '../../../services';
 
@@ -10,6 +10,7 @@ export function useBaseAmount(transaction) {
   const { baseCurrency } = useWorkspace();
   const rates = useDocuments('exchangeRates');
   if (transaction.currency === baseCurrency || !isIncomeOrExpense(transaction)) return {};
-  const conversion = convertToBase(transaction, { baseCurrency, rates });
+  const rateIndex = getRateIndex(rates, { isImmutable: true });
+  const conversion = convertToBase(transaction, { baseCurrency, rates: rateIndex });
   return { ...conversion, baseCurrency, isRateMissing: conversion.rateUsed === null };
 }

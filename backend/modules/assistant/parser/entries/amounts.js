@@ -1,10 +1,11 @@
 import { getAmountRangeError, parseAmount } from '@kinpurse/domain';
 import { containsTag, hasTag, isContentTerm } from '../terms/termList.js';
+import { NUMBERED_CONCEPTS } from '../vocabulary/concepts.js';
 
 /** How strongly a number reads as money. */
 export const AMOUNT_RANK = {
   none: 0,
-  doubtful: 1,
+  ambiguous: 1,
   bare: 2,
   introduced: 3,
   spent: 4,
@@ -27,7 +28,9 @@ function startsPluralNoun(terms, index) {
   return terms
     .slice(index, endIndex < 0 ? terms.length : endIndex)
     .slice(0, 2)
-    .some((term) => /([^s]s|ux|εσ|ια)( |$)/.test(term.key) && !hasTag(term, 'uncountable'));
+    .some(
+      (term) => /([^s]s|ux|εσ|ια)( |$)/.test(term.key) && !hasTag(term, 'uncountable', 'aside'),
+    );
 }
 
 const isSpendingVerb = (term) => hasTag(term, 'price') && hasTag(term, 'expense');
@@ -42,6 +45,18 @@ function isClockTime(terms, index, maxHour) {
   const [, hour] = /^(\d\d?)(\.[0-5]\d)?$/.exec(terms[index].tags.number.text) ?? [];
   return (
     hasTag(terms[index - 1], 'clock') && Number(hour) <= maxHour && !containsTag(terms, 'each')
+  );
+}
+
+/** Tells whether the number identifies something: "size 42" and "at pump 4", but not "bike pump 15". */
+function isIdentifier(terms, index) {
+  if (!hasTag(terms[index - 1], 'labelNoun')) return hasTag(terms[index - 1], 'label');
+  const leadingTerm = terms[index - 2];
+  return (
+    terms[index].tags.number.integer !== null &&
+    (!isContentTerm(leadingTerm) ||
+      NUMBERED_CONCEPTS.has(leadingTerm.tags.concept) ||
+      containsTag(terms.toSpliced(index, 1), 'number'))
   );
 }
 
@@ -67,7 +82,7 @@ function rankInteger(terms, index) {
   const mayBeHeadcountOrHour =
     hasTag(previousTerm, 'preposition') && integer <= (isIntroduced ? MAX_ITEM_COUNT : MAX_HOUR);
   if (isPartOfWord || mayBeHeadcountOrHour || isBeforePlural || YEAR_PATTERN.test(term.key))
-    return AMOUNT_RANK.doubtful;
+    return AMOUNT_RANK.ambiguous;
   return isIntroduced ? AMOUNT_RANK.introduced : AMOUNT_RANK.bare;
 }
 
@@ -79,22 +94,21 @@ export function rankAmount(terms, index) {
   if (hasTag(leadingTerm, 'aside') || hasTag(nextTerm, 'asideSuffix')) return AMOUNT_RANK.none;
   if (number.currencies)
     return isSpendingVerb(previousTerm) ? AMOUNT_RANK.spentCurrency : AMOUNT_RANK.currency;
-  if (hasTag(nextTerm, 'measure', 'counter') || hasTag(previousTerm, 'label'))
-    return AMOUNT_RANK.none;
+  if (hasTag(nextTerm, 'measure', 'counter') || isIdentifier(terms, index)) return AMOUNT_RANK.none;
 
   const isTypedDecimal = number.integer === null && !number.isSpelled;
   if (!isTypedDecimal && isClockTime(terms, index, MAX_SPOKEN_HOUR)) return AMOUNT_RANK.none;
-  if (number.isInexact || isClockTime(terms, index, MAX_HOUR)) return AMOUNT_RANK.doubtful;
+  if (number.isInexact || isClockTime(terms, index, MAX_HOUR)) return AMOUNT_RANK.ambiguous;
   return number.integer === null ? AMOUNT_RANK.decimal : rankInteger(terms, index);
 }
 
-export const containsAmount = (terms, minRank = AMOUNT_RANK.doubtful) =>
+export const containsAmount = (terms, minRank = AMOUNT_RANK.ambiguous) =>
   terms.some((_, index) => rankAmount(terms, index) >= minRank);
 
 /** Returns the term most likely to be the amount, the later of two equals, or undefined. */
 export function findAmountTerm(terms) {
   const ranks = terms.map((_, index) => rankAmount(terms, index));
-  return terms[ranks.lastIndexOf(Math.max(AMOUNT_RANK.doubtful, ...ranks))];
+  return terms[ranks.lastIndexOf(Math.max(AMOUNT_RANK.ambiguous, ...ranks))];
 }
 
 /** Returns how many units `amountTerm` is the price of: 3 in "3 beers at 4 each" and in "3 x 4". */

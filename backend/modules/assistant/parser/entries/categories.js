@@ -1,8 +1,7 @@
-import { buildNoteIndex, suggestCategoryId } from '@kinpurse/domain';
 import { findPreposition } from '../terms/accounts.js';
 import { detectLanguage } from '../terms/languages.js';
 import { tagPhrases } from '../terms/lexicon.js';
-import { hasTag } from '../terms/termList.js';
+import { hasTag, isSubject } from '../terms/termList.js';
 import { tokenize } from '../terms/tokenize.js';
 import { CONCEPT_FALLBACKS, DOMINANT_CONCEPTS, GENERIC_CONCEPTS } from '../vocabulary/concepts.js';
 
@@ -34,12 +33,12 @@ function scoreSubject(terms, index, { isHeadFinal }) {
   return terms[index].tags.merchant ? 3 : 4;
 }
 
-/** Lists the terms that name a category or a concept, the most telling first. */
+/** Lists the terms that name a category or a concept, the most specific first. */
 export function rankSubjects(terms, language) {
   return terms
     .map(
       (term, index) =>
-        hasTag(term, 'concept', 'categoryId') && {
+        isSubject(term) && {
           term,
           score: scoreSubject(terms, index, language),
         },
@@ -49,9 +48,8 @@ export function rankSubjects(terms, language) {
     .map(({ term }) => term);
 }
 
-/** Maps words to the household's categories: by its own past choices, by name, then by concept. */
-export function createCategoryMatcher({ categories, categorizedTransactions, locale, language }) {
-  const noteIndex = buildNoteIndex(categorizedTransactions);
+/** Maps words to the household's categories: by name, then by concept. */
+export function createCategoryMatcher({ categories, locale, language }) {
   const candidates = categories
     .map((category) => ({ ...category, concepts: listNameConcepts(category, locale) }))
     .sort((left, right) => left.concepts.length - right.concepts.length);
@@ -77,11 +75,5 @@ export function createCategoryMatcher({ categories, categorizedTransactions, loc
     );
   }
 
-  const findByHistory = (note, kind) =>
-    suggestCategoryId(note, {
-      noteIndex,
-      categoryIds: new Set(listByKind(kind).map(({ id }) => id)),
-    });
-
-  return { findByConcept, findByTerms, findByHistory };
+  return { findByConcept, findByTerms };
 }

@@ -1,3 +1,4 @@
+import { maxBy } from 'es-toolkit';
 import { filterAccountsByType } from '../terms/accounts.js';
 import { containsTag } from '../terms/termList.js';
 
@@ -13,7 +14,7 @@ function chooseAccount(candidates, currencies, context) {
     (account === defaultAccount ? 4 : 0) +
     (account.currency === defaultAccount?.currency ? 2 : 0) +
     (account.type === 'savings' ? 0 : 1);
-  return [...candidates].sort((left, right) => scoreAccount(right) - scoreAccount(left))[0] ?? null;
+  return maxBy(candidates, scoreAccount) ?? null;
 }
 
 /** Returns the account of an income or expense. `mention` is the entry's `account` tag, if any. */

@@ -1,4 +1,4 @@
-import { containsTag, findTagged, hasTag, isContentTerm } from '../terms/termList.js';
+import { containsTag, findTagged, hasTag, isContentTerm, isSubject } from '../terms/termList.js';
 import { INCOME_CONCEPTS } from '../vocabulary/concepts.js';
 import { findAmountTerm } from './amounts.js';
 
@@ -39,7 +39,7 @@ function hasTransferVerb(terms, mentions) {
 function isTransfer(terms, incomeSubject) {
   const mentions = terms.map(({ tags }) => tags.account).filter(Boolean);
   const destination = mentions.find(({ direction }) => direction === 'to');
-  const namesPurchase = containsTag(terms, 'concept', 'categoryId');
+  const namesPurchase = terms.some(isSubject);
   const isDirected = containsTag(terms, 'send') || mentions.some(({ direction }) => direction);
   if (mentions.length > 1 && (destination || (isDirected && !namesPurchase))) return true;
   if (incomeSubject || containsTag(terms, 'income')) return false;
@@ -81,9 +81,7 @@ function isRefund(terms) {
   const isRepayment =
     containsTag(terms, 'repayment') ||
     (containsTag(terms, 'back') && containsTag(terms, 'gain', 'income'));
-  return (
-    containsTag(terms, 'refund') || (isRepayment && containsTag(terms, 'concept', 'categoryId'))
-  );
+  return containsTag(terms, 'refund') || (isRepayment && terms.some(isSubject));
 }
 
 /** Returns 'expense', 'income', 'refund' or 'transfer'. */

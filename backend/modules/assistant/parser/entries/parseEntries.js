@@ -2,16 +2,14 @@ import { buildTransactionDraft, sumAmounts } from '@kinpurse/domain';
 import { findPreposition } from '../terms/accounts.js';
 import { containsTag, findTagged, findTagValue, hasTag, isContentTerm } from '../terms/termList.js';
 import { findAmountTerm, readAmountMinor } from './amounts.js';
+import { applyCorrections } from './applyCorrections.js';
 import { resolveEntryAccount, resolveTransferAccounts } from './entryAccounts.js';
 import { classifyEntry } from './entryType.js';
+import { isAboutMoney } from './isAboutMoney.js';
 import { buildNote } from './notes.js';
+import { selectFactualTerms } from './selectFactualTerms.js';
 import { splitEntries } from './splitEntries.js';
-import {
-  applyCorrections,
-  isAboutMoney,
-  MONEY_VERB_TAGS,
-  selectFactualTerms,
-} from './statedEntries.js';
+import { MONEY_VERB_TAGS } from './verbTags.js';
 
 const isBeforeAmount = (entry, term) => entry.indexOf(term) < entry.indexOf(findAmountTerm(entry));
 
@@ -66,9 +64,8 @@ function findCurrencies(terms, amountTerm) {
   return amountTerm?.tags.number.currencies ?? term?.tags.currencies;
 }
 
-function findCategoryId(terms, { note, type }, { categoryMatcher }) {
+function findCategoryId(terms, type, { categoryMatcher }) {
   return (
-    categoryMatcher.findByHistory(note, type) ??
     categoryMatcher.findByTerms(terms, type) ??
     (type === 'income' ? categoryMatcher.findByConcept('other_income', type) : null)
   );
@@ -94,7 +91,6 @@ function parseEntry(entries, index, context) {
     currencies && !currencies.includes(account?.currency)
       ? currencies[0]
       : (account?.currency ?? context.accounts[0]?.currency ?? context.baseCurrency);
-  const note = buildNote(terms, amountTerm, context);
   const date = findEntryDate(entries, index);
 
   return buildTransactionDraft(
@@ -106,8 +102,8 @@ function parseEntry(entries, index, context) {
       accountId: account?.id,
       toAccountId: toAccount?.id,
       date: date ? date.value : context.today,
-      categoryId: findCategoryId(terms, { note, type }, context),
-      note,
+      categoryId: findCategoryId(terms, type, context),
+      note: buildNote(terms, amountTerm, context),
     },
     context,
   );
@@ -128,7 +124,7 @@ function isTotalEntry(terms, { payload }, drafts) {
 
 /** Returns one transaction draft for each entry in `terms`, or none if they are not about money. */
 export function parseEntries(terms, context) {
-  const factualTerms = selectFactualTerms(applyCorrections(terms));
+  const factualTerms = selectFactualTerms(applyCorrections(terms), context);
   if (!isAboutMoney(factualTerms)) return [];
   const entries = splitEntries(factualTerms);
   const drafts = entries.map((_, index) => parseEntry(entries, index, context));

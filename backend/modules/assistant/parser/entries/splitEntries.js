@@ -1,9 +1,16 @@
-import { containsTag, hasTag, isContentTerm, isSeparator, splitTerms } from '../terms/termList.js';
+import {
+  containsTag,
+  hasTag,
+  isContentTerm,
+  isSeparator,
+  isSubject,
+  splitTerms,
+} from '../terms/termList.js';
 import { AMOUNT_RANK, containsAmount, findAmountTerm, rankAmount } from './amounts.js';
 
 const ENTRY_TAGS = ['expense', 'income', 'refund', 'transfer', 'withdrawal', 'deposit'];
 
-const hasSubject = (terms) => containsTag(terms, 'concept', 'categoryId');
+const hasSubject = (terms) => terms.some(isSubject);
 
 /** Tells whether each of the `numbers` in `clause` has its own description: "coffee 3 taxi 12". */
 function isEntryRun(clause, numbers) {
@@ -16,8 +23,7 @@ function isEntryRun(clause, numbers) {
   if (ranks.filter((rank) => rank >= AMOUNT_RANK.currency).length === 1) return false;
 
   const firstIndex = clause.indexOf(numbers[0]);
-  const startsWithCount =
-    ranks[0] === AMOUNT_RANK.doubtful && !hasTag(clause[firstIndex - 1], 'concept', 'categoryId');
+  const startsWithCount = ranks[0] === AMOUNT_RANK.ambiguous && !isSubject(clause[firstIndex - 1]);
   return (
     !startsWithCount &&
     descriptions.every((terms) => hasSubject(terms) || terms.every(isContentTerm))
@@ -25,7 +31,7 @@ function isEntryRun(clause, numbers) {
 }
 
 function listClauseAmounts(clause) {
-  const numbers = clause.filter((_, index) => rankAmount(clause, index) >= AMOUNT_RANK.doubtful);
+  const numbers = clause.filter((_, index) => rankAmount(clause, index) >= AMOUNT_RANK.ambiguous);
   return numbers.length > 1 && isEntryRun(clause, numbers) ? numbers : [findAmountTerm(clause)];
 }
 
@@ -58,13 +64,13 @@ function findBoundary(terms, { leftIndex, rightIndex, isAmountFirst }) {
   return isAmountFirst || subjectOffset < 0 ? rightIndex : leftIndex + subjectOffset;
 }
 
-/** Leaves out a doubtful number before the real amount, such as the 4 of "dinner for 4, 86.50". */
+/** Leaves out an ambiguous number before the real amount, such as the 4 of "dinner for 4, 86.50". */
 function listAmountTerms(terms) {
   const clauses = splitTerms(terms, isSeparator).filter((clause) => findAmountTerm(clause));
   return clauses.flatMap((clause, index) => {
     const nextClause = clauses[index + 1];
-    const isDoubtful = nextClause && !containsAmount(clause, AMOUNT_RANK.bare);
-    return isDoubtful && !(hasSubject(clause) && nextClause.some(isContentTerm))
+    const isAmbiguous = nextClause && !containsAmount(clause, AMOUNT_RANK.bare);
+    return isAmbiguous && !(hasSubject(clause) && nextClause.some(isContentTerm))
       ? []
       : listClauseAmounts(clause);
   });

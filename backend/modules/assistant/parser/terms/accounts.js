@@ -1,7 +1,7 @@
-import { foldText } from '@kinpurse/domain';
+import { foldText, sumValues } from '@kinpurse/domain';
 import { containsTag, hasTag, isUnknownWord, mergeTerms } from './termList.js';
 
-const ACCOUNT_TAGS = ['namedAccount', 'namesakeAccounts', 'accountTypes'];
+const ACCOUNT_TAGS = ['namedAccount', 'partlyNamedAccounts', 'accountTypes'];
 const OTHER_MEANING_TAGS = [
   'concept',
   'categoryId',
@@ -23,7 +23,7 @@ export function filterAccountsByType(accounts, types) {
 const isGenericWord = (term) => hasTag(term, 'accountTypes') && !hasTag(term, 'cardBrand');
 
 function listCandidates(term, accounts) {
-  const { namedAccount, namesakeAccounts, accountTypes = [] } = term.tags;
+  const { namedAccount, partlyNamedAccounts, accountTypes = [] } = term.tags;
   if (namedAccount) return [namedAccount];
   const isContradicted = ({ name }) =>
     term.key.includes('credit') && foldText(name).includes('debit');
@@ -33,14 +33,14 @@ function listCandidates(term, accounts) {
   );
   return isGenericWord(term) && typedAccounts.length > 0
     ? typedAccounts
-    : (namesakeAccounts ?? typedAccounts);
+    : (partlyNamedAccounts ?? typedAccounts);
 }
 
 function scoreAccount(term, account) {
-  const { namedAccount, namesakeAccounts, currencies, accountTypes } = term.tags;
+  const { namedAccount, partlyNamedAccounts, currencies, accountTypes } = term.tags;
   const isNamed =
     namedAccount === account ||
-    namesakeAccounts?.includes(account) ||
+    partlyNamedAccounts?.includes(account) ||
     currencies?.includes(account.currency);
   const nameScore = isGenericWord(term) ? 1 : NAME_WEIGHT;
   return (isNamed ? nameScore : 0) + (accountTypes?.includes(account.type) ? 1 : 0);
@@ -49,9 +49,7 @@ function scoreAccount(term, account) {
 /** Returns the accounts that the terms of `run` agree on most. */
 function rankCandidates(run, accounts) {
   if (run.length === 1) return listCandidates(run[0], accounts);
-  const scores = accounts.map((account) =>
-    run.reduce((sum, term) => sum + scoreAccount(term, account), 0),
-  );
+  const scores = accounts.map((account) => sumValues(run, (term) => scoreAccount(term, account)));
   const bestScore = Math.max(1, ...scores);
   return accounts.filter((_, index) => scores[index] === bestScore);
 }
@@ -83,7 +81,7 @@ function readAccountRun(terms, startIndex, accounts) {
 }
 
 /** Tells whether `run` is what was bought, like "holiday" in a household with a "Holiday fund". */
-function isSubject(terms, startIndex, run, language) {
+function isPurchaseName(terms, startIndex, run, language) {
   const [term, nextTerm] = terms.slice(startIndex);
   const preposition = findPreposition(terms, startIndex);
   const isFullName = hasTag(term, 'namedAccount', 'accountTypes');
@@ -100,7 +98,7 @@ function matchAccount(terms, startIndex, { accounts, language }) {
   const run = readAccountRun(terms, startIndex, accounts);
   const namesAccount =
     containsTag(run, ...ACCOUNT_TAGS) || (run.length > 1 && containsTag(run, 'currencies'));
-  if (!namesAccount || isSubject(terms, startIndex, run, language)) return null;
+  if (!namesAccount || isPurchaseName(terms, startIndex, run, language)) return null;
 
   const preposition = findPreposition(terms, startIndex);
   const direction = ['from', 'to'].find((name) => hasTag(preposition, name)) ?? null;

@@ -19,10 +19,10 @@ function addAccountWords(lexicon, accounts, language) {
     accounts.map((account) => [account, listDistinctiveWords(account.name, language)]),
   );
   for (const word of [...wordsByAccount.values()].flat()) {
-    const namesakeAccounts = accounts.filter((account) =>
+    const partlyNamedAccounts = accounts.filter((account) =>
       wordsByAccount.get(account).includes(word),
     );
-    addLexiconEntry(lexicon, word, { namesakeAccounts });
+    addLexiconEntry(lexicon, word, { partlyNamedAccounts });
   }
 }
 

@@ -26,7 +26,9 @@ export function tagInexactAmounts(terms, { text }) {
   return mergeTerms(terms, (_, index) => {
     const { number } = terms[index].tags;
     if (!number) return null;
-    const isVague = hasTag(terms[index - 1], 'vague') || hasTag(terms[index + 1], 'vagueSuffix');
+    const isVague =
+      (hasTag(terms[index - 1], 'vague') && /^10+$/.test(number.text)) ||
+      hasTag(terms[index + 1], 'vagueSuffix');
     const length = measureRange(terms, index, text) || Number(isVague);
     if (length === 0) return null;
     const currencies = number.currencies ?? terms[index + length - 1].tags.number.currencies;

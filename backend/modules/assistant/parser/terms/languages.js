@@ -1,4 +1,5 @@
 import { foldText, getSupportedLanguage } from '@kinpurse/domain';
+import { maxBy } from 'es-toolkit';
 import { VOCABULARIES } from '../vocabulary/index.js';
 import { BRANDS, CURRENCY_SIGNS, LOANWORDS } from '../vocabulary/shared.js';
 import { addLexiconEntry, tagPhrases } from './lexicon.js';
@@ -124,7 +125,5 @@ function countKnownLetters(tokens, { lexicon, reservedWords }) {
 
 /** Returns the language that knows most of `tokens`. That of `locale` wins a tie. */
 export function detectLanguage(tokens, locale) {
-  const languages = listLanguages(locale);
-  const letterCounts = languages.map((language) => countKnownLetters(tokens, language));
-  return languages[letterCounts.indexOf(Math.max(...letterCounts))];
+  return maxBy(listLanguages(locale), (language) => countKnownLetters(tokens, language));
 }

@@ -1,5 +1,6 @@
 import { isSupportedCurrency } from '@kinpurse/domain';
 import Big from 'big.js';
+import { NUMBERED_CONCEPTS } from '../vocabulary/concepts.js';
 import { createNumber, findMultiplier } from './numbers.js';
 import { hasTag, isContentTerm, mergeTerms } from './termList.js';
 
@@ -43,7 +44,7 @@ function isSeparateNumber(terms, index) {
   return (
     !tags.number.isSpelled &&
     (tags.number.integer >= 100 ||
-      hasTag(previousTerm, 'preposition', 'label', 'times', 'clock') ||
+      hasTag(previousTerm, 'preposition', 'label', 'labelNoun', 'times', 'clock') ||
       (previousTerm?.kind === 'word' && previousTerm.end === start))
   );
 }
@@ -108,6 +109,14 @@ function isPrefixOfNextNumber(terms, index) {
   return hasTag(nextTerm, 'number') && nextTerm.start === term.end && previousTerm.end < term.start;
 }
 
+/** Tells whether a number after `term` may complete a name, so that "Pier 1 80" is 1.80 or 80. */
+function mayTakeNumber(term) {
+  const concept = term?.tags.concept;
+  return (
+    isContentTerm(term) && (!concept || concept === 'lodging' || NUMBERED_CONCEPTS.has(concept))
+  );
+}
+
 function matchMoney(terms, startIndex, context) {
   let index = startIndex;
   let currencies = getCurrencies(terms[index]);
@@ -137,9 +146,15 @@ function matchMoney(terms, startIndex, context) {
   index += fraction?.length ?? 0;
   const closingCurrencies = consumeSuffix() ? currencies : null;
   const text = fraction ? joinFraction(whole, fraction, closingCurrencies) : whole.text;
+  const isBareDigitPair =
+    !whole.isSpelled &&
+    !currencies &&
+    index === startIndex + 2 &&
+    hasTag(terms[index - 1], 'number');
+  const isInexact = isBareDigitPair && mayTakeNumber(terms[startIndex - 1]);
   return {
     length: index - startIndex,
-    tags: { number: createNumber(text, { ...whole, currencies }) },
+    tags: { number: createNumber(text, { ...whole, currencies, isInexact }) },
   };
 }
 

@@ -98,9 +98,10 @@ function matchSpelledNumber(terms, index, language) {
 
 /** Returns the numeral at `index` with its space-separated thousands, as in "1 250,50". */
 function readGroupedDigits(terms, index, { language, text: sourceText }) {
-  const doubts = [!language.groupsDigitsWithSpace, hasTag(terms[index - 1], 'preposition')];
+  const separatorHints = [!language.groupsDigitsWithSpace, hasTag(terms[index - 1], 'preposition')];
   const canStandAlone = terms[index].text !== '1' || language.months.has(terms[index - 1]?.key);
-  const groupPattern = DIGIT_GROUP_PATTERNS[canStandAlone ? doubts.filter(Boolean).length : 0];
+  const groupPattern =
+    DIGIT_GROUP_PATTERNS[canStandAlone ? separatorHints.filter(Boolean).length : 0];
   let { text } = terms[index];
   let length = 1;
   while (terms[index + length] && /^[1-9]\d{0,2}( \d{3})*$/.test(text)) {

@@ -7,7 +7,7 @@ import { isUnknownWord } from './termList.js';
 const MIN_WORD_LENGTH = 5;
 const MIN_DATE_WORD_LENGTH = 8;
 const MAX_ERROR_RATIO = 0.21;
-const CORRECTED_TAGS = ['concept', 'categoryId', 'namesakeAccounts', 'accountTypes'];
+const CORRECTED_TAGS = ['concept', 'categoryId', 'partlyNamedAccounts', 'accountTypes'];
 
 const listSimilarWords = (word, words) =>
   new Fuse(words, { threshold: MAX_ERROR_RATIO }).search(word).map(({ item }) => item);

@@ -14,6 +14,8 @@ export const containsTag = (terms, ...names) => terms.some((term) => hasTag(term
 
 export const findTagValue = (terms, name) => findTagged(terms, name)?.tags[name] ?? null;
 
+export const isSubject = (term) => hasTag(term, 'concept', 'categoryId');
+
 export const isSeparator = (term) => hasTag(term, 'and', 'then') || /^[,;:.!\n]$/.test(term.key);
 
 /**
@@ -52,6 +54,8 @@ export function splitBefore(terms, isStart) {
   return groups;
 }
 
+export const splitClauses = (terms) => splitBefore(terms, isSeparator);
+
 /** Returns the terms from the first to the last that satisfies `isKept`. */
 export function trimTerms(terms, isKept) {
   const startIndex = terms.findIndex(isKept);
@@ -70,7 +74,7 @@ const FUNCTION_TAGS = [
 /** Tells whether `term` describes the subject, as opposed to carrying grammar or another field. */
 export function isContentTerm(term) {
   if (term?.kind !== 'word' && !hasTag(term, 'concept')) return false;
-  return hasTag(term, 'concept', 'categoryId') || !hasTag(term, ...FUNCTION_TAGS);
+  return isSubject(term) || !hasTag(term, ...FUNCTION_TAGS);
 }
 
 /** Returns the source text of consecutive `terms`, with a closing possessive as in "McDonald's". */

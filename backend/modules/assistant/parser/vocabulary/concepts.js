@@ -92,3 +92,22 @@ export const GENERIC_CONCEPTS = new Set([
   'fees',
   'income',
 ]);
+
+/** What a shopping list holds. */
+export const PRODUCT_CONCEPTS = new Set([
+  'groceries',
+  'supplies',
+  'toiletries',
+  'alcohol',
+  'snacks',
+]);
+
+/** They are often followed by a number that is part of their name: "bus 12", "PlayStation 5". */
+export const NUMBERED_CONCEPTS = new Set([
+  'transit',
+  'flights',
+  'fuel',
+  'electronics',
+  'games',
+  'cinema',
+]);

@@ -21,6 +21,8 @@ import { keywords as frenchKeywords } from './fr/keywords.js';
  * - `aside` precedes, and `asideSuffix` follows, money that was not paid: "instead of $30".
  * - `unrealized` opens a plan or a debt, and `state` precedes what someone has or is: "I have 500".
  *   `offTopic` words mark conversation, in which a bare number is not an amount.
+ * - A `planNoun` is `unrealized`, and a `labelNoun` is a `label`, unless it is part of what was
+ *   bought: "budget hotel 80", "bike pump 15".
  * - `multiplierOnly` words never start a number: "2 grand", but not "Grand Hotel".
  * - `questionOnly` names a report only in a question, and `weakReport` and `lightVerb` only among
  *   known words. A `lightVerb` also yields to any other report.

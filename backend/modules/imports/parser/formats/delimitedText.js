@@ -1,6 +1,7 @@
+import { maxBy } from 'es-toolkit';
 import Papa from 'papaparse';
 
-import { countMatches, findHighestScoring } from '../../collections.js';
+import { countMatches } from '../../aggregates.js';
 import { assertRowCount, MAX_LINE_COUNT } from '../limits.js';
 import { isDataRow, isHeaderRow } from '../table/classifyRows.js';
 import { cleanText } from '../values/text.js';
@@ -73,7 +74,7 @@ function scoreDelimiter(sampleText, delimiter) {
 
 function splitWithBestDelimiter(text) {
   const sampleText = text.slice(0, SAMPLE_LENGTH);
-  const delimiter = findHighestScoring(DELIMITERS, (item) => scoreDelimiter(sampleText, item));
+  const delimiter = maxBy(DELIMITERS, (item) => scoreDelimiter(sampleText, item));
   return splitRows(text, delimiter);
 }
 

@@ -1,3 +1,4 @@
+import { sumValues } from '@kinpurse/domain';
 import Big from 'big.js';
 import { strFromU8, unzipSync, zipSync } from 'fflate';
 import readExcelFile from 'read-excel-file/node';
@@ -56,7 +57,7 @@ function repackWorkbook(bytes) {
   if (!parts['xl/workbook.xml']) {
     throw new StatementError('unsupportedFormat', 'The ZIP archive is not an XLSX workbook.');
   }
-  const cellCount = Object.values(parts).reduce((sum, part) => sum + countGridCells(part), 0);
+  const cellCount = sumValues(Object.values(parts), countGridCells);
   if (cellCount > MAX_GRID_CELL_COUNT) {
     throw createSizeError(
       `The sheets span ${cellCount} cells; the limit is ${MAX_GRID_CELL_COUNT}.`,

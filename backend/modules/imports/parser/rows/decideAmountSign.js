@@ -1,6 +1,6 @@
 import { AMOUNT_SIGNS } from '@kinpurse/domain';
 
-import { countMatches } from '../../collections.js';
+import { countMatches } from '../../aggregates.js';
 import { containsKeyword, isKeyword } from '../values/keywordText.js';
 import { createAmbiguity } from './ambiguity.js';
 

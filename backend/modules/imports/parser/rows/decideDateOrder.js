@@ -1,6 +1,6 @@
 import { DATE_ORDERS } from '@kinpurse/domain';
 
-import { countMatches } from '../../collections.js';
+import { countMatches } from '../../aggregates.js';
 import { parseDateText } from '../values/dateText.js';
 import { createAmbiguity } from './ambiguity.js';
 
@@ -15,7 +15,7 @@ function listPossibleOrders(dates) {
   const [best, ...others] = DATE_ORDERS.filter(countValid)
     .map((order) => ({ order, validCount: countValid(order), span: measureSpan(dates, order) }))
     .sort((first, second) => second.validCount - first.validCount || first.span - second.span);
-  const isRival = ({ order, validCount }) =>
+  const isAlternative = ({ order, validCount }) =>
     // Nearly any date with a two-digit year also reads year first, so that order must be the best.
     order !== 'ymd' &&
     dates.some(({ readings }) =>
@@ -23,7 +23,7 @@ function listPossibleOrders(dates) {
         ? readings[order] !== readings[best.order]
         : readings[order] && !readings[best.order],
     );
-  return [best, ...others.filter(isRival)].map(({ order }) => order);
+  return [best, ...others.filter(isAlternative)].map(({ order }) => order);
 }
 
 /** Keeps the orders that also read the file's other date column, if any order does. */

@@ -1,4 +1,5 @@
-import { groupItems, sumSignedAmounts } from '../../collections.js';
+import { groupItems } from '@kinpurse/domain';
+import { sumSignedAmounts } from '../../aggregates.js';
 
 /** Joins the lines of one split transaction, which share a `splitKey`, into one row with `splits`. */
 export function mergeSplitRows(rows) {

@@ -1,4 +1,4 @@
-import { countMatches } from '../../collections.js';
+import { countMatches } from '../../aggregates.js';
 import { EXCLUDING_ROLES, PARTIAL_MATCH_RANK } from './headerRoles.js';
 import { findExactColumn, listColumnsByRole } from './profileColumns.js';
 import { isRunningBalance } from './runningBalance.js';
@@ -133,11 +133,11 @@ function findUnnamedColumns(profiles, rows) {
   const rankedCandidates = candidates.sort((first, second) => getScore(second) - getScore(first));
   const [best] = rankedCandidates;
   const hasBothSigns = ({ negativeShare }) => negativeShare > 0 && negativeShare < 1;
-  const isRival = (candidate) =>
+  const isAlternative = (candidate) =>
     candidate.fillShare > 0.5 && (hasBothSigns(candidate) || !hasBothSigns(best));
   return {
     columns: { amount: best?.index ?? null },
-    amountOptions: rankedCandidates.filter(isRival).map(({ index }) => index),
+    amountOptions: rankedCandidates.filter(isAlternative).map(({ index }) => index),
     isSignUncertain: best?.negativeShare === 0,
   };
 }

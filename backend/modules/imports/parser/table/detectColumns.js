@@ -1,4 +1,5 @@
-import { countMatches, memoize } from '../../collections.js';
+import { memoize } from 'es-toolkit';
+import { countMatches } from '../../aggregates.js';
 import { parseAmountText } from '../values/amountText.js';
 import { isKeyword, parseDirectionText } from '../values/keywordText.js';
 import { detectAmountColumns } from './detectAmountColumns.js';

@@ -1,4 +1,4 @@
-import { groupItems } from '../../collections.js';
+import { groupItems } from '@kinpurse/domain';
 import { isDataRow, isHeaderRow, isLabelRow } from './classifyRows.js';
 import { toHeaderKey } from './headerRoles.js';
 

@@ -1,4 +1,4 @@
-import { countMatches } from '../../collections.js';
+import { countMatches } from '../../aggregates.js';
 import { parseAmountText } from '../values/amountText.js';
 import { parseCurrencyText } from '../values/currencyText.js';
 import { parseDateText } from '../values/dateText.js';

@@ -1,6 +1,6 @@
+import { memoize } from 'es-toolkit';
 import Papa from 'papaparse';
 
-import { memoize } from '../../collections.js';
 import { findCurrencyInHeader, parseCurrencyText } from '../values/currencyText.js';
 import { isBalanceLabel, isKeyword, parseDirectionText } from '../values/keywordText.js';
 import { joinNoteParts } from '../values/text.js';

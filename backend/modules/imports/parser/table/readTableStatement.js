@@ -1,6 +1,7 @@
 import { hasAmountColumn, IMPORT_COLUMN_ROLES } from '@kinpurse/domain';
+import { maxBy } from 'es-toolkit';
 
-import { countMatches, findHighestScoring } from '../../collections.js';
+import { countMatches } from '../../aggregates.js';
 import { createAmbiguity } from '../rows/ambiguity.js';
 import { StatementError } from '../statementError.js';
 import { isDataRow, isHeaderRow, MAX_COLUMN_COUNT } from './classifyRows.js';
@@ -67,7 +68,7 @@ export function readTableStatement(sheets, importMapping) {
     throw new StatementError('emptyFile', 'The file has no statement header and no rows.');
   }
 
-  const table = tables[importMapping.tableIndex] ?? findHighestScoring(tables, scoreTable);
+  const table = tables[importMapping.tableIndex] ?? maxBy(tables, scoreTable);
   const profiles = profileColumns(table);
   const layout = matchLayout(table.headers);
   const detection = detectColumns(profiles, table.rows);

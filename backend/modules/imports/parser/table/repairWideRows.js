@@ -1,9 +1,10 @@
-import { findHighestScoring, groupItems } from '../../collections.js';
+import { groupItems } from '@kinpurse/domain';
+import { maxBy } from 'es-toolkit';
 import { parseAmountText } from '../values/amountText.js';
 
 /** The cell count of a well-formed row. Some banks end each row, but not the header, with a delimiter. */
 function findRowWidth({ headers, rows }) {
-  const [width, usualRows] = findHighestScoring(
+  const [width, usualRows] = maxBy(
     [...groupItems(rows, ({ cells }) => cells.length)],
     ([cellCount, group]) => (cellCount > 1 ? group.length : 0),
   );
@@ -25,7 +26,7 @@ function holdsFragment(cells, amountIndex, rowWidth) {
 
 /**
  * Handles rows in which an unquoted delimiter split a cell. A description is joined again if every
- * displaced cell is text and an amount follows. A row with a doubtful amount gets a `skipReason`.
+ * displaced cell is text and an amount follows. A row with an ambiguous amount gets a `skipReason`.
  */
 export function repairWideRows(table, { amount, debit, credit, note: noteIndexes }) {
   const rowWidth = findRowWidth(table);

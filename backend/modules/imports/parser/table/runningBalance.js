@@ -1,4 +1,5 @@
-import { countMatches, findHighestScoring } from '../../collections.js';
+import { maxBy } from 'es-toolkit';
+import { countMatches } from '../../aggregates.js';
 import { parseAmountText, resolveAmountMinor } from '../values/amountText.js';
 
 const COMPARED_ROW_COUNT = 200;
@@ -29,7 +30,7 @@ function listBalanceSigns(rows, { balanceIndex, amountIndexes, feeIndex }) {
       return Math.abs(change) === Math.abs(amount) ? Math.sign(change) : 0;
     }),
   );
-  return findHighestScoring(signLists, (signs) => countMatches(signs, Boolean));
+  return maxBy(signLists, (signs) => countMatches(signs, Boolean));
 }
 
 /** True if one column changes from row to row by the others, and by `sign` if that is given. */

@@ -1,4 +1,4 @@
-import { memoize } from '../../collections.js';
+import { memoize } from 'es-toolkit';
 import { KEYWORDS } from '../data/keywords.js';
 import { normalizeLabel, parseLabelList } from './text.js';
 

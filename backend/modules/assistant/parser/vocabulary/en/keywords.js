@@ -90,7 +90,8 @@ export const keywords = {
   toys: 'toy, doll',
   insurance: 'insurance',
   taxes: 'tax, income tax, vat, irs',
-  fees: 'fee, bank fee, bank charge, atm fee, card fee, transfer fee, overdraft, card interest, credit card interest, loan interest, fine, postage, stamps',
+  fees: `fee, bank fee, bank charge, atm fee, card fee, transfer fee, cancel fee, overdraft,
+    card interest, credit card interest, loan interest, fine, postage, stamps`,
   debt: 'debt, loan, emi, repayment, instalment, installment',
   tobacco: 'tobacco, cigarette, vape',
   salary:

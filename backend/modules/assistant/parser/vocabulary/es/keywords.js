@@ -6,7 +6,7 @@ export const keywords = {
     verdura, manzana, plátano, naranja, limón, tomate, patata, papas, cebolla, ajo, lechuga, zanahoria,
     aguacate, arroz, pasta, harina, azúcar, sal, aceite, aceite de oliva, cereales, zumo, jugo, tortillas`,
   supplies:
-    'papel higiénico, detergente, lejía, productos de limpieza, droguería, bolsas de basura',
+    'papel higiénico, detergente, lejía, productos de limpieza, droguería, bolsas de basura, quita manchas',
   alcohol: 'alcohol, vino, licor',
   snacks: 'chocolate, galleta, chuches, dulces, refresco, botana',
   dining: `restaurante, comer fuera, comida fuera, comidas fuera, comí, comimos, cena, cené,
@@ -39,14 +39,14 @@ export const keywords = {
   fitness: 'gimnasio, deporte, piscina',
   personal_care:
     'cuidado personal, belleza, peluquería, peluquero, barbero, barbería, corte de pelo, manicura, masaje, maquillaje, perfume, tintorería',
-  toiletries: 'champú, jabón, pasta de dientes, desodorante, crema solar',
+  toiletries: 'champú, jabón, pasta de dientes, desodorante, crema solar, quita esmalte',
   entertainment:
     'ocio, entretenimiento, diversión, concierto, teatro, museo, festival, discoteca, bolos, fiesta, fútbol',
   cinema: 'cine, película, palomitas',
   games: 'juego, videojuego',
   tickets: 'entrada, boleto',
   subscriptions: 'suscripción, suscripciones, abono',
-  shopping: 'compras, tienda',
+  shopping: 'compras, tienda, en línea',
   electronics:
     'electrónica, ordenador, computadora, portátil, auriculares, cargador, televisor, pilas',
   clothing:

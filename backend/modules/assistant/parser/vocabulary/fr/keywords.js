@@ -42,7 +42,7 @@ export const keywords = {
   games: 'jeu, jeu vidéo, jeux vidéo',
   tickets: 'billet, ticket, places',
   subscriptions: 'abonnement',
-  shopping: 'achats, shopping, magasin',
+  shopping: 'achats, shopping, magasin, en ligne',
   electronics: 'électronique, ordinateur, écouteurs, casque, chargeur, télé, piles',
   clothing:
     'vêtement, habits, habillement, fringues, chaussure, baskets, bottes, chemise, t-shirt, pantalon, jean, robe, jupe, veste, manteau, pull, chaussettes',

@@ -1,0 +1,3 @@
+export * from './compareText.js';
+export * from './groupItems.js';
+export * from './sumValues.js';
