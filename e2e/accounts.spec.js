@@ -1,4 +1,5 @@
 import {
+  confirmDialog,
   fillField,
   getButton,
   getField,

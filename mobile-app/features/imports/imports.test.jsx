@@ -1,4 +1,4 @@
-import { screen, userEvent, waitFor } from '@testing-library/react-native';
+import { act, screen, userEvent, waitFor } from '@testing-library/react-native';
 import { getDocumentAsync } from 'expo-document-picker';
 
 import { updateSettings } from '../../hooks';
@@ -102,6 +102,23 @@ test('imports with the choices of every step, and retries under the same id', as
   };
   const expectedCall = ['runImport', { importId: 'import', file: FILE, options }];
   expect(runOperation.mock.calls).toMatchObject([expectedCall, expectedCall]);
+});
+
+test('choosing an existing account offers to keep its balance only after the new preview', async () => {
+  const choice = { action: 'create', name: 'bank', type: 'bank', visibility: 'household' };
+  let resolvePreview;
+  services.callOperation
+    .mockResolvedValueOnce({ ...PREVIEW, accounts: [{ ...PREVIEW.accounts[0], choice }] })
+    .mockReturnValueOnce(new Promise((resolve) => (resolvePreview = resolve)));
+  await pickFile();
+  await pressControl('button', 'Continue');
+  expect(screen.getByText(/already in Kinpurse, choose it/)).toBeOnTheScreen();
+  await pressControl('button', /^Import into/);
+  await pressControl('radio', 'Checking');
+  expect(screen.queryByRole('switch')).toBeNull();
+
+  await act(async () => resolvePreview(PREVIEW));
+  expect(screen.getByRole('switch', { name: 'Keep today’s balance' })).not.toBeChecked();
 });
 
 test('an ambiguous file cannot continue until the question is answered', async () => {

@@ -75,7 +75,7 @@ test('spends no attempt on a digit typed after a wrong code', async () => {
   verifySignInCode.mockRejectedValue({ reason: 'auth.wrongCode' });
   await requestCode();
   await typeText('Sign-in code', '01234567');
-  expect(screen.getByText(/That code isn’t right/)).toBeOnTheScreen();
+  expect(screen.getByText(/That code is not right/)).toBeOnTheScreen();
   await typeText('Sign-in code', '012345678');
   expect(verifySignInCode).toHaveBeenCalledTimes(1);
 });
@@ -101,7 +101,7 @@ test('offers a new code after the cooldown, and keeps the address on going back'
 
 test('reports a provider failure', async () => {
   await signInWithGoogle(() => Promise.reject(new Error('Network error')));
-  expect(screen.getByText(/That sign-in didn’t finish/)).toBeOnTheScreen();
+  expect(screen.getByText(/That sign-in did not finish/)).toBeOnTheScreen();
 });
 
 test('links a provider after a code proves the address of an existing user', async () => {

@@ -72,6 +72,7 @@ export function AccountChoiceCard({ source, choice, isLoading, onSelect, onEdit 
       </Stack>
       <SelectField
         label={t('accounts.destination')}
+        hint={choice.action === 'create' && accountOptions.length > 0 && t('accounts.existingHint')}
         options={[
           ...accountOptions,
           { value: CREATE_VALUE, label: t('accounts.newAccount'), icon: Plus },

@@ -2,6 +2,7 @@ import { screen, userEvent } from '@testing-library/react-native';
 
 import { getToday } from '../../../services';
 import { renderWithProviders } from '../../../testing';
+import { UpcomingCard } from '../components/UpcomingCard';
 import { openScheduleHousehold } from '../testing/openScheduleHousehold';
 import { NewScheduleScreen } from './NewScheduleScreen';
 import { ScheduledScreen } from './ScheduledScreen';
@@ -36,6 +37,18 @@ test('occurrences are grouped by urgency, and only the next 30 days are totalled
   expect(headings).toEqual(['Scheduled', 'Overdue', 'Due today', 'Next 30 days', 'Later']);
   expect(screen.getByText('3 days overdue')).toBeOnTheScreen();
   expect(screen.getByText('€135.00')).toBeOnTheScreen();
+});
+
+test("Home's card lists a repeating schedule only as far as the agenda does", async () => {
+  await openScheduleHousehold([
+    { note: 'Rent', dayOffset: 10, frequency: 'monthly' },
+    { note: 'Tax', dayOffset: 200, frequency: 'yearly' },
+  ]);
+  renderWithProviders(<UpcomingCard />);
+  expect(screen.getAllByText(/^(Rent|Tax)$/).map(({ props }) => props.children)).toEqual([
+    'Rent',
+    'Tax',
+  ]);
 });
 
 test('while one occurrence posts, no other can be pressed', async () => {
