@@ -35,7 +35,7 @@ test('an account is created, edited and deleted', async ({ createHousehold, open
 
   await pressButton(page, 'Delete account');
   await confirmDialog(page, 'Delete');
-  await expect(page.getByText('No accounts yet')).toBeVisible();
+  await expect(getVisibleText(page, 'No accounts yet')).toBeVisible();
 });
 
 test('reconciling adds a correction, after which the account can only be archived', async ({
@@ -47,7 +47,7 @@ test('reconciling adds a correction, after which the account can only be archive
   const { page } = await openDevice({ user: household.owner, path: '/accounts/checking' });
   await pressButton(page, 'Reconcile');
   await fillField(page, 'Real balance', '92.60');
-  await expect(page.getByText('Difference: -€7.40')).toBeVisible();
+  await expect(getVisibleText(page, 'Difference: -€7.40')).toBeVisible();
   await pressButton(page, 'Confirm balance');
   await expect(getButton(page, /^Balance correction/)).toContainText('-€7.40');
 

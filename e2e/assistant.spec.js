@@ -1,6 +1,6 @@
 import { addDays, buildShoppingChange, getMonth } from '@kinpurse/domain';
 
-import { fillField, getButton, getField, pressButton } from './support/controls.js';
+import { fillField, getButton, getField, getVisibleText, pressButton } from './support/controls.js';
 import { expect, getToday, test } from './support/fixtures.js';
 import { sendAssistantRequest } from './support/flows.js';
 import { listStoredRows } from './support/storedRows.js';
@@ -149,12 +149,12 @@ test('the bar is disabled offline, and at zero quota with the reset date', async
   await expect(getRequestField(page)).toBeEditable();
 
   await setOffline(true);
-  await expect(page.getByText('Voice and AI need a connection.')).toBeVisible();
+  await expect(getVisibleText(page, 'Voice and AI need a connection.')).toBeVisible();
   await expect(getButton(page, 'Voice entry')).toBeDisabled();
   await setOffline(false);
   await expect(getRequestField(page)).toBeEditable();
 
   await household.updateWorkspace({ aiQuotaUsed: 20, aiQuotaResetAt: Date.UTC(2099, 3, 1) });
-  await expect(page.getByText(/They reset on April 1/)).toBeVisible();
+  await expect(getVisibleText(page, /They reset on April 1/)).toBeVisible();
   await expect(getRequestField(page)).toBeDisabled();
 });

@@ -1,6 +1,6 @@
 import { addMonths } from '@kinpurse/domain';
 
-import { getHeading, pressButton, pressRadio } from './support/controls.js';
+import { getHeading, getVisibleText, pressButton, pressRadio } from './support/controls.js';
 import { expect, getToday, test } from './support/fixtures.js';
 
 /** Each of `expenses` is `[categoryId, amountMinor, monthOffset]`. */
@@ -53,7 +53,7 @@ test('what is left rolls over, and a new limit leaves history alone', async ({
 
   await navigate('/transaction/new');
   await pressRadio(page, 'Groceries');
-  await expect(page.getByText('Groceries budget: €210.00 left')).toBeVisible();
+  await expect(getVisibleText(page, 'Groceries budget: €210.00 left')).toBeVisible();
 });
 
 test('limits are suggested from the last three months, and one can be removed', async ({

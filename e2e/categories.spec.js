@@ -1,4 +1,10 @@
-import { getButton, getField, pressButton, pressRadio } from './support/controls.js';
+import {
+  getButton,
+  getField,
+  getVisibleText,
+  pressButton,
+  pressRadio,
+} from './support/controls.js';
 import { expect, test } from './support/fixtures.js';
 
 test('categories and tags are created, changed and deleted', async ({
@@ -25,14 +31,14 @@ test('categories and tags are created, changed and deleted', async ({
 
   await pressButton(page, 'Pets');
   await pressButton(page, 'Delete category');
-  await expect(page.getByText('Its transactions move to Uncategorized')).toBeVisible();
+  await expect(getVisibleText(page, 'Its transactions move to Uncategorized')).toBeVisible();
   await pressButton(page, 'Delete');
   await expect(nameField).toBeHidden();
   await expect(getButton(page, 'Gym')).toBeVisible();
   await expect(getButton(page, 'Pets')).toBeHidden();
 
   await pressRadio(page, 'Tags');
-  await expect(page.getByText('No tags yet')).toBeVisible();
+  await expect(getVisibleText(page, 'No tags yet')).toBeVisible();
   for (const [buttonName, tagName] of [
     ['New tag', 'Trip'],
     ['Trip', 'Lisbon'],

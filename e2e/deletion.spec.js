@@ -1,5 +1,11 @@
 import { getAdminAuth } from '../dev/seed/emulatorClient.mjs';
-import { confirmDialog, downloadText, getButton, pressButton } from './support/controls.js';
+import {
+  confirmDialog,
+  downloadText,
+  getButton,
+  getVisibleText,
+  pressButton,
+} from './support/controls.js';
 import { expect, test } from './support/fixtures.js';
 import { expectStoredTexts, waitForHistory } from './support/inspectDevice.js';
 
@@ -20,11 +26,11 @@ test('an owner transfers ownership, leaves, exports a private account and delete
   await confirmDialog(page, 'Transfer');
   await pressButton(page, 'Leave household');
   await confirmDialog(page, 'Leave');
-  await expect(page.getByText('From your previous household')).toBeVisible();
+  await expect(getVisibleText(page, 'From your previous household')).toBeVisible();
   expect(await downloadText(page, 'Export my data')).toContain('Wristwatch');
 
   await pressButton(page, 'Delete Kinpurse account');
-  await expect(page.getByText('Your private accounts are erased')).toBeVisible();
+  await expect(getVisibleText(page, 'Your private accounts are erased')).toBeVisible();
   await pressButton(page, 'Delete Kinpurse account');
   await confirmDialog(page, 'Delete for good');
   await expect(page).toHaveURL('/sign-in');
@@ -42,7 +48,9 @@ test('an owner exports and deletes the household, and can then delete their user
   const device = await openDevice({ user: household.owner, path: '/delete-account' });
   const { page } = device;
 
-  await expect(page.getByText('Transfer ownership or delete the household first')).toBeVisible();
+  await expect(
+    getVisibleText(page, 'Transfer ownership or delete the household first'),
+  ).toBeVisible();
   await pressButton(page, 'Delete household');
   await waitForHistory(device);
   expect(await downloadText(page, 'Export my data')).toContain('Joint savings');

@@ -1,6 +1,7 @@
 import { addDays, countDaysBetween, formatAmount, getMonth, getMonthRange } from '@kinpurse/domain';
 
 import { addSchedule } from '../dev/seed/planning.mjs';
+import { getVisibleText } from './support/controls.js';
 import { expect, getToday, test } from './support/fixtures.js';
 
 const getMonthEnd = () => getMonthRange(getMonth(getToday())).toDate;
@@ -119,9 +120,9 @@ test('a low balance warning names the day and the amount, and exempts cards', as
     day: 'numeric',
     timeZone: 'UTC',
   });
-  await expect(page.getByText('may run short')).toHaveText(['Joint may run short']);
+  await expect(getVisibleText(page, 'may run short')).toHaveText(['Joint may run short']);
   await expect(
-    page.getByText(`On ${expectedDate}, scheduled items would take it €300.00 below zero.`),
+    getVisibleText(page, `On ${expectedDate}, scheduled items would take it €300.00 below zero.`),
   ).toBeVisible();
 
   await household.addTransactions([{ accountId: 'joint', type: 'income', amountMinor: 30_000 }]);

@@ -6,6 +6,7 @@ import {
   getButton,
   getByRole,
   getHeading,
+  getVisibleText,
   pressButton,
 } from './support/controls.js';
 import { expect, getToday, test } from './support/fixtures.js';
@@ -44,8 +45,8 @@ test('a bank file is reviewed, imported once, and undone', async ({
   const { page, navigate } = await openDevice({ user: household.owner, path: '/import' });
 
   await chooseFile(page, lines);
-  await expect(page.getByText('€16.50')).toBeVisible();
-  await expect(page.getByText('1 line skipped')).toBeVisible();
+  await expect(getVisibleText(page, '€16.50')).toBeVisible();
+  await expect(getVisibleText(page, '1 line skipped')).toBeVisible();
   await continueToStep(page, 'Accounts');
   await expect(page.getByRole('switch', { name: 'Keep today’s balance' })).toBeChecked();
   await continueToStep(page, 'Review');
@@ -58,7 +59,7 @@ test('a bank file is reviewed, imported once, and undone', async ({
   await chooseFile(page, lines);
   await continueToStep(page, 'Accounts');
   await continueToStep(page, 'Review');
-  await expect(page.getByText('1 is already in Kinpurse')).toBeVisible();
+  await expect(getVisibleText(page, '1 is already in Kinpurse')).toBeVisible();
   await pressButton(page, 'Done');
 
   await pressButton(page, 'Undo');
@@ -81,8 +82,8 @@ test('an ambiguous file asks with examples before it shows totals', async ({
   await expect(getButton(page, 'Continue')).toBeDisabled();
   await page.getByRole('button', { name: `Apr 3, ${year}` }).click();
   await page.getByRole('button', { name: 'The other way round' }).click();
-  await expect(page.getByText(`Apr 3, ${year} – Apr 5, ${year}`)).toBeVisible();
-  await expect(page.getByText(/^[-−]€60\.00$/)).toBeVisible();
+  await expect(getVisibleText(page, `Apr 3, ${year} – Apr 5, ${year}`)).toBeVisible();
+  await expect(getVisibleText(page, /^[-−]€60\.00$/)).toBeVisible();
 });
 
 test("an export leaves out a partner's private rows, and imports into a new household", async ({
@@ -112,9 +113,9 @@ test("an export leaves out a partner's private rows, and imports into a new hous
   const { page } = await openDevice({ user: target.owner, path: '/import' });
   await chooseFile(page, [csvText]);
   await continueToStep(page, 'Accounts');
-  await expect(page.getByText('€487.50')).toBeVisible();
+  await expect(getVisibleText(page, '€487.50')).toBeVisible();
   await continueToStep(page, 'Categories');
   await continueToStep(page, 'Review');
   await pressButton(page, 'Import 1 transaction');
-  await expect(page.getByText('1 transaction imported')).toBeVisible();
+  await expect(getVisibleText(page, '1 transaction imported')).toBeVisible();
 });

@@ -55,7 +55,7 @@ test('the donut filters by member, and a slice or a bar opens its transactions',
 }) => {
   const { page } = await openDevice({ user: household.owner, path: '/insights' });
   await expect(getDonut(page)).toHaveAccessibleName(/€150\.00.*Groceries: €30\.00.*€12\.00$/);
-  await expect(getButton(page, 'Refunds exceed spending')).toContainText('-€25.00');
+  await expect(getButton(page, /Refunds exceed spending/)).toContainText('-€25.00');
 
   await page.getByRole('radio', { name: 'Ben' }).click();
   await expect(getDonut(page)).toHaveAccessibleName('Spending by category. Groceries: €30.00');

@@ -1,4 +1,11 @@
-import { confirmDialog, fillField, getField, pressButton, pressRadio } from './support/controls.js';
+import {
+  confirmDialog,
+  fillField,
+  getField,
+  getVisibleText,
+  pressButton,
+  pressRadio,
+} from './support/controls.js';
 import { signInUser } from './support/device.js';
 import { expect, test } from './support/fixtures.js';
 import { expectMonthExpenses, recordExpense } from './support/flows.js';
@@ -69,7 +76,7 @@ test('the owner of an empty household joins another, but not with a revoked code
   await pressButton(page, 'Join another household');
   await fillField(page, 'Invite code', revokedInvite.code);
   await pressButton(page, 'Join household');
-  await expect(page.getByText('That code does not work')).toBeVisible();
+  await expect(getVisibleText(page, 'That code does not work')).toBeVisible();
   await fillField(page, 'Invite code', invite.code);
   await pressButton(page, 'Join household');
   await expect(page.getByRole('button', { name: /Joint/ })).toBeVisible();

@@ -1,4 +1,4 @@
-import { pressButton } from './support/controls.js';
+import { getVisibleText, pressButton } from './support/controls.js';
 import { expect, test } from './support/fixtures.js';
 
 test('a checkout is cancelled, fails and succeeds; the plan is cancelled and expires', async ({
@@ -18,31 +18,31 @@ test('a checkout is cancelled, fails and succeeds; the plan is cancelled and exp
   await pressButton(page, 'Cancel checkout');
   await pressButton(page, 'Start free trial');
   await pressButton(page, 'Simulate a declined payment');
-  await expect(page.getByText('The payment did not go through')).toBeVisible();
+  await expect(getVisibleText(page, 'The payment did not go through')).toBeVisible();
   expect(await getStoredPlan()).toBe('free');
 
   await pressButton(page, 'Start free trial');
   await pressButton(page, 'Simulate a successful payment');
-  await expect(page.getByText(/Annual · Free trial until/)).toBeVisible();
+  await expect(getVisibleText(page, /Annual · Free trial until/)).toBeVisible();
   expect(await getStoredPlan()).toBe('premium');
   await pressButton(page, 'Restore purchase');
   await expect(page.getByTestId('toast')).toContainText('Premium is active');
 
   await pressButton(page, 'Manage subscription');
   await pressButton(page, 'Cancel subscription');
-  await expect(page.getByText(/Cancelled. You keep Premium until/)).toBeVisible();
+  await expect(getVisibleText(page, /Cancelled. You keep Premium until/)).toBeVisible();
   expect(await getStoredPlan()).toBe('premium');
 
   await pressButton(page, 'Manage subscription');
   await pressButton(page, 'Simulate expiry');
-  await expect(page.getByText('Premium has ended')).toBeVisible();
+  await expect(getVisibleText(page, 'Premium has ended')).toBeVisible();
   expect(await getStoredPlan()).toBe('free');
   await expect(page.getByText('7 days free')).toHaveCount(0);
 
   await page.getByRole('radio', { name: /Weekly/ }).click();
   await pressButton(page, 'Get Premium');
   await pressButton(page, 'Simulate a successful payment');
-  await expect(page.getByText(/Weekly · Renews on/)).toBeVisible();
+  await expect(getVisibleText(page, /Weekly · Renews on/)).toBeVisible();
 });
 
 test('a free household of two gets an upgrade prompt in place of an invite', async ({
@@ -53,13 +53,13 @@ test('a free household of two gets an upgrade prompt in place of an invite', asy
   const { page } = await openDevice({ user: household.owner, path: '/members' });
 
   await pressButton(page, 'Invite someone');
-  await expect(page.getByText('Upgrade to invite more people')).toBeVisible();
+  await expect(getVisibleText(page, 'Upgrade to invite more people')).toBeVisible();
   await expect(page.getByTestId('invite-code')).toHaveCount(0);
 
   await pressButton(page, 'See Premium');
   await pressButton(page, 'Start free trial');
   await pressButton(page, 'Simulate a successful payment');
-  await expect(page.getByText(/Free trial until/)).toBeVisible();
+  await expect(getVisibleText(page, /Free trial until/)).toBeVisible();
   await pressButton(page, 'Back');
   await pressButton(page, 'Invite someone');
   await expect(page.getByTestId('invite-code')).toHaveCount(1);

@@ -80,11 +80,11 @@ test('another member sees the total of a private account, and none of its rows',
     );
   }
   await inspectRoute(`/transaction/${watch.id}`, () =>
-    expect(page.getByText('Transaction not found')).toBeVisible(),
+    expect(getVisibleText(page, 'Transaction not found')).toBeVisible(),
   );
   await inspectRoute('/transactions', async () => {
     await page.getByLabel('Search transactions').fill('watch');
-    await expect(page.getByText('No matches')).toBeVisible();
+    await expect(getVisibleText(page, 'No matches')).toBeVisible();
   });
   await inspectRoute('/export', async () => {
     for (const buttonName of ['Export CSV', 'Export JSON']) {

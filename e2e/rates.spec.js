@@ -1,6 +1,6 @@
 import { addDays } from '@kinpurse/domain';
 
-import { fillField, getButton, pressButton } from './support/controls.js';
+import { fillField, getButton, getVisibleText, pressButton } from './support/controls.js';
 import { expect, getToday, test } from './support/fixtures.js';
 
 const EXPENSE_DATE = addDays(getToday(), -20);
@@ -14,7 +14,7 @@ test.beforeEach(async ({ createHousehold, openDevice }) => {
     { accountId: account.id, amountMinor: 1000, date: EXPENSE_DATE },
   ]);
   ({ page } = await openDevice({ user: household.owner, path: '/rates' }));
-  await expect(page.getByText('USD needs a rate')).toBeVisible();
+  await expect(getVisibleText(page, 'USD needs a rate')).toBeVisible();
 });
 
 test('a missing rate is added with a date that covers the expense, then deleted', async () => {
@@ -29,7 +29,7 @@ test('a missing rate is added with a date that covers the expense, then deleted'
   await page.getByRole('button', { name: '1 USD = 0.92 EUR' }).click();
   await pressButton(page, 'Delete rate');
   await pressButton(page, 'Delete');
-  await expect(page.getByText('USD needs a rate')).toBeVisible();
+  await expect(getVisibleText(page, 'USD needs a rate')).toBeVisible();
 });
 
 test('automatic rates fill the history from the feed, and can be turned off', async () => {

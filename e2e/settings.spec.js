@@ -61,5 +61,5 @@ test('the profile, the household name and the base currency are saved', async ({
 
   await pressButton(page, 'Back');
   await expect(page.getByTestId('month-expenses')).toHaveText('$0.00');
-  await expect(page.getByText('1 transaction has no exchange rate')).toBeVisible();
+  await expect(getVisibleText(page, '1 transaction has no exchange rate')).toBeVisible();
 });

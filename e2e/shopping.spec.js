@@ -1,5 +1,11 @@
 import { addShoppingList } from '../dev/seed/shopping.mjs';
-import { getButton, getField, pressButton, pressButtonTwice } from './support/controls.js';
+import {
+  getButton,
+  getField,
+  getVisibleText,
+  pressButton,
+  pressButtonTwice,
+} from './support/controls.js';
 import { expect, test } from './support/fixtures.js';
 import { listStoredRows } from './support/storedRows.js';
 
@@ -41,13 +47,13 @@ test('typing, pasting, raising a quantity, deleting and undoing', async ({
   await pressButton(page, 'Edit rice');
   await page.getByLabel('Estimated price each').fill('1,29');
   await pressButton(page, 'Save');
-  await expect(page.getByText('About €1.29')).toBeVisible();
+  await expect(getVisibleText(page, 'About €1.29')).toBeVisible();
 
   await pressButton(page, 'Edit rice');
   await pressButton(page, 'Delete item');
   await expect(getButton(page, 'rice · €1.29')).toBeVisible();
   await pressButton(page, 'Undo');
-  await expect(page.getByText('0 of 3 checked')).toBeVisible();
+  await expect(getVisibleText(page, '0 of 3 checked')).toBeVisible();
 });
 
 test('a check mark reaches the other device, and offline edits merge', async ({
@@ -93,13 +99,13 @@ test('a double tap on Check out saves one expense and clears the checked items',
   );
   const [ana, ben] = devices;
   await pressButton(ana.page, 'Check out 2 items');
-  await expect(ana.page.getByText('1 item had no price')).toBeVisible();
+  await expect(getVisibleText(ana.page, '1 item had no price')).toBeVisible();
   const amountField = getField(ana.page, 'Amount');
   await expect(amountField).toHaveValue('3.87');
   await amountField.fill('6.12');
   await pressButtonTwice(ana.page, 'Save');
 
-  await expect(ben.page.getByText('0 of 1 checked')).toBeVisible();
+  await expect(getVisibleText(ben.page, '0 of 1 checked')).toBeVisible();
   const expenses = await listExpenses();
   expect(expenses).toMatchObject([
     { amountMinor: 612, categoryId: 'groceries', note: 'Weekly shop' },
@@ -124,7 +130,7 @@ test('two members who check out the same items are both told', async ({
     await device.setOffline(true);
     await pressButton(device.page, 'Check out 1 item');
     await pressButton(device.page, 'Save');
-    await expect(device.page.getByText('Nothing to buy')).toBeVisible();
+    await expect(getVisibleText(device.page, 'Nothing to buy')).toBeVisible();
   }
   for (const device of devices) await device.setOffline(false);
 
@@ -154,7 +160,7 @@ test('an item that is added again during a check-out stays on both lists', async
   await pressButton(ana.page, 'Save');
 
   for (const device of devices) {
-    await expect(device.page.getByText('0 of 1 checked')).toBeVisible();
+    await expect(getVisibleText(device.page, '0 of 1 checked')).toBeVisible();
     await expect(getItem(device.page, 'rice ×2')).toBeVisible();
   }
 });

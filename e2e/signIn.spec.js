@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 
 import { getLocalUrl } from '../dev/seed/emulatorClient.mjs';
-import { fillField, getButton, pressButton } from './support/controls.js';
+import { fillField, getButton, getVisibleText, pressButton } from './support/controls.js';
 import { expect, test } from './support/fixtures.js';
 
 const createEmail = () => `${randomUUID()}@kinpurse.test`;
@@ -39,7 +39,7 @@ test('a new user signs in, creates a EUR household and sees the empty state', as
   await currencySheet.getByRole('radio', { name: /^EUR/ }).click();
   await pressButton(page, 'Create household');
 
-  await expect(page.getByText('Add your first account').first()).toBeVisible();
+  await expect(getVisibleText(page, 'Add your first account').first()).toBeVisible();
   const replica = await page.evaluate(async () => {
     const { getDocuments, getWorkspace, queryTransactions } = globalThis.kinpurseDev;
     const transactions = await queryTransactions({}, { allowPartial: true });
@@ -64,7 +64,7 @@ test('sign-in offers a retry when the server is unreachable, and onboarding sign
 
   const code = await requestCode(page, email, 'Try again');
   await page.getByLabel('Sign-in code').fill(code);
-  await expect(page.getByText(`Signed in as ${email}`)).toBeVisible();
+  await expect(getVisibleText(page, `Signed in as ${email}`)).toBeVisible();
   await pressButton(page, 'Sign out');
   await expect(getButton(page, 'Send code')).toBeVisible();
 });

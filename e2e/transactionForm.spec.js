@@ -7,6 +7,7 @@ import {
   getField,
   getTransactionRows,
   getVisibleElement,
+  getVisibleText,
   pressButton,
   pressButtonTwice,
   pressRadio,
@@ -111,7 +112,7 @@ test('an evening in Los Angeles is dated by the local calendar', async ({ openDe
   await saveForm(page);
   await expect(getVisibleElement(page, 'month-expenses')).toHaveText('€18.00');
   await pressButton(page, 'Next month');
-  await expect(page.getByText('April 2027')).toBeVisible();
+  await expect(getVisibleText(page, 'April 2027')).toBeVisible();
   await expect(getVisibleElement(page, 'month-expenses')).toHaveText('€0.00');
 });
 
@@ -122,7 +123,7 @@ test('a transfer between currencies changes two balances and no total', async ({
   await fillField(page, 'Amount', '500');
   await selectOption(page, 'To account', 'Checking');
   await pressButton(page, 'Save');
-  await expect(page.getByText('A transfer needs two different accounts.')).toBeVisible();
+  await expect(getVisibleText(page, 'A transfer needs two different accounts.')).toBeVisible();
   await selectOption(page, 'From account', 'Sterling');
   await fillField(page, 'Amount received', '583.40');
   await saveForm(page);

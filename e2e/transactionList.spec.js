@@ -7,6 +7,7 @@ import {
   getByRole,
   getTransactionRows,
   getVisibleElement,
+  getVisibleText,
   pressButton,
   saveForm,
   selectOption,
@@ -68,7 +69,7 @@ test('search and filters narrow the list, its total and its export', async () =>
   expect(csv).not.toContain('Café');
 
   await selectOption(page, 'Type', 'Income');
-  await expect(page.getByText('No matches')).toBeVisible();
+  await expect(getVisibleText(page, 'No matches')).toBeVisible();
   await pressButton(page, 'Show all transactions');
   await expect(getTransactionRows(page)).toHaveCount(3);
 
@@ -98,7 +99,9 @@ test("a partner's row is read-only, and the form warns before duplicating it", a
   await getTransactionRows(page)
     .filter({ hasText: /Lidl.*Ben/ })
     .click();
-  await expect(page.getByText('Only Ben can change or delete this transaction.')).toBeVisible();
+  await expect(
+    getVisibleText(page, 'Only Ben can change or delete this transaction.'),
+  ).toBeVisible();
   await expect(getButton(page, /^(Save|Delete)$/)).toHaveCount(0);
   await pressButton(page, 'Back');
 

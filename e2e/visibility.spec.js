@@ -1,3 +1,4 @@
+import { getVisibleText } from './support/controls.js';
 import { expect, test } from './support/fixtures.js';
 import { expectMonthExpenses, recordExpense } from './support/flows.js';
 import { expectStoredTexts } from './support/inspectDevice.js';
@@ -33,14 +34,14 @@ test("another member's offline device follows a change of visibility in both dir
   await expectStoredTexts(device, notes, notes);
   await setVisibility('private_amounts');
   await device.setOffline(false);
-  await expect(device.page.getByText('1 change could not be synced')).toBeVisible();
+  await expect(getVisibleText(device.page, '1 change could not be synced')).toBeVisible();
   await expectStoredTexts(device, notes, ['Queued lunch']);
   await expectMonthExpenses([device], '€90.00');
 
   await device.setOffline(true);
   await setVisibility('household');
   await device.setOffline(false);
-  await expect(device.page.getByText('Wristwatch')).toBeVisible();
+  await expect(getVisibleText(device.page, 'Wristwatch')).toBeVisible();
   await expectMonthExpenses([device], '€90.00');
 });
 

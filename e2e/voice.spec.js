@@ -1,7 +1,7 @@
 import { fileURLToPath } from 'node:url';
 
 import { createLocalTranscriber } from '../dev/standIns/transcriber.mjs';
-import { getButton, getField, pressButton } from './support/controls.js';
+import { getButton, getField, getVisibleText, pressButton } from './support/controls.js';
 import { getLaunchOptions } from './support/device.js';
 import { expect, test } from './support/fixtures.js';
 
@@ -30,7 +30,7 @@ test('without the microphone, Voice offers manual entry', async ({
   await household.addAccount();
   const { page } = await openDevice({ user: household.owner, path: '/voice', permissions: [] });
 
-  await expect(page.getByText('Microphone access is off')).toBeVisible();
+  await expect(getVisibleText(page, 'Microphone access is off')).toBeVisible();
   await pressButton(page, 'Enter it manually');
   await expect(getField(page, 'Amount')).toBeVisible();
 });
@@ -60,8 +60,8 @@ test('a spoken recording becomes a voice draft, and a cancelled one sends nothin
 
   await holdRecordButton(page, 1);
   await page.mouse.move(20, 700, { steps: 4 });
-  await expect(page.getByText('Release to cancel')).toBeVisible();
+  await expect(getVisibleText(page, 'Release to cancel')).toBeVisible();
   await page.mouse.up();
-  await expect(page.getByText('What did you spend?')).toBeVisible();
+  await expect(getVisibleText(page, 'What did you spend?')).toBeVisible();
   expect((await household.getWorkspace()).aiQuotaUsed).toBe(1);
 });
