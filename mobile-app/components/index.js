@@ -40,6 +40,7 @@ export { Divider } from './layout/Divider';
 export { KeyboardSafeView } from './layout/KeyboardSafeView';
 export { ListRow } from './layout/ListRow';
 export { PagedItems } from './layout/PagedItems';
+export { RecyclingList } from './layout/RecyclingList';
 export { Screen } from './layout/Screen';
 export { Section } from './layout/Section';
 export { Row, Stack } from './layout/Stack';

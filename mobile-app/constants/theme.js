@@ -4,9 +4,17 @@ export const spacing = { xxs: 2, xs: 4, sm: 8, md: 16, lg: 24, xl: 32 };
 
 export const radii = { sm: 10, control: 16, card: 24, sheet: 32, pill: 9999 };
 
-export const sizes = { touchTarget: 48, minTouchTarget: 44, maxContentWidth: 560, tabBar: 60 };
+export const sizes = {
+  touchTarget: 48,
+  minTouchTarget: 44,
+  maxContentWidth: 560,
+  header: 60,
+  tabBar: 60,
+};
 
-export const durations = { sheetInMs: 250, sheetOutMs: 200, skeletonPulseMs: 1200 };
+export const durations = { sheetInMs: 250, sheetOutMs: 200 };
+
+export const skeletonPulse = { durationMs: 1200, minOpacity: 0.45 };
 
 export const HAS_NATIVE_ANIMATION_DRIVER = Platform.OS !== 'web';
 

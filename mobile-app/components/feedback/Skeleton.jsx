@@ -1,39 +1,19 @@
-import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Animated } from 'react-native';
+import { View } from 'react-native';
 
-import { durations, HAS_NATIVE_ANIMATION_DRIVER, radii } from '../../constants/theme';
+import { radii } from '../../constants/theme';
 import { useIsMotionReduced, useTheme } from '../../hooks';
 import { Row, Stack } from '../layout/Stack';
+import { PulsingView } from './PulsingView';
 
 /** A pulsing block with the size of the content that is loading. */
 export function Skeleton({ width = '100%', height = 16, radius = radii.sm, style }) {
   const { colors } = useTheme();
-  const isMotionReduced = useIsMotionReduced();
-  const [opacity] = useState(() => new Animated.Value(1));
-
-  useEffect(() => {
-    if (isMotionReduced) return undefined;
-    const pulse = Animated.loop(
-      Animated.timing(opacity, {
-        toValue: 0.45,
-        duration: durations.skeletonPulseMs,
-        easing: (progress) => Math.sin(progress * Math.PI),
-        isInteraction: false,
-        useNativeDriver: HAS_NATIVE_ANIMATION_DRIVER,
-      }),
-    );
-    pulse.start();
-    return () => pulse.stop();
-  }, [isMotionReduced, opacity]);
-
+  const Block = useIsMotionReduced() ? View : PulsingView;
   return (
-    <Animated.View
+    <Block
       testID="skeleton"
-      style={[
-        { width, height, opacity, borderRadius: radius, backgroundColor: colors.track },
-        style,
-      ]}
+      style={[{ width, height, borderRadius: radius, backgroundColor: colors.track }, style]}
     />
   );
 }

@@ -1,6 +1,6 @@
 import { useController } from 'react-hook-form';
 
-import { getErrorMessage } from '../../hooks';
+import { getErrorMessage, useStableCallback } from '../../hooks';
 import { TextField } from './TextField';
 
 /**
@@ -18,10 +18,10 @@ export function FormField({
 }) {
   const { field, fieldState } = useController({ control, name });
 
-  function handleChange(value) {
+  const handleChange = useStableCallback((value) => {
     field.onChange(value);
     onChange?.(value);
-  }
+  });
 
   return (
     <Field

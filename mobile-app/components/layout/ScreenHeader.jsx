@@ -6,7 +6,7 @@ import { useContext } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { spacing } from '../../constants/theme';
+import { sizes, spacing } from '../../constants/theme';
 import { TabScreenContext } from '../../context/TabScreenContext';
 import { navigateBack } from '../../hooks';
 import { IconButton } from '../controls/IconButton';
@@ -60,7 +60,7 @@ const styles = StyleSheet.create({
   header: {
     flexDirection: 'row',
     alignItems: 'center',
-    minHeight: 60,
+    minHeight: sizes.header,
     paddingHorizontal: spacing.sm,
   },
   titles: { flex: 1, padding: spacing.xs },

@@ -14,7 +14,7 @@ const THEME_TONES = { success: 'income', error: 'expense', warning: 'warning', i
 
 export function Toast({ toast }) {
   const styles = useStyles();
-  const { spacing, tones } = useTheme();
+  const { sizes, tones } = useTheme();
   const insets = useSafeAreaInsets();
   const tone = THEME_TONES[toast.tone];
   const Icon = getToneIcon(tone);
@@ -31,7 +31,7 @@ export function Toast({ toast }) {
   }
 
   return (
-    <View style={[styles.container, { top: insets.top + spacing.sm }]}>
+    <View style={[styles.container, { top: insets.top + sizes.header }]}>
       <View role={toast.tone === 'error' ? 'alert' : 'status'} testID="toast" style={styles.toast}>
         <View style={styles.content}>
           <Icon size={20} color={tones[tone].color} />
@@ -52,7 +52,7 @@ export function Toast({ toast }) {
   );
 }
 
-// Only the action takes presses, so the header below the toast stays usable.
+// Only the action takes presses, so the content below the toast stays usable.
 const useStyles = createThemedStyles(({ colors, radii, shadows, sizes, spacing }) => ({
   container: {
     position: 'absolute',

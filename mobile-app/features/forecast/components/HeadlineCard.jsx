@@ -9,7 +9,7 @@ const CARD_HEIGHT = 192;
 
 /**
  * One large amount in the base currency, with a sentence and a secondary figure below it.
- * @param props.detail `{ icon, label, amountMinor }`
+ * @param [props.detail] `{ icon, label, amountMinor }`
  */
 export function HeadlineCard({ label, amountMinor, caption, detail, ...cardProps }) {
   const styles = useStyles();
@@ -35,20 +35,22 @@ export function HeadlineCard({ label, amountMinor, caption, detail, ...cardProps
           {caption}
         </AppText>
       </Stack>
-      <Row wrap gap="xs" justify="space-between" style={styles.detail}>
-        <Row style={styles.detailLabel}>
-          <detail.icon size={18} color={colors.onGradientMuted} />
-          <AppText variant="bodySmall" style={[styles.mutedText, styles.label]}>
-            {detail.label}
-          </AppText>
+      {detail && (
+        <Row wrap gap="xs" justify="space-between" style={styles.detail}>
+          <Row style={styles.detailLabel}>
+            <detail.icon size={18} color={colors.onGradientMuted} />
+            <AppText variant="bodySmall" style={[styles.mutedText, styles.label]}>
+              {detail.label}
+            </AppText>
+          </Row>
+          <AmountText
+            amountMinor={detail.amountMinor}
+            currency={baseCurrency}
+            tone="onGradient"
+            showSign
+          />
         </Row>
-        <AmountText
-          amountMinor={detail.amountMinor}
-          currency={baseCurrency}
-          tone="onGradient"
-          showSign
-        />
-      </Row>
+      )}
     </Card>
   );
 }

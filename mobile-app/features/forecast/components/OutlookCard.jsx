@@ -73,11 +73,16 @@ function CurrentMonthCard() {
 function PastMonthCard({ month }) {
   const { t } = useTranslation('forecast');
   const formatPercent = useFormatPercent();
-  const query = useMonthlyTotals({ fromMonth: shiftMonth(month, -1), toMonth: month });
+  const query = useMonthlyTotals({ fromMonth: month, toMonth: month });
+  const previousMonth = shiftMonth(month, -1);
+  const previousQuery = useMonthlyTotals({ fromMonth: previousMonth, toMonth: previousMonth });
   if (!query.data) return <HeadlineFallback query={query} />;
-  const [previousTotals, totals] = query.data;
+  if (!previousQuery.data) return <HeadlineFallback query={previousQuery} />;
+  const [totals] = query.data;
+  const [previousTotals] = previousQuery.data;
   const netMinor = getNetMinor(totals);
   const changeMinor = netMinor - getNetMinor(previousTotals);
+  const hasPreviousRecords = previousTotals.incomeMinor !== 0 || previousTotals.expenseMinor !== 0;
 
   function getCaption() {
     if (netMinor < 0) return t('past.overspentCaption');
@@ -92,11 +97,13 @@ function PastMonthCard({ month }) {
       label={t('past.title')}
       amountMinor={netMinor}
       caption={getCaption()}
-      detail={{
-        icon: getTrendIcon(changeMinor),
-        label: t('past.change'),
-        amountMinor: changeMinor,
-      }}
+      detail={
+        hasPreviousRecords && {
+          icon: getTrendIcon(changeMinor),
+          label: t('past.change'),
+          amountMinor: changeMinor,
+        }
+      }
     />
   );
 }

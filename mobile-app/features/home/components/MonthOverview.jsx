@@ -1,7 +1,9 @@
+import { shiftMonth } from '@kinpurse/domain';
 import { memo, useDeferredValue } from 'react';
 
 import { Deferred, MonthSwitcher, Stack } from '../../../components';
 import { useSelectedMonth } from '../../../hooks';
+import { useMonthlyTotals } from '../../../services';
 import { AccountsCard } from '../../accounts';
 import { AssistantBar, PendingDraftsCard } from '../../assistant';
 import { BudgetsCard } from '../../budgets';
@@ -24,9 +26,17 @@ export function MonthOverview() {
       <MonthTotals month={month} />
       <Deferred>
         <SecondaryCards month={deferredMonth} />
+        <TotalsPrefetch month={shiftMonth(deferredMonth, -1)} />
+        <TotalsPrefetch month={shiftMonth(deferredMonth, -2)} />
       </Deferred>
     </>
   );
+}
+
+/** Keeps the totals of `month` cached. A past month's headline also needs the month before it. */
+function TotalsPrefetch({ month }) {
+  useMonthlyTotals({ fromMonth: month, toMonth: month });
+  return null;
 }
 
 /** In order of urgency. Each card renders null when it has nothing to show. */

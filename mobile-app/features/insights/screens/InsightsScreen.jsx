@@ -5,14 +5,7 @@ import Plus from 'lucide-react-native/icons/plus';
 import { memo, useDeferredValue, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import {
-  Deferred,
-  EmptyState,
-  HideAmountsButton,
-  MonthSwitcher,
-  Screen,
-  Stack,
-} from '../../../components';
+import { EmptyState, HideAmountsButton, MonthSwitcher, Screen, Stack } from '../../../components';
 import { useSelectedMonth } from '../../../hooks';
 import { useDocuments, useFirstTransactionDate } from '../../../services';
 import { AiInsightsCard } from '../../assistant';
@@ -21,6 +14,7 @@ import { ForecastSection } from '../components/ForecastSection';
 import { MemberFilter } from '../components/MemberFilter';
 import { PatternsSection } from '../components/PatternsSection';
 import { TrendSection } from '../components/TrendSection';
+import { useHasBeenFocused } from '../hooks/useHasBeenFocused';
 
 export function InsightsScreen() {
   const { t } = useTranslation('insights');
@@ -68,14 +62,13 @@ function MonthInsights() {
         )}
       </Stack>
       <CategorySection month={month} memberId={memberId} />
-      <Deferred>
-        <SecondarySections month={deferredMonth} memberId={deferredMemberId} />
-      </Deferred>
+      <SecondarySections month={deferredMonth} memberId={deferredMemberId} />
     </>
   );
 }
 
 const SecondarySections = memo(function SecondarySections({ month, memberId }) {
+  if (!useHasBeenFocused()) return null;
   return (
     <>
       <ForecastSection month={month} memberId={memberId} />

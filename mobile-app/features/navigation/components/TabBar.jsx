@@ -10,6 +10,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { AppText, IconButton, Touchable } from '../../../components';
 import { createThemedStyles, useTheme } from '../../../hooks';
 import { TABS } from '../constants/destinations';
+import { useTabPreloading } from '../hooks/useTabPreloading';
 
 const ADD_BUTTON_SIZE = 48;
 const DOUBLE_TAP_INTERVAL_MS = 500;
@@ -20,6 +21,7 @@ export function TabBar({ state, navigation }) {
   const styles = useStyles();
   const { colors, isDark, sizes, spacing } = useTheme();
   const bottom = Math.max(useSafeAreaInsets().bottom, spacing.sm) + spacing.xs;
+  useTabPreloading(navigation);
 
   function renderTab({ routeName, icon, labelKey }) {
     const route = state.routes.find(({ name }) => name === routeName);

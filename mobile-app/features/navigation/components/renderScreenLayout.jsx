@@ -1,6 +1,11 @@
 import { ScreenErrorBoundary } from '../../sync';
+import { ScreenContainer } from './ScreenContainer';
 
 /** The `screenLayout` of every navigator: a screen that throws leaves the other screens usable. */
 export function renderScreenLayout({ children }) {
-  return <ScreenErrorBoundary>{children}</ScreenErrorBoundary>;
+  return (
+    <ScreenContainer>
+      <ScreenErrorBoundary>{children}</ScreenErrorBoundary>
+    </ScreenContainer>
+  );
 }

@@ -11,6 +11,7 @@ import { MembershipEndToast, PendingInviteRedirect } from '../../members';
 import { RecoveryScreen } from '../../sync';
 import { AppFrame } from '../components/AppFrame';
 import { renderScreenLayout } from '../components/renderScreenLayout';
+import { STACK_SCREEN_OPTIONS } from '../constants/stackOptions';
 import { LaunchScreen } from '../screens/LaunchScreen';
 
 const NAVIGABLE_STATUSES = ['signedOut', 'noWorkspace', 'ready'];
@@ -54,7 +55,7 @@ function SessionContent({ status }) {
 function SessionStack({ status }) {
   return (
     <>
-      <Stack screenOptions={{ headerShown: false }} screenLayout={renderScreenLayout}>
+      <Stack screenOptions={STACK_SCREEN_OPTIONS} screenLayout={renderScreenLayout}>
         <Stack.Protected guard={status === 'ready'}>
           <Stack.Screen name="(app)" />
         </Stack.Protected>

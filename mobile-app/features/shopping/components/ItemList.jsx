@@ -1,9 +1,8 @@
-import { FlashList } from '@shopify/flash-list';
 import ShoppingBasket from 'lucide-react-native/icons/shopping-basket';
 import { useTranslation } from 'react-i18next';
 import { Platform, StyleSheet } from 'react-native';
 
-import { AppText, EmptyState, ProgressBar, Row, Stack } from '../../../components';
+import { AppText, EmptyState, ProgressBar, RecyclingList, Row, Stack } from '../../../components';
 import { spacing } from '../../../constants/theme';
 import { useBottomClearance, useFormatAmount } from '../../../hooks';
 import { useWorkspace } from '../../../services';
@@ -46,7 +45,7 @@ export function ItemList({ items, footer, reachesTabBar, onEditItem }) {
   const { orderedItems, lockOrder, unlockOrder } = useItemOrder(items);
   const bottomClearance = useBottomClearance();
   return (
-    <FlashList
+    <RecyclingList
       data={orderedItems}
       keyExtractor={(item) => item.id}
       renderItem={({ item }) => (

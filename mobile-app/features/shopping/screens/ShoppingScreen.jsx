@@ -1,5 +1,4 @@
 import { isItemOnList, listItemSuggestions } from '@kinpurse/domain';
-import { useIsFocused } from '@react-navigation/native';
 import ListPlus from 'lucide-react-native/icons/list-plus';
 import Pencil from 'lucide-react-native/icons/pencil';
 import ShoppingCart from 'lucide-react-native/icons/shopping-cart';
@@ -31,7 +30,6 @@ const selectList = (lastShoppingListId) => updateSettings({ lastShoppingListId }
 
 export function ShoppingScreen() {
   const { t } = useTranslation('shopping');
-  const isFocused = useIsFocused();
   const lists = useDocuments('shoppingLists');
   const areListsLoaded = useIsCollectionLoaded('shoppingLists');
   const isLoaded = useIsCollectionLoaded('shoppingItems') && areListsLoaded;
@@ -100,8 +98,7 @@ export function ShoppingScreen() {
             <AddItemBar listId={listId} listedItems={listedItems} suggestions={suggestions} />
           </Stack>
         )}
-        {/* A hidden FlashList can freeze a browser tab. */}
-        {list && isFocused && (
+        {list && (
           <ItemList
             key={listId}
             items={listedItems}

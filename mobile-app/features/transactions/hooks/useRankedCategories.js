@@ -1,7 +1,12 @@
 import { rankCategories } from '@kinpurse/domain';
-import { useMemo } from 'react';
+import { useMemo, useState } from 'react';
 
-import { useDocuments, useReplicaQuery, useSession } from '../../../services';
+import {
+  useDocuments,
+  useIsCollectionLoaded,
+  useReplicaQuery,
+  useSession,
+} from '../../../services';
 
 // Scheduled and imported rows are left out, because nobody picks their category in the form.
 const USE_COUNTS_SQL = `
@@ -11,19 +16,27 @@ const USE_COUNTS_SQL = `
     WHERE categoryId IS NOT NULL AND createdBy = ? AND source NOT IN ('schedule', 'import')
     GROUP BY categoryId)`;
 
-/** Lists the categories of `kind`, with those that the user has lately picked most often first. */
-export function useRankedCategories(kind) {
+/** Returns the first result only, so that categories never move while the form is open. */
+function useInitialUseCounts() {
   const { userId } = useSession();
-  const categories = useDocuments('categories');
-  const { data: useCounts } = useReplicaQuery('categoryUseCounts', (database) =>
+  const isDownloaded = useIsCollectionLoaded('transactions');
+  const { data, error } = useReplicaQuery('categoryUseCounts', (database) =>
     database.selectJson(USE_COUNTS_SQL, [userId]),
   );
-  return useMemo(
-    () =>
-      rankCategories(
-        categories.filter((category) => category.kind === kind),
-        useCounts,
-      ),
-    [categories, kind, useCounts],
-  );
+  const [useCounts, setUseCounts] = useState(data);
+  if (!useCounts && (data || error || !isDownloaded)) setUseCounts(data ?? {});
+  return useCounts;
+}
+
+/**
+ * Lists the categories of `kind`, with those that the user has lately picked most often first.
+ * Returns `undefined` until that order is known.
+ */
+export function useRankedCategories(kind) {
+  const categories = useDocuments('categories');
+  const useCounts = useInitialUseCounts();
+  return useMemo(() => {
+    const categoriesOfKind = categories.filter((category) => category.kind === kind);
+    return useCounts && rankCategories(categoriesOfKind, useCounts);
+  }, [categories, kind, useCounts]);
 }

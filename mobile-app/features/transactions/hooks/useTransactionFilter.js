@@ -1,6 +1,6 @@
 import { getMonthRange, monthSchema } from '@kinpurse/domain';
 import { router, useLocalSearchParams } from 'expo-router';
-import { useDeferredValue, useMemo, useState } from 'react';
+import { useMemo, useState } from 'react';
 import * as v from 'valibot';
 
 import { useStableCallback } from '../../../hooks';
@@ -28,7 +28,7 @@ export function useTransactionFilter() {
   // A link replaces the whole filter, so an earlier search must not narrow its rows.
   if (search.selectionKey !== selectionKey) setSearchText('');
   const { searchText } = search;
-  const query = useDeferredValue(searchText.trim());
+  const query = searchText.trim();
 
   const filter = useMemo(
     () => ({

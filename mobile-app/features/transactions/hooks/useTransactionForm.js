@@ -67,6 +67,5 @@ export function useTransactionForm({ initialValues = {}, isEdit = false, onSubmi
     resolver: valibotResolver(v.intersect([createTransactionInputSchema(context), repeatSchema])),
   });
   const submitValues = useSingleRun(({ repeat, ...input }) => onSubmit(input, { repeat }));
-  const { isDirty, isSubmitting } = form.formState;
-  return { form, submit: () => form.handleSubmit(submitValues)(), isDirty, isSubmitting };
+  return { form, submit: () => form.handleSubmit(submitValues)(), isDirty: form.formState.isDirty };
 }

@@ -1,9 +1,16 @@
 import Ellipsis from 'lucide-react-native/icons/ellipsis';
-import { useState } from 'react';
+import { memo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useWindowDimensions, View } from 'react-native';
 
-import { AppText, CategoryIcon, IconCircle, OptionSheet, Touchable } from '../../../../components';
+import {
+  AppText,
+  CategoryIcon,
+  IconCircle,
+  OptionSheet,
+  Skeleton,
+  Touchable,
+} from '../../../../components';
 import { createThemedStyles, playSelectionHaptic } from '../../../../hooks';
 import { useCategoryOptions } from '../../hooks/useCategoryOptions';
 
@@ -11,14 +18,16 @@ const ROW_COUNT = 2;
 const MIN_FOUR_COLUMN_WIDTH = 375;
 const CELL_WIDTHS = { 3: '33.3%', 4: '25%' };
 const ICON_SIZE = 32;
+const SKELETON_HEIGHT = 146;
 
 /** Two rows of the first `categories`, and a sheet with all. Pressing the selected one clears it. */
-export function CategoryGrid({ categories, value, onChange }) {
+export const CategoryGrid = memo(function CategoryGrid({ categories, value, onChange }) {
   const { t } = useTranslation('transactions');
   const styles = useStyles();
-  const options = useCategoryOptions(categories);
+  const options = useCategoryOptions(categories ?? []);
   const [isSheetOpen, setIsSheetOpen] = useState(false);
   const { width, fontScale } = useWindowDimensions();
+  if (!categories) return <Skeleton height={SKELETON_HEIGHT} />;
 
   const columnCount = width / fontScale >= MIN_FOUR_COLUMN_WIDTH ? 4 : 3;
   const cellCount = columnCount * ROW_COUNT;
@@ -64,7 +73,7 @@ export function CategoryGrid({ categories, value, onChange }) {
       />
     </View>
   );
-}
+});
 
 /** Takes the first `count` categories. A later `selectedId` replaces the last of them. */
 function takeWithSelection(categories, count, selectedId) {

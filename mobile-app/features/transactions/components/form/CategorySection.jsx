@@ -51,7 +51,7 @@ export function CategorySection({ form, hint, isCompact }) {
         </Row>
       )}
       {splits ? (
-        <SplitsField form={form} categories={categories} />
+        <SplitsField form={form} categories={categories ?? []} />
       ) : (
         <FormField
           control={control}

@@ -26,7 +26,7 @@ export function TransactionForm({
   ...fieldsProps
 }) {
   const { t } = useTranslation('transactions');
-  const { form, submit, isDirty, isSubmitting } = useTransactionForm({
+  const { form, submit, isDirty } = useTransactionForm({
     initialValues,
     isEdit,
     onSubmit: (input, options) => closeAfter(onSubmit(input, options)),
@@ -53,9 +53,9 @@ export function TransactionForm({
       footer={
         <>
           <InvalidFormAlert control={form.control} />
-          <Button
+          <SubmitButton
             label={submitLabel ?? t('common:actions.save')}
-            isLoading={isSubmitting}
+            control={form.control}
             onPress={submit}
           />
         </>
@@ -67,6 +67,12 @@ export function TransactionForm({
       </TransactionFields>
     </Screen>
   );
+}
+
+/** Subscribes to `isSubmitting` here, so that a submission does not render the whole form. */
+function SubmitButton({ control, ...buttonProps }) {
+  const { isSubmitting } = useFormState({ control });
+  return <Button isLoading={isSubmitting} {...buttonProps} />;
 }
 
 /** An invalid field may be scrolled out of view. The amount is not, because it receives focus. */

@@ -1,13 +1,12 @@
 import { memo, useCallback, useEffect, useRef } from 'react';
 import { ActivityIndicator, Keyboard, StyleSheet } from 'react-native';
 
-import { ErrorState, SkeletonList } from '../../../../components';
+import { ErrorState, RecyclingList, SkeletonList } from '../../../../components';
 import { spacing } from '../../../../constants/theme';
 import { useBottomClearance, useTheme } from '../../../../hooks';
 import { useTransactions } from '../../../../services';
 import { EmptyTransactionList } from './EmptyTransactionList';
 import { FilterTotals } from './FilterTotals';
-import { RecyclingList } from './RecyclingList';
 import { TransactionListItem } from './TransactionListItem';
 
 const QUERY_OPTIONS = { limit: 50, keepPreviousData: true };

@@ -1,5 +1,6 @@
 import Pencil from 'lucide-react-native/icons/pencil';
 import Trash from 'lucide-react-native/icons/trash';
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
@@ -12,7 +13,12 @@ import { openTransaction } from '../../services/navigation';
 import { TransactionRow } from '../TransactionRow';
 
 /** One segment of a day's card. The first of a day also holds the day's heading. */
-export function TransactionListItem({ transaction, isFirstOfDay, isLastOfDay, isAccountView }) {
+export const TransactionListItem = memo(function TransactionListItem({
+  transaction,
+  isFirstOfDay,
+  isLastOfDay,
+  isAccountView,
+}) {
   const { t } = useTranslation('common');
   const styles = useStyles();
   const isOwner = transaction.ownerUserId === useSession().userId;
@@ -48,7 +54,7 @@ export function TransactionListItem({ transaction, isFirstOfDay, isLastOfDay, is
       </View>
     </>
   );
-}
+});
 
 function DayHeading({ date }) {
   const { t } = useTranslation('transactions');
