@@ -45,27 +45,27 @@ export async function pullSource(source, connection, signal) {
     do {
       const page = await remote.readChanges(source, { fromTime, cursor, limit: PAGE_SIZE });
       cursor = page.nextCursor;
-      const watermark = cursor ? null : await getNewWatermark?.();
-      await storePage(page.records, watermark && { watermark });
+      const pullState = !cursor && getNewWatermark && { watermark: await getNewWatermark() };
+      await storePage(page.records, pullState);
     } while (cursor);
   }
 
-  // The first page does not wait for the clock, whose timeout is far shorter than the overlap.
-  async function download() {
-    const { monthStartDate, limitDownloads } = connection;
-    if (source.collectionName === 'transactions') {
-      while (!getPullState() || getPullState().download?.loadedFromDate > monthStartDate) {
-        await downloadPage(monthStartDate);
-      }
-    } else if (!getPullState()) {
-      if (!MONTH_COLLECTIONS.includes(source.collectionName)) {
-        await waitForMonthFigures(connection, signal);
-      }
-      await pageChanges(0, getConnectedAt);
+  async function downloadTransactions({ monthStartDate, limitDownloads }) {
+    while (!getPullState() || getPullState().download?.loadedFromDate > monthStartDate) {
+      await downloadPage(monthStartDate);
     }
-    // The accounts listener must start at once: it removes an account whose download is denied.
-    if (source.collectionName !== 'accounts') await waitForMonthFigures(connection, signal);
+    await waitForMonthFigures(connection, signal);
     while (getPullState().download) await limitDownloads(() => downloadPage(null));
+  }
+
+  // A first page is requested without waiting for the clock, whose timeout is far below the overlap.
+  async function download({ collectionName }) {
+    if (collectionName === 'transactions') return downloadTransactions(connection);
+    // Accounts wait for nothing: they start the other downloads, and end one that is denied.
+    if (collectionName === 'accounts') return getPullState() ?? pageChanges(0, () => 0);
+    if (!MONTH_COLLECTIONS.includes(collectionName)) await waitForMonthFigures(connection, signal);
+    if (!getPullState()) await pageChanges(0, getConnectedAt);
+    await waitForMonthFigures(connection, signal);
   }
 
   /** Resolves to true when the listener overflows, or to false after `timeoutMs`. */
@@ -104,7 +104,7 @@ export async function pullSource(source, connection, signal) {
     }
   }
 
-  await download();
+  await download(source);
   const connectedAt = await getConnectedAt();
   for (;;) {
     await listenUntilOverflow({
