@@ -57,7 +57,7 @@ test('two members see the same forecast and budget bars, with a private account 
     ).toBeVisible();
   }
   const [ana, ben] = devices;
-  await expect(ana.page.getByText('Ring', { exact: true }).first()).toBeVisible();
+  await expect(getVisibleText(ana.page, /^Ring$/).first()).toBeVisible();
   await expect(ben.page.getByText('Ring', { exact: true })).toHaveCount(0);
 });
 

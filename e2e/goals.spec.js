@@ -1,6 +1,6 @@
 import { addMonths } from '@kinpurse/domain';
 
-import { pressButton } from './support/controls.js';
+import { getVisibleText, pressButton } from './support/controls.js';
 import { expect, getToday, test } from './support/fixtures.js';
 
 async function saveContribution(page, actionName, amountText) {
@@ -55,7 +55,7 @@ test('an offline contribution syncs, and only its owner can remove it', async ({
 
   await ana.setOffline(true);
   await saveContribution(ana.page, 'Contribute', '125');
-  await expect(ana.page.getByText('Pending', { exact: true })).toBeVisible();
+  await expect(getVisibleText(ana.page, /^Pending$/)).toBeVisible();
   await ana.setOffline(false);
   const partnerOverview = ben.page.getByTestId('goal-overview');
   await expect(partnerOverview).toContainText(/^25%/);
