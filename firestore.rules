@@ -4,7 +4,7 @@ rules_version = '2';
 // rules, so a collection with no write rule is written by the server alone.
 //
 // A write looks up at most the membership, its account and that account's summary request.
-// docs/privacy.md compares the largest batches with Firestore's limits.
+// docs/deployment.md compares the largest batches with Firestore's limits.
 service cloud.firestore {
   match /databases/{database}/documents {
     function isUser(userId) {
