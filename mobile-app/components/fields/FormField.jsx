@@ -1,7 +1,13 @@
+import { memo } from 'react';
 import { useController } from 'react-hook-form';
 
 import { getErrorMessage, useStableCallback } from '../../hooks';
 import { TextField } from './TextField';
+
+// useController renders again on each change of the form's errors, even if its own is unchanged.
+const MemoizedField = memo(function MemoizedField({ component: Field = TextField, ...fieldProps }) {
+  return <Field {...fieldProps} />;
+});
 
 /**
  * Connects a field to react-hook-form, and translates its error code.
@@ -9,13 +15,7 @@ import { TextField } from './TextField';
  * @param props.component TextField by default. It receives the remaining props.
  * @param props.onChange Called with the new value after the form has it.
  */
-export function FormField({
-  control,
-  name,
-  component: Field = TextField,
-  onChange,
-  ...fieldProps
-}) {
+export function FormField({ control, name, onChange, ...fieldProps }) {
   const { field, fieldState } = useController({ control, name });
 
   const handleChange = useStableCallback((value) => {
@@ -24,7 +24,7 @@ export function FormField({
   });
 
   return (
-    <Field
+    <MemoizedField
       ref={field.ref}
       value={field.value}
       onChange={handleChange}

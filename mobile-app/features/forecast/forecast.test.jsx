@@ -84,11 +84,24 @@ test('a past month shows what happened, and a later one what is planned', async 
 
   renderWithProviders(<OutlookCard month={shiftMonth(month, -1)} />);
   expect(await screen.findByTestId('outlook-card')).toHaveTextContent(
-    /€500\.00You kept 25% of your income/,
+    /€500\.00You kept 25% of your income$/,
   );
 
   screen.rerender(<OutlookCard month={shiftMonth(month, 1)} />);
   expect(await screen.findByTestId('outlook-card')).toHaveTextContent(/Planned so far-€900\.00/);
+});
+
+test('a past month is compared with the month before, if that has records', async () => {
+  const transactions = [
+    { accountId: 'joint', amountMinor: 10_000, date: `${shiftMonth(month, -1)}-10` },
+    { accountId: 'joint', amountMinor: 25_000, date: `${shiftMonth(month, -2)}-10` },
+  ];
+  await openTestHousehold({ ...HOUSEHOLD, transactions });
+
+  renderWithProviders(<OutlookCard month={shiftMonth(month, -1)} />);
+  expect(await screen.findByTestId('outlook-card')).toHaveTextContent(
+    /Against the month before\+€150\.00/,
+  );
 });
 
 test('hidden amounts stay hidden in sentences', async () => {

@@ -58,6 +58,14 @@ test('Home, a tab and a drawer link render on a phone', async () => {
   expect(screen.getByRole('switch', { name: 'App lock' })).toBeOnTheScreen();
 });
 
+test('tabs render in the background, and the selected one keeps its filter', async () => {
+  await launchApp('/transactions?type=income');
+  await screen.findByTestId('category-chart', { includeHiddenElements: true, timeout: 5000 });
+
+  expect(screen).toHavePathname('/transactions');
+  expect(screen.getByRole('button', { name: 'Type: Income' })).toBeOnTheScreen();
+});
+
 test('a deep link survives the loading session, and its form survives a failed write', async () => {
   await launchApp('/transaction/new');
   fireEvent.changeText(screen.getByLabelText('Amount'), '23.70');

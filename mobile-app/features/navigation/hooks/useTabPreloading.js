@@ -27,7 +27,6 @@ export function useTabPreloading(navigation) {
 
 function preloadTab(navigation, routeName) {
   const { routes, index } = navigation.getState();
-  const route = routes.find(({ name }) => name === routeName);
-  // `preload` replaces the route's params, which hold the filter of a tab that was already opened.
-  if (route !== routes[index]) navigation.preload(routeName, route.params);
+  // `preload` clears the route's params, which hold the filter of the selected tab.
+  if (routes[index].name !== routeName) navigation.preload(routeName);
 }

@@ -1,12 +1,13 @@
 import { addDays } from '@kinpurse/domain';
-import { fireEvent, screen, userEvent, within } from '@testing-library/react-native';
+import { act, fireEvent, screen, userEvent, within } from '@testing-library/react-native';
 import { router } from 'expo-router';
 
 import { getSettings, updateSettings } from '../../../hooks';
-import { getToday, listOutboxEntries, queryTransactions } from '../../../services';
+import { commitWrites, getToday, listOutboxEntries, queryTransactions } from '../../../services';
 import { getReplica } from '../../../services/session/stores';
 import { renderWithProviders } from '../../../testing';
 import { openTestHousehold } from '../../../testing/openTestHousehold';
+import { buildTransactionWrites } from '../services/transactionWrites';
 import { NewTransactionScreen } from './NewTransactionScreen';
 
 jest.mock('../../budgets', () => ({ BudgetRemainingHint: () => null }));
@@ -68,7 +69,7 @@ test('starts in the last used account, and refuses a fraction of its currency', 
   expect(await queryTransactions()).toEqual([]);
 });
 
-test("ranks categories by the user's own use", async () => {
+test("ranks categories by the user's own use, and keeps the first order it shows", async () => {
   const createExpense = (categoryId, userId) => ({
     accountId: 'joint',
     amountMinor: 100,
@@ -83,10 +84,28 @@ test("ranks categories by the user's own use", async () => {
     ],
   });
 
-  await screen.findByRole('radio', { name: 'Pets' });
-  const [firstTile, secondTile] = within(screen.getByLabelText('Category')).getAllByRole('radio');
-  expect(firstTile).toHaveTextContent('Pets');
-  expect(secondTile).toHaveTextContent('Groceries');
+  function expectInitialOrder() {
+    const [firstTile, secondTile] = within(screen.getByLabelText('Category')).getAllByRole('radio');
+    expect(firstTile).toHaveTextContent('Pets');
+    expect(secondTile).toHaveTextContent('Groceries');
+  }
+
+  expect(screen.queryByRole('radio', { name: 'Groceries' })).toBeNull();
+  await screen.findByRole('radio', { name: 'Groceries' });
+  expectInitialOrder();
+
+  const input = {
+    ...createExpense('groceries'),
+    type: 'expense',
+    currency: 'EUR',
+    date: getToday(),
+    note: 'Market',
+  };
+  await act(() => commitWrites([input, input].flatMap((fields) => buildTransactionWrites(fields))));
+  // The suggestion for the new note proves that the form's queries have run again.
+  await enterText('Note', 'Market');
+  await screen.findByRole('radio', { name: 'Groceries', checked: true });
+  expectInitialOrder();
 });
 
 test('a known note selects its category, but never replaces a chosen one', async () => {

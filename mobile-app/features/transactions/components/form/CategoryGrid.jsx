@@ -1,5 +1,5 @@
 import Ellipsis from 'lucide-react-native/icons/ellipsis';
-import { memo, useState } from 'react';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useWindowDimensions, View } from 'react-native';
 
@@ -21,7 +21,7 @@ const ICON_SIZE = 32;
 const SKELETON_HEIGHT = 146;
 
 /** Two rows of the first `categories`, and a sheet with all. Pressing the selected one clears it. */
-export const CategoryGrid = memo(function CategoryGrid({ categories, value, onChange }) {
+export function CategoryGrid({ categories, value, onChange }) {
   const { t } = useTranslation('transactions');
   const styles = useStyles();
   const options = useCategoryOptions(categories ?? []);
@@ -73,7 +73,7 @@ export const CategoryGrid = memo(function CategoryGrid({ categories, value, onCh
       />
     </View>
   );
-});
+}
 
 /** Takes the first `count` categories. A later `selectedId` replaces the last of them. */
 function takeWithSelection(categories, count, selectedId) {
