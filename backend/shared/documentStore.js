@@ -1,4 +1,4 @@
-import { AggregateField, FieldValue } from 'firebase-admin/firestore';
+import { AggregateField, FieldValue, GrpcStatus } from 'firebase-admin/firestore';
 import { createOperationError } from './operationError.js';
 
 const MAX_TRANSACTION_ATTEMPTS = 10;
@@ -14,9 +14,21 @@ export function omitId({ id: _id, ...fields }) {
   return fields;
 }
 
+/**
+ * The SDK can resend a query whose transaction was just aborted by contention. The reply is then
+ * INVALID_ARGUMENT, which `runTransaction` would not retry.
+ */
+function rethrowClosedAsAborted(error) {
+  const isClosed =
+    error.code === GrpcStatus.INVALID_ARGUMENT &&
+    /transaction is invalid or closed/i.test(error.message);
+  throw isClosed ? Object.assign(error, { code: GrpcStatus.ABORTED }) : error;
+}
+
 /** Reads documents by path, inside `transaction` if one is given. */
 export function createDocumentReader(firestore, transaction = null) {
-  const runQuery = (query) => (transaction ? transaction.get(query) : query.get());
+  const runQuery = (query) =>
+    transaction ? transaction.get(query).catch(rethrowClosedAsAborted) : query.get();
   const queryUndeleted = (path) => firestore.collection(path).where('deleted', '==', false);
 
   /** Includes tombstones. A missing document is null. */
