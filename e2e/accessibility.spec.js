@@ -96,7 +96,7 @@ test('the route lists cover every household route file', () => {
   const paths = [...Object.keys(TAB_ROUTES), ...STACK_ROUTES].map((route) => route.split('?')[0]);
   const uncoveredPatterns = listHouseholdRoutes()
     .map((route) => route.replace(/\[\w+]/g, '[^/]+'))
-    .filter((pattern) => !paths.some((path) => new RegExp(`^/${pattern}$`).test(path)));
+    .filter((pattern) => !paths.some((path) => new RegExp(`^${pattern}$`).test(path)));
   expect(uncoveredPatterns).toEqual([]);
 });
 
