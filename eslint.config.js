@@ -12,8 +12,8 @@ const sharedAppDirectories = ['components', 'constants', 'context', 'hooks', 'i1
 const importZones = [
   { target: 'domain', from: ['backend', 'mobile-app', 'dev'] },
   { target: 'backend', from: ['mobile-app', 'dev'] },
-  { target: 'mobile-app', from: ['dev'] },
-  { target: 'mobile-app/features', from: ['backend', 'mobile-app/app'] },
+  { target: 'mobile-app', from: ['backend', 'dev'] },
+  { target: 'mobile-app/features', from: ['mobile-app/app'] },
   {
     target: sharedAppDirectories.map((name) => `mobile-app/${name}`),
     from: ['mobile-app/app', 'mobile-app/features'],
@@ -27,6 +27,12 @@ const importZones = [
     message: 'Import another feature through its index.js.',
   })),
 ];
+
+const forbiddenPackages = {
+  domain: ['@kinpurse/*', 'node:*', 'react*', 'expo', 'expo-*', 'firebase*'],
+  backend: ['@kinpurse/dev', '@kinpurse/mobile-app'],
+  'mobile-app': ['@kinpurse/dev', '@kinpurse/backend'],
+};
 
 export default defineConfig([
   globalIgnores(['**/dist/', '**/.expo/', 'dev/.data/', 'benchmarks/results/', 'test-results/']),
@@ -86,11 +92,9 @@ export default defineConfig([
       ],
     },
   },
-  {
-    files: ['domain/**'],
-    ignores: ['**/*.test.js', '**/testing/**'],
-    rules: {
-      'no-restricted-imports': ['error', { patterns: ['node:*', 'react*', 'expo', 'firebase*'] }],
-    },
-  },
+  ...Object.entries(forbiddenPackages).map(([directoryName, patterns]) => ({
+    files: [`${directoryName}/**`],
+    ignores: ['**/*.test.{js,jsx}', '**/testing/**'],
+    rules: { 'no-restricted-imports': ['error', { patterns }] },
+  })),
 ]);

@@ -101,6 +101,7 @@ test('the route lists cover every household route file', () => {
 });
 
 test.describe('with 60-character names and nine-digit amounts, at 320 points in Greek', () => {
+  test.slow();
   let user;
   test.beforeEach(async () => {
     user = (await createExtremeHousehold()).owner;

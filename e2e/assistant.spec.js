@@ -158,3 +158,21 @@ test('the bar is disabled offline, and at zero quota with the reset date', async
   await expect(getVisibleText(page, /They reset on April 1/)).toBeVisible();
   await expect(getRequestField(page)).toBeDisabled();
 });
+
+test("a draft shows a partner's matching entry before Confirm", async ({
+  createHousehold,
+  openDevice,
+}) => {
+  const household = await createHousehold({ members: [{}, { displayName: 'Ben' }] });
+  const { id: accountId } = await household.addAccount();
+  await household.addTransactions([
+    { accountId, amountMinor: 1_800, note: 'Cab home', user: household.users[1] },
+  ]);
+  const { page } = await openDevice({ user: household.owner });
+
+  await sendAssistantRequest(page, 'taxi 18');
+  const draft = page.getByTestId('assistant-screen').getByTestId('draft');
+  await expect(draft).toContainText('Ben');
+  await pressButton(draft, 'Edit');
+  await expect(page.getByRole('dialog', { name: 'Review draft' })).toContainText('Cab home');
+});

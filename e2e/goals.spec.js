@@ -16,6 +16,7 @@ test('a goal is reached at its target, and active again after a withdrawal', asy
   openDevice,
 }) => {
   const household = await createHousehold();
+  await household.addAccount();
   const { page } = await openDevice({ user: household.owner, path: '/goals' });
   await pressButton(page, 'Add goal');
   await page.getByLabel('Name').fill('Bicycle');
@@ -33,6 +34,11 @@ test('a goal is reached at its target, and active again after a withdrawal', asy
 
   await saveContribution(page, 'Withdraw', '0,01');
   await expect(overview).toContainText(/99%.*On track/);
+
+  await pressButton(page, 'Back');
+  await pressButton(page, 'Back');
+  await expect(page).toHaveURL('/');
+  await expect(page.getByRole('button', { name: /Bicycle €999\.99 of €1,000\.00/ })).toBeVisible();
 });
 
 test('an offline contribution syncs, and only its owner can remove it', async ({

@@ -54,7 +54,9 @@ test('a member posts once on a double tap, skips, and edits one occurrence', asy
     frequency: 'weekly',
     startDate,
   });
-  const { page } = await openDevice({ user: household.users[1], path: '/scheduled' });
+  const { page } = await openDevice({ user: household.users[1] });
+  await pressButton(page, /^Open menu.*3 due/);
+  await page.getByRole('link', { name: /^Scheduled.*3 due/ }).click();
   const getButtons = (action) => page.getByRole('button', { name: `${action}: Cleaner` });
   await expect(getButtons('Post')).toHaveCount(3);
 

@@ -56,7 +56,7 @@ test('typing, pasting, raising a quantity, deleting and undoing', async ({
   await expect(getVisibleText(page, '0 of 3 checked')).toBeVisible();
 });
 
-test('a check mark reaches the other device, and offline edits merge', async ({
+test('a check mark reaches the other device within 5 s, and offline edits merge', async ({
   createHousehold,
   openDevice,
 }) => {
@@ -67,7 +67,7 @@ test('a check mark reaches the other device, and offline edits merge', async ({
   ]);
   const [ana, ben] = devices;
   await getItem(ana.page, 'tea').click();
-  await expect(getItem(ben.page, 'tea Checked by Ana')).toBeChecked();
+  await expect(getItem(ben.page, 'tea Checked by Ana')).toBeChecked({ timeout: 5000 });
 
   await ana.setOffline(true);
   await getItem(ana.page, 'rice').click();

@@ -41,14 +41,10 @@ ${days.join('\n')}
 </Envelope>`;
 }
 
-/** Serves sample rates in the ECB's format on loopback. Returns `{ url, close }`. */
+/** Serves sample rates in the ECB's format on loopback. */
 export async function startRateFeed({ port }) {
   const server = createServer((_request, response) => {
     response.writeHead(200, { 'content-type': 'text/xml' }).end(buildFeed(toLocalDate(Date.now())));
   });
   await once(server.listen(port, '127.0.0.1'), 'listening');
-  return {
-    url: `http://127.0.0.1:${server.address().port}/sample-rates.xml`,
-    close: () => once(server.close(), 'close'),
-  };
 }

@@ -3,7 +3,7 @@ export { useServices } from '../context/ServicesContext';
 export { getSettings, updateSettings, useSettings } from '../context/settingsStore';
 export { createThemedStyles, useIsMotionReduced, useTheme } from '../context/ThemeContext';
 export { showErrorToast, showToast } from '../context/toastStore';
-export { getErrorMessage, getLanguage, getLocale, useLanguage, useLocale } from '../i18n';
+export { getErrorMessage, getLocale, useLanguage, useLocale } from '../i18n';
 export { playSelectionHaptic, playSuccessHaptic } from './haptics';
 export { navigateBack } from './navigateBack';
 export { useAppForeground } from './useAppForeground';

@@ -20,7 +20,6 @@ export const getLocale = () => useLocaleStore.getState().locale;
 
 /** Returns 'en', 'es', 'fr' or 'el'. */
 export const useLanguage = () => useLocaleStore((state) => state.language);
-export const getLanguage = () => useLocaleStore.getState().language;
 
 function applyLanguage(preferredLanguage) {
   const { language, locale } = resolveLocale(preferredLanguage, getLocales());

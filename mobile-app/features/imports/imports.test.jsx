@@ -173,9 +173,8 @@ test('an unfinished import resumes under its own id', async () => {
   renderScreen({ jobs: [JOB] });
   await pressControl('button', 'Resume');
   await pressControl('button', 'Choose the file');
-  await waitFor(
-    () => expect(runOperation).toHaveBeenCalledWith('runImport', { importId: 'job', file: FILE }),
-    { timeout: 5000 },
+  await waitFor(() =>
+    expect(runOperation).toHaveBeenCalledWith('runImport', { importId: 'job', file: FILE }),
   );
 });
 

@@ -60,7 +60,7 @@ test('Home, a tab and a drawer link render on a phone', async () => {
 
 test('tabs render in the background, and the selected one keeps its filter', async () => {
   await launchApp('/transactions?type=income');
-  await screen.findByTestId('category-chart', { includeHiddenElements: true, timeout: 5000 });
+  await screen.findByTestId('category-chart', { includeHiddenElements: true });
 
   expect(screen).toHavePathname('/transactions');
   expect(screen.getByRole('button', { name: 'Type: Income' })).toBeOnTheScreen();
