@@ -38,7 +38,10 @@ test('a list keeps its rows while it loads more, and keeps the identity of uncha
   act(() => result.current.loadMore());
   expect(result.current.data).toHaveLength(2);
   await waitForResult(() =>
-    expect(result.current).toMatchObject({ hasMore: false, data: [{}, {}, {}] }),
+    expect(result.current).toMatchObject({
+      hasMore: false,
+      data: [{ id: 'c' }, { id: 'b' }, { id: 'a' }],
+    }),
   );
 
   await act(() =>
@@ -50,6 +53,22 @@ test('a list keeps its rows while it loads more, and keeps the identity of uncha
     expect(result.current.data[1]).toMatchObject({ note: 'edited', isPending: true }),
   );
   expect(result.current.data[0]).toBe(firstRow);
+});
+
+test('a row that arrives while a list loads more neither repeats nor hides a row', async () => {
+  const listedIds = new Set();
+  const { result } = renderHook(() => {
+    const list = useTransactions({ types: ['expense'] }, { limit: 2 });
+    if (list.data) listedIds.add(list.data.map(({ id }) => id).join());
+    return list;
+  });
+  await waitForResult(() => expect(result.current.hasMore).toBe(true));
+
+  const insertion = household.putTransactions([{ id: 'd' }]);
+  act(() => result.current.loadMore());
+  await act(() => insertion);
+  await waitForResult(() => expect(result.current.hasMore).toBe(false));
+  expect([...listedIds]).toEqual(['c,b', 'd,c,b,a']);
 });
 
 test('a screen that mounts again never starts from a stale row', async () => {

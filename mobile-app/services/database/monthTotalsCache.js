@@ -1,4 +1,10 @@
-import { getMonth, getMonthRange, listMonths, summarizeTransactions } from '@kinpurse/domain';
+import {
+  getMonth,
+  getMonthRange,
+  getRateIndex,
+  listMonths,
+  summarizeTransactions,
+} from '@kinpurse/domain';
 
 import { selectDocuments, selectWorkspace } from './selectors';
 import { compileTransactionFilter } from './transactionFilter';
@@ -16,10 +22,11 @@ const SUMMARY_FIELDS = [
 ];
 
 const computedMonthsByChange = new WeakMap();
+const checksumsByRates = new WeakMap();
 
 export const selectConversionOptions = (state) => ({
   baseCurrency: selectWorkspace(state)?.baseCurrency ?? null,
-  rates: selectDocuments(state, 'exchangeRates'),
+  rates: getRateIndex(selectDocuments(state, 'exchangeRates'), { isImmutable: true }),
 });
 
 /**
@@ -41,21 +48,25 @@ export function selectSummableRows(database, state, filter) {
   );
 }
 
-/** Fingerprints the rates that can apply in `month`, so a new rate invalidates no earlier month. */
-function createRatesKeyGetter(state) {
-  const { baseCurrency, rates } = selectConversionOptions(state);
-  const checksumsByMonth = new Map();
-  for (const { date, syncedAt } of rates) {
-    const month = getMonth(date);
-    checksumsByMonth.set(month, (checksumsByMonth.get(month) ?? 0) + (syncedAt % 1e10) + 1);
+function getRateChecksumsByMonth(rates) {
+  if (!checksumsByRates.has(rates)) {
+    const checksums = new Map();
+    for (const { date, syncedAt } of rates) {
+      const month = getMonth(date);
+      checksums.set(month, (checksums.get(month) ?? 0) + (syncedAt % 1e10) + 1);
+    }
+    checksumsByRates.set(rates, checksums);
   }
-  return (month) => {
-    let checksum = 0;
-    checksumsByMonth.forEach((value, rateMonth) => {
-      if (rateMonth <= month) checksum += value;
-    });
-    return `${baseCurrency}:${checksum}`;
-  };
+  return checksumsByRates.get(rates);
+}
+
+/** Fingerprints the rates that can apply in `month`, so a new rate invalidates no earlier month. */
+function selectRatesKey(state, month) {
+  let checksum = 0;
+  getRateChecksumsByMonth(selectDocuments(state, 'exchangeRates')).forEach((value, rateMonth) => {
+    if (rateMonth <= month) checksum += value;
+  });
+  return `${selectWorkspace(state)?.baseCurrency}:${checksum}`;
 }
 
 async function computeMemberTotals(database, state, month) {
@@ -79,7 +90,7 @@ function getComputedMonths({ transactionChange }) {
 
 async function computeMonth(database, state, month) {
   const computedMonths = getComputedMonths(state);
-  const ratesKey = createRatesKeyGetter(state)(month);
+  const ratesKey = selectRatesKey(state, month);
   if (computedMonths.get(month)?.ratesKey !== ratesKey) {
     const memberTotals = await computeMemberTotals(database, state, month);
     computedMonths.set(month, { month, ratesKey, memberTotals, isStored: false });
@@ -110,10 +121,9 @@ export async function readMemberTotalsByMonth(replica, { fromMonth, toMonth }) {
       [fromMonth, toMonth],
     ),
   );
-  const getRatesKey = createRatesKeyGetter(replica.getState());
   const months = listMonths(fromMonth, toMonth);
   const staleMonths = months.filter(
-    (month) => cachedMonths[month]?.ratesKey !== getRatesKey(month),
+    (month) => cachedMonths[month]?.ratesKey !== selectRatesKey(replica.getState(), month),
   );
   // One month a task, so that input and other queries run in between.
   for (const month of staleMonths) {

@@ -21,17 +21,23 @@ export const createReplicaStore = () => createStore(() => EMPTY_STATE);
 
 export const readOutboxTable = (database) => database.selectJson(OUTBOX_SQL);
 
+// The values are already JSON. Concatenation spares SQLite from parsing thousands of documents.
+const STATE_SQL = `
+  SELECT '[' || (SELECT json_group_object(key, json(value)) FROM metadata)
+    || ',' || (SELECT json_group_object(path, json(value)) FROM pullStates)
+    || ',' || (${OUTBOX_SQL})
+    || ',{' || coalesce(group_concat(property), '') || '}]'
+  FROM (
+    SELECT json_quote(collectionName) || ':[' || group_concat(value) || ']' AS property
+    FROM documents GROUP BY collectionName
+  )`;
+
 async function readState(database) {
-  const [metadata, pullStates, outbox, documents] = await database.selectJson(`
-    SELECT json_array(
-      json((SELECT json_group_object(key, json(value)) FROM metadata)),
-      json((SELECT json_group_object(path, json(value)) FROM pullStates)),
-      json((${OUTBOX_SQL})),
-      json((SELECT json_group_array(json_array(collectionName, json(value))) FROM documents))
-    )`);
+  const [metadata, pullStates, outbox, documentsByCollection] =
+    await database.selectJson(STATE_SQL);
   const collections = {};
-  for (const [collectionName, document] of documents) {
-    (collections[collectionName] ??= new Map()).set(document.id, document);
+  for (const [collectionName, documents] of Object.entries(documentsByCollection)) {
+    collections[collectionName] = new Map(documents.map((document) => [document.id, document]));
   }
   return {
     metadata: { ...EMPTY_STATE.metadata, ...metadata },

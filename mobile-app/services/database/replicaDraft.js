@@ -80,8 +80,10 @@ export function createReplicaDraft(database, initialState) {
 
     /** Returns `records`, each with its `stored` version or null. Tombstones count as stored. */
     async attachStoredVersions(records) {
-      const rows = records.filter(isTransactionRecord).map(toDocument);
-      const storedRows = rows.length > 0 ? await selectTransactionVersions(database, rows) : [];
+      const keys = records
+        .filter(isTransactionRecord)
+        .map(({ id, data }) => ({ id, accountId: data.accountId }));
+      const storedRows = keys.length > 0 ? await selectTransactionVersions(database, keys) : [];
       const storedRowsByKey = new Map(
         storedRows.map((data) => [
           getRecordKey({ collectionName: 'transactions', id: data.id, data }),

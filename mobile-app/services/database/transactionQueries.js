@@ -2,15 +2,16 @@ import { selectReadableAccounts } from './selectors';
 import { compileTransactionFilter } from './transactionFilter';
 import { buildJsonSelect } from './transactionTable';
 
-/** Lists up to `limit` undeleted rows that match `filter`, newest first. */
-export function readTransactions(replica, filter, { limit } = {}) {
+/** Lists up to `limit` undeleted rows that match `filter`, newest first, skipping `offset`. */
+export function readTransactions(replica, filter, { limit, offset = 0 } = {}) {
   return replica.read((database, state) => {
     const { condition, params } = compileTransactionFilter(filter, state);
     return database.selectJson(
       buildJsonSelect(`
         SELECT * FROM transactions WHERE ${condition}
-        ORDER BY date DESC, createdAt DESC, id DESC LIMIT ?${params.length + 1}`),
-      [...params, limit ?? -1],
+        ORDER BY date DESC, createdAt DESC, id DESC
+        LIMIT ?${params.length + 1} OFFSET ?${params.length + 2}`),
+      [...params, limit ?? -1, offset],
     );
   });
 }

@@ -42,6 +42,7 @@ function createQuery(definition) {
   const query = {
     isUrgent: definition.isUrgent,
     getSnapshot: () => snapshot,
+    getFreshData: () => (isStale || isRunning ? undefined : snapshot.data),
 
     async refresh() {
       if (isRunning || !isStale) return;
@@ -104,11 +105,12 @@ async function handleReplicaChange(state, previousState) {
 }
 
 /**
- * Returns the shared query for `key`. It runs `load(replica)` while it has subscribers, and again
+ * Returns the query for `keyParts`. It runs `load(replica)` while it has subscribers, and again
  * when `selectInputs(state)` or a transaction from `fromDate` to `toDate` changes. `isUrgent`
  * queries refresh first, and `reconcile(previous, next)` may reuse parts of the previous data.
  */
-export function getQuery(key, definition) {
+export function getQuery(keyParts, definition) {
+  const key = JSON.stringify(keyParts);
   if (queriesByKey.size === 0) replicaStore.subscribe(handleReplicaChange);
   const query = queriesByKey.get(key) ?? createQuery(definition);
   queriesByKey.delete(key);
@@ -121,6 +123,10 @@ export function getQuery(key, definition) {
   }
   return query;
 }
+
+/** Returns the cached data for `keyParts`, or undefined if there is none or it is stale. */
+export const getFreshQueryData = (keyParts) =>
+  queriesByKey.get(JSON.stringify(keyParts))?.getFreshData();
 
 /** Resolves in a task after the first screen's queries have finished, or after a timeout. */
 export function waitForFirstResults() {

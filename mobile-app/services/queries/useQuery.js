@@ -9,7 +9,7 @@ import { getQuery } from './queryCache';
 
 /** Subscribes to the cached query for `keyParts`, which must hold every input of `definition`. */
 export function useQuery(keyParts, definition) {
-  const query = getQuery(JSON.stringify(keyParts), definition);
+  const query = getQuery(keyParts, definition);
   const snapshot = useSyncExternalStore(query.subscribe, query.getSnapshot);
   return useMemo(() => ({ ...snapshot, retry: query.retry }), [query, snapshot]);
 }

@@ -6,6 +6,7 @@ import { selectIsRangeLoaded, selectLoadedFromDate } from '../database/selectors
 import { readTransactions } from '../database/transactionQueries';
 import { getReplica } from '../session/stores';
 import { listFilterCollections, localizeFilter } from './filterInputs';
+import { getFreshQueryData } from './queryCache';
 import { useQuery } from './useQuery';
 
 const isLookupById = (filter) => Boolean(filter.ids ?? filter.transferId);
@@ -20,10 +21,21 @@ function reuseRows(previous, next) {
   return { ...next, rows };
 }
 
-async function loadPage(replica, filter, limit) {
+/** Reads only the rows after `getLoadedRows()`, which is falsy once those are stale. */
+async function readRows(replica, filter, { limit, getLoadedRows }) {
+  const loadedRows = getLoadedRows();
+  if (loadedRows) {
+    const offset = loadedRows.length;
+    const nextRows = await readTransactions(replica, filter, { limit: limit - offset, offset });
+    if (getLoadedRows() === loadedRows) return [...loadedRows, ...nextRows];
+  }
+  return readTransactions(replica, filter, { limit });
+}
+
+async function loadPage(replica, filter, { limit, getLoadedRows }) {
   const state = replica.getState();
   if (selectIsRangeLoaded(state, filter.fromDate)) {
-    const rows = await readTransactions(replica, filter, { limit: limit && limit + 1 });
+    const rows = await readRows(replica, filter, { limit: limit && limit + 1, getLoadedRows });
     return { rows: rows.slice(0, limit), hasMore: rows.length > limit };
   }
   // History downloads newest first, so the start of a list, or a row found by id, is already final.
@@ -43,8 +55,10 @@ export function useTransactions(filter = {}, { limit: pageSize, keepPreviousData
   const [extension, setExtension] = useState(null);
   const [previous, setPrevious] = useState(null);
   const limit = extension?.filterKey === filterKey ? extension.limit : pageSize;
+  const getKey = (rowLimit) => ['transactions', filter, rowLimit];
+  const getLoadedRows = () => limit > pageSize && getFreshQueryData(getKey(limit - pageSize))?.rows;
 
-  const { data, error, retry } = useQuery(['transactions', filter, limit], {
+  const { data, error, retry } = useQuery(getKey(limit), {
     fromDate: filter.fromDate,
     toDate: filter.toDate,
     isUrgent: Boolean(limit),
@@ -52,7 +66,7 @@ export function useTransactions(filter = {}, { limit: pageSize, keepPreviousData
       selectIsRangeLoaded(state, filter.fromDate) || selectLoadedFromDate(state),
       ...listFilterCollections(filter).map((name) => state.collections[name]),
     ],
-    load: (replica) => loadPage(replica, localizeFilter(filter), limit),
+    load: (replica) => loadPage(replica, localizeFilter(filter), { limit, getLoadedRows }),
     reconcile: (lastPage, nextPage) => reuseRows(lastPage ?? previous?.data, nextPage),
   });
 

@@ -1,11 +1,12 @@
 import { addDays } from '@kinpurse/domain';
 
-import { runAbortable } from './cancellation';
+import { runAbortable, waitForDelay } from './cancellation';
 import { MONTH_COLLECTIONS, waitForMonthFigures } from './downloadPriority';
 
 // Server timestamps are not in commit order, so each pull starts this long before its watermark.
 const PULL_OVERLAP_MS = 5 * 60 * 1000;
 const BURST_OVERLAP_MS = 10_000;
+const BURST_POLL_INTERVAL_MS = 500;
 const PAGE_SIZE = 500;
 const LISTENER_LIMIT = 300;
 
@@ -86,18 +87,25 @@ export async function pullSource(source, connection, signal) {
     });
   }
 
-  const listenWithoutWatermark = (fromTime, timeoutMs) =>
-    listenUntilOverflow({ fromTime, timeoutMs, storeRecords: storePage });
+  /** Polls, because each overflowing listener would read its documents only to discard them. */
+  async function pollUntilQuiet() {
+    for (let quietMs = 0; quietMs < BURST_OVERLAP_MS; quietMs += BURST_POLL_INTERVAL_MS) {
+      const previousSyncedAt = latestSyncedAt;
+      await pageChanges(previousSyncedAt + 1);
+      if (latestSyncedAt > previousSyncedAt) quietMs = 0;
+      await waitForDelay(clock, BURST_POLL_INTERVAL_MS, signal);
+    }
+  }
 
   // A burst, such as an import, would overflow the full overlap again. Until it has left that
   // window, the overlap is short and the stored watermark stays put, so a later pass rereads it.
   async function followBurst(firstPagedAt) {
     let fromTime = firstPagedAt - BURST_OVERLAP_MS;
-    while (await listenWithoutWatermark(fromTime, PULL_OVERLAP_MS)) {
+    while (
+      await listenUntilOverflow({ fromTime, timeoutMs: PULL_OVERLAP_MS, storeRecords: storePage })
+    ) {
       // New records come first. The overlap is reread for late commits once the burst has ended.
-      while (await listenWithoutWatermark(latestSyncedAt + 1, BURST_OVERLAP_MS)) {
-        await pageChanges(latestSyncedAt + 1);
-      }
+      await pollUntilQuiet();
       const pagedAt = await syncClock();
       await pageChanges(fromTime);
       fromTime = pagedAt - BURST_OVERLAP_MS;
