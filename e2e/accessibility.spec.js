@@ -1,6 +1,6 @@
 import { findLayoutDefects, listAxeViolations } from './support/auditScreen.js';
 import { getVisibleElement } from './support/controls.js';
-import { signInUser } from './support/device.js';
+import { PHONE_OPTIONS, signInUser } from './support/device.js';
 import { createExtremeHousehold } from './support/extremeHousehold.js';
 import { expect, getToday, test } from './support/fixtures.js';
 import { listHouseholdRoutes } from './support/routes.js';
@@ -110,6 +110,13 @@ test.describe('with 60-character names and nine-digit amounts, at 320 points in 
   test('every household screen is accessible and fits', async ({ openDevice }) => {
     const device = await openDevice({ ...DEVICE_OPTIONS, user });
     await visitHouseholdRoutes(device, auditScreen);
+  });
+
+  test('every household screen also fits at 390 points', async ({ openDevice }) => {
+    const device = await openDevice({ ...DEVICE_OPTIONS, viewport: PHONE_OPTIONS.viewport, user });
+    await visitHouseholdRoutes(device, async (page, route) => {
+      expect.soft(await findLayoutDefects(page), route).toEqual([]);
+    });
   });
 
   test('hide-amounts leaves no amount outside a form field', async ({ openDevice }) => {

@@ -56,7 +56,7 @@ test('a member posts once on a double tap, skips, and edits one occurrence', asy
   });
   const { page } = await openDevice({ user: household.users[1] });
   await pressButton(page, /^Open menu.*3 due/);
-  await page.getByRole('link', { name: /^Scheduled.*3 due/ }).click();
+  await pressButton(page, 'Scheduled, 3 due');
   const getButtons = (action) => page.getByRole('button', { name: `${action}: Cleaner` });
   await expect(getButtons('Post')).toHaveCount(3);
 

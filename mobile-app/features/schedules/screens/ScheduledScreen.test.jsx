@@ -51,6 +51,19 @@ test("Home's card lists a repeating schedule only as far as the agenda does", as
   ]);
 });
 
+test("Home's card lists the five soonest items", async () => {
+  await openScheduleHousehold(
+    [6, 5, 4, 3, 2, 1].map((dayOffset) => ({
+      note: `Bill ${dayOffset}`,
+      dayOffset,
+      frequency: 'yearly',
+    })),
+  );
+  renderWithProviders(<UpcomingCard />);
+  expect(screen.getAllByText(/^Bill \d$/)).toHaveLength(5);
+  expect(screen.queryByText('Bill 6')).toBeNull();
+});
+
 test('while one occurrence posts, no other can be pressed', async () => {
   mockCallOperation.mockReturnValue(new Promise(() => {}));
   await renderScheduled();
