@@ -1,3 +1,4 @@
+import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { formatAmount } from '@kinpurse/domain';
 import fc from 'fast-check';
@@ -59,6 +60,39 @@ test('does not take a count, a time or a label for the amount', () =>
     'spent $80 on 2 $40 shirts': 8000,
     'shoes $80 instead of $120': 8000,
     'gym 80/month': 8000,
+  }));
+
+test('chooses between two numbers by their cues', () =>
+  assertField('amountMinor', {
+    '80 for flight 249': 8000,
+    '80 por el vuelo 249': 8000,
+    '40 for Studio 54': 4000,
+    '2 pizza 20': 2000,
+    '$20 gift card for $15': 1500,
+    'bus 42 fare 2.75': 275,
+    'order 4471 pizza 22': 2200,
+    'invoice 500': 50_000,
+    'baskets taille 43 à 75': 7500,
+  }));
+
+test('flags the amount when no cue decides between two numbers', async () => {
+  const { drafts } = await parseText('45 lunch 12');
+  assert.deepEqual(
+    drafts.map(({ payload, flaggedFields }) => [payload.amountMinor, flaggedFields]),
+    [[null, ['amountMinor']]],
+  );
+});
+
+test('reads the price of a compound noun that contains a cue word', () =>
+  assertField('amountMinor', { 'smoke alarm for 25': 2500, 'kitchen timer for 9': 900 }));
+
+test('ignores the balance, reference and phone number of a bank message', () =>
+  assertField('amountMinor', {
+    'Purchase EUR 45.00 LIDL card *1234 avail bal EUR 1,203.55': 4500,
+    'Prélèvement EDF 74,00 EUR. Nouveau solde 1 032,18 EUR': 7400,
+    'Payment of €120.00 to Verizon. Confirmation 884213': 12_000,
+    'A €9.99 payment to Hulu was made. Not you? Call 800-555-0199': 999,
+    'Pago de 18,40 EUR en farmacia. Si no lo reconoce llame al 900123456': 1840,
   }));
 
 test('leaves an unreadable amount blank', () =>

@@ -15,7 +15,12 @@ function findTerseDescription(terms) {
     isSeparator,
   );
   const amountIndex = clause.indexOf(findAmountTerm(clause));
-  const description = clause.slice(0, Math.max(0, amountIndex));
+  const leadingTerms = clause.slice(0, Math.max(0, amountIndex));
+  const nouns = leadingTerms.slice(0, -1).filter((term) => !hasTag(term, 'article'));
+  // A compound noun has a price, as in "smoke alarm for 25", while "alarm for 7" has a time.
+  const isPricedCompound =
+    hasTag(leadingTerms.at(-1), 'price') && nouns.length === 2 && nouns.every(isContentTerm);
+  const description = isPricedCompound ? nouns : leadingTerms;
   const isTerse =
     (isContentTerm(description.at(-1)) || hasTag(description.at(-1), 'list')) &&
     description.length <= MAX_DESCRIPTION_TERM_COUNT &&

@@ -26,14 +26,18 @@ const DEFAULT_OPTIONS = {
   shoppingLists: [],
 };
 
+// A list marker is a whole word such as "2." or "2)".
+const LIST_MARKER_PATTERN = /(?<!\S)(\d+)[.)](?=\s)/g;
+const NUMBERED_LIST_START_PATTERN = /^\s*1[.)]\s/;
+
 /** Also turns the markers of a numbered list into line breaks, so that they are not amounts. */
 function normalizeRequest(text) {
   const request = String(text ?? '')
     .slice(0, LIMITS.assistantRequestLength)
     .normalize('NFC');
   let position = 1;
-  return /^\s*1[.)]\s/.test(request)
-    ? request.replace(/(?<!\S)(\d+)[.)](?=\s)/g, (marker, digits) => {
+  return NUMBERED_LIST_START_PATTERN.test(request)
+    ? request.replace(LIST_MARKER_PATTERN, (marker, digits) => {
         if (Number(digits) !== position) return marker;
         position += 1;
         return '\n';

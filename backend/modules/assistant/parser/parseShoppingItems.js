@@ -6,6 +6,7 @@ import {
   findTagValue,
   hasTag,
   isContentTerm,
+  isPluralNoun,
   isSeparator,
   sliceText,
   splitBefore,
@@ -74,7 +75,12 @@ function isAboutShopping(terms, runs) {
 
 /** Splits a dictated run such as "milk eggs bread", which has no separators. */
 function splitProductRun(terms) {
-  const isRun = terms.length >= MIN_UNPUNCTUATED_ITEM_COUNT && terms.every(isProduct);
+  // Two products may be one item, as "chocolate milk" is.
+  const mayBeCompound =
+    terms.length < MIN_UNPUNCTUATED_ITEM_COUNT &&
+    !isPluralNoun(terms[0]) &&
+    !hasTag(terms[0], 'staple');
+  const isRun = !mayBeCompound && terms.every(isProduct);
   return isRun ? terms.map((term) => [term]) : [terms];
 }
 

@@ -8,6 +8,7 @@ test("maps everyday words to the household's own categories", async () => {
     'resturant 45': 'out',
     'airport parking 12': 'car',
     'taxi home 15': 'car',
+    'uber from the bar 23': 'car',
     'gas bill 80': 'bills',
     'dog food 25': 'pets',
     'rope for the sailboat 14': 'boat',
@@ -38,6 +39,30 @@ test('reads accounts, currencies, income, refunds and transfers', () =>
     'rent 800 by bank transfer': 'expense 80000 03-17 main home',
   }));
 
+test('assigns the catch-all category only to a known purchase that no category fits', () =>
+  assertField(
+    'categoryId',
+    { 'haircut 25': 'Other', 'the other day I spent 20 on lunch': 'Food', 'zorbas 9': null },
+    { categories: ['Food', 'Other'].map((name) => ({ id: name, name, kind: 'expense' })) },
+  ));
+
+test('reads the type from who paid whom', () =>
+  assertField('type', {
+    'dad gave 100': 'income',
+    'gave dad 100': 'expense',
+    'le locataire a payé 600': 'income',
+    'the company paid my salary 3000': 'income',
+    'rent from the tenant 800': 'income',
+    '50 from Jake': 'income',
+    'firewood from the neighbor 40': 'expense',
+    'got 40 for mowing the lawn': 'income',
+    'got 20 of petrol': 'expense',
+    'interest 4': 'income',
+    'mortgage interest 400': 'expense',
+    'paid the visa 300': 'transfer',
+    'paid 300 by visa': 'expense',
+  }));
+
 test('tells account names from the words around them', () => {
   const accounts = Object.entries({
     main: 'bank',
@@ -63,6 +88,8 @@ test('splits several entries, and shares their date and account', () =>
     'returned shoes 40 and a shirt 20': 'refund 4000 03-17 main wear | refund 2000 03-17 main wear',
     'bread and milk 5': 'expense 500 03-17 main food',
     'coffee 3 taxi 12': 'expense 300 03-17 main out | expense 1200 03-17 main car',
+    'milk for 3 bread for 2': 'expense 300 03-17 main food | expense 200 03-17 main food',
+    'monday taxi 22 tuesday dinner 48': 'expense 2200 03-15 main car | expense 4800 03-16 main out',
     'coffee 3, cash, taxi 12': 'expense 300 03-17 cash out | expense 1200 03-17 main car',
     'yesterday 10 on lunch and 30 on fuel by card':
       'expense 1000 03-16 visa out | expense 3000 03-16 visa car',
@@ -96,6 +123,7 @@ test('reads shopping items', () =>
     'add eggs to my list and remove cheese': 'item 1 eggs',
     'remove wine from the list and add beer': 'item 1 beer',
     'do me a favor and put rice on the list, we used the last of it': 'item 1 rice',
+    'we need milk bread and chocolate milk': 'item 1 milk | item 1 bread | item 1 chocolate milk',
     'take carrots off the list': '',
     'shopping list eggs 12': 'item 12 eggs',
     'add 20 for taxi': 'expense 2000 03-17 main car',

@@ -1,6 +1,9 @@
 import { containsTag, hasTag, isContentTerm } from './terms/termList.js';
 import { joinKeys } from './terms/tokenize.js';
 
+// Greek writes its question mark as a semicolon.
+const QUESTION_MARKS = ['?', ';'];
+
 /** "Can you add 20 for taxi?" is an instruction, whatever its grammar. */
 const isInstruction = (terms) => containsTag(terms, 'add', 'record');
 
@@ -39,7 +42,7 @@ export function isPhrasedAsQuestion(terms, context) {
   return (
     isCertainQuestion(terms, context) ||
     hasTag(findOpeningTerm(terms), 'question') ||
-    (/^[?;]$/.test(terms.at(-1)?.key) && !isInstruction(terms))
+    (QUESTION_MARKS.includes(terms.at(-1)?.key) && !isInstruction(terms))
   );
 }
 

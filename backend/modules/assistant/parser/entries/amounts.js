@@ -1,6 +1,13 @@
 import { getAmountRangeError, parseAmount } from '@kinpurse/domain';
 import { containsTag, hasTag, isContentTerm } from '../terms/termList.js';
-import { NUMBERED_CONCEPTS } from '../vocabulary/concepts.js';
+import {
+  followsNumberedNoun,
+  isAside,
+  isCount,
+  isNonMonetary,
+  mayBeClockTime,
+  mayBeNonMonetary,
+} from './numberRoles.js';
 
 /** How strongly a number reads as money. */
 export const AMOUNT_RANK = {
@@ -14,102 +21,80 @@ export const AMOUNT_RANK = {
   spentCurrency: 7,
 };
 
-const MAX_ITEM_COUNT = 6;
-const MAX_HOUR = 24;
-const MAX_SPOKEN_HOUR = 12;
-const YEAR_PATTERN = /^20[1-3]\d$/;
+const MAX_LEADING_COUNT = 12;
+
+// No price has a third decimal of zero, so "1.200" and "1,200" are thousands in any language.
+const ROUND_THOUSANDS_PATTERN = /^[1-9]\d{0,2}[.,]\d\d0$/;
 
 // With no account and no stated currency, an amount is read in hundredths.
 const TWO_DIGIT_CURRENCY = 'EUR';
 
-/** Tells whether the words from `index` name countable things in the plural: "train tickets". */
-function startsPluralNoun(terms, index) {
-  const endIndex = terms.findIndex((term, termIndex) => termIndex >= index && !isContentTerm(term));
-  return terms
-    .slice(index, endIndex < 0 ? terms.length : endIndex)
-    .slice(0, 2)
-    .some(
-      (term) => /([^s]s|ux|εσ|ια)( |$)/.test(term.key) && !hasTag(term, 'uncountable', 'aside'),
-    );
-}
-
 const isSpendingVerb = (term) => hasTag(term, 'price') && hasTag(term, 'expense');
 
-const isStreetNumber = (terms, index) =>
-  hasTag(terms[index - 1], 'preposition', 'from', 'to') &&
-  isContentTerm(terms[index + 1]) &&
-  hasTag(terms[index + 2], 'street');
-
-/** Tells whether the number may be a time: "at 5" or "at nine thirty", but not "at 4 each". */
-function isClockTime(terms, index, maxHour) {
-  const [, hour] = /^(\d\d?)(\.[0-5]\d)?$/.exec(terms[index].tags.number.text) ?? [];
-  return (
-    hasTag(terms[index - 1], 'clock') && Number(hour) <= maxHour && !containsTag(terms, 'each')
-  );
-}
-
-/** Tells whether the number identifies something: "size 42" and "at pump 4", but not "bike pump 15". */
-function isIdentifier(terms, index) {
-  if (!hasTag(terms[index - 1], 'labelNoun')) return hasTag(terms[index - 1], 'label');
-  const leadingTerm = terms[index - 2];
-  return (
-    terms[index].tags.number.integer !== null &&
-    (!isContentTerm(leadingTerm) ||
-      NUMBERED_CONCEPTS.has(leadingTerm.tags.concept) ||
-      containsTag(terms.toSpliced(index, 1), 'number'))
-  );
-}
-
-function rankInteger(terms, index) {
-  const [previousTerm, term, nextTerm] = [terms[index - 1], terms[index], terms[index + 1]];
-  const { integer, isSpelled } = term.tags.number;
-  const isIntroduced = hasTag(previousTerm, 'price');
-  if (hasTag(nextTerm, 'times') || isStreetNumber(terms, index)) return AMOUNT_RANK.none;
-  if (isSpendingVerb(previousTerm))
-    return isContentTerm(nextTerm) ? AMOUNT_RANK.introduced : AMOUNT_RANK.spent;
-
-  const isBeforePlural = startsPluralNoun(terms, index + 1);
-  const isHeadcount = hasTag(previousTerm, 'preposition') && hasTag(terms[index - 2], 'booking');
-  const isCount =
-    isBeforePlural || isHeadcount
-      ? integer <= MAX_ITEM_COUNT
-      : integer === 1 && (isSpelled || isContentTerm(nextTerm));
-  if (isCount) return AMOUNT_RANK.none;
-
-  const isPartOfWord =
-    (previousTerm?.kind === 'word' && previousTerm.end === term.start) ||
-    (nextTerm?.kind === 'word' && nextTerm.start === term.end);
-  const mayBeHeadcountOrHour =
-    hasTag(previousTerm, 'preposition') && integer <= (isIntroduced ? MAX_ITEM_COUNT : MAX_HOUR);
-  if (isPartOfWord || mayBeHeadcountOrHour || isBeforePlural || YEAR_PATTERN.test(term.key))
-    return AMOUNT_RANK.ambiguous;
-  return isIntroduced ? AMOUNT_RANK.introduced : AMOUNT_RANK.bare;
-}
-
+/** Returns the `AMOUNT_RANK` of `terms[index]`. */
 export function rankAmount(terms, index) {
   const [previousTerm, nextTerm] = [terms[index - 1], terms[index + 1]];
   const { number } = terms[index].tags;
-  if (!number) return AMOUNT_RANK.none;
-  const leadingTerm = hasTag(previousTerm, 'article') ? terms[index - 2] : previousTerm;
-  if (hasTag(leadingTerm, 'aside') || hasTag(nextTerm, 'asideSuffix')) return AMOUNT_RANK.none;
+  if (!number || isAside(terms, index)) return AMOUNT_RANK.none;
   if (number.currencies)
     return isSpendingVerb(previousTerm) ? AMOUNT_RANK.spentCurrency : AMOUNT_RANK.currency;
-  if (hasTag(nextTerm, 'measure', 'counter') || isIdentifier(terms, index)) return AMOUNT_RANK.none;
-
-  const isTypedDecimal = number.integer === null && !number.isSpelled;
-  if (!isTypedDecimal && isClockTime(terms, index, MAX_SPOKEN_HOUR)) return AMOUNT_RANK.none;
-  if (number.isInexact || isClockTime(terms, index, MAX_HOUR)) return AMOUNT_RANK.ambiguous;
-  return number.integer === null ? AMOUNT_RANK.decimal : rankInteger(terms, index);
+  if (isNonMonetary(terms, index)) return AMOUNT_RANK.none;
+  if (number.isInexact || mayBeClockTime(terms, index)) return AMOUNT_RANK.ambiguous;
+  if (number.integer === null) return AMOUNT_RANK.decimal;
+  if (isSpendingVerb(previousTerm))
+    return isContentTerm(nextTerm) ? AMOUNT_RANK.introduced : AMOUNT_RANK.spent;
+  if (isCount(terms, index)) return AMOUNT_RANK.none;
+  if (mayBeNonMonetary(terms, index)) return AMOUNT_RANK.ambiguous;
+  return hasTag(previousTerm, 'price') ? AMOUNT_RANK.introduced : AMOUNT_RANK.bare;
 }
 
 export const containsAmount = (terms, minRank = AMOUNT_RANK.ambiguous) =>
   terms.some((_, index) => rankAmount(terms, index) >= minRank);
 
-/** Returns the term most likely to be the amount, the later of two equals, or undefined. */
-export function findAmountTerm(terms) {
+// In order, each prefers some of the numbers of equal rank.
+const TIE_BREAKERS = [
+  // "3.50 each, total 7.00"
+  (terms, index) => hasTag(terms[index - 1], 'total') || hasTag(terms[index + 1], 'total'),
+  // "20 naan 2 each"
+  (terms, index) => hasTag(terms[index + 1], 'each'),
+  // "$20 gift card for $15"
+  (terms, index) => hasTag(terms[index - 1], 'price'),
+  // "Lunch for 10 was 120"
+  (terms, index) => !hasTag(terms[index - 1], 'preposition', 'from', 'filler'),
+  // "Box of 24 for 15"
+  (terms, index) => hasTag(terms[index - 1], 'price') && hasTag(terms[index - 1], 'preposition'),
+  // "80 for flight 249"
+  (terms, index) => !followsNumberedNoun(terms, index),
+  // "2 pizza 20"
+  (terms, index) =>
+    !(
+      isContentTerm(terms[index + 1]) &&
+      (terms[index].tags.number.integer ?? Infinity) <= MAX_LEADING_COUNT
+    ),
+  // "40 for Studio 54"
+  (terms, index) =>
+    !isContentTerm(terms[index - 1]) && hasTag(terms[index + 1], 'preposition', 'from', 'to'),
+];
+
+/** Lists the indexes of the likeliest amounts. There are several only if no cue decides. */
+function listCandidateIndexes(terms) {
   const ranks = terms.map((_, index) => rankAmount(terms, index));
-  return terms[ranks.lastIndexOf(Math.max(AMOUNT_RANK.ambiguous, ...ranks))];
+  const maxRank = Math.max(AMOUNT_RANK.ambiguous, ...ranks);
+  return TIE_BREAKERS.reduce(
+    (indexes, isPreferred) => {
+      const preferredIndexes = indexes.filter((index) => isPreferred(terms, index));
+      return preferredIndexes.length > 0 ? preferredIndexes : indexes;
+    },
+    [...ranks.keys()].filter((index) => ranks[index] === maxRank),
+  );
 }
+
+/** Returns the term most likely to be the amount, the later of two equals, or undefined. */
+export const findAmountTerm = (terms) => terms[listCandidateIndexes(terms).at(-1)];
+
+/** Tells whether different numbers are equally likely to be the amount: "45 lunch 12". */
+export const hasCompetingAmounts = (terms) =>
+  new Set(listCandidateIndexes(terms).map((index) => terms[index].tags.number.text)).size > 1;
 
 /** Returns how many units `amountTerm` is the price of: 3 in "3 beers at 4 each" and in "3 x 4". */
 function findUnitCount(terms, amountTerm) {
@@ -125,8 +110,7 @@ function findUnitCount(terms, amountTerm) {
 export function readAmountMinor(terms, amountTerm, { currency = TWO_DIGIT_CURRENCY, language }) {
   const { text, isInexact } = amountTerm.tags.number;
   if (isInexact) return null;
-  // No price has a third decimal of zero, so "1.200" and "1,200" are thousands in any language.
-  const locales = /^[1-9]\d{0,2}[.,]\d\d0$/.test(text)
+  const locales = ROUND_THOUSANDS_PATTERN.test(text)
     ? [text.includes(',') ? 'en' : 'es', language.code]
     : [language.code];
   const unitMinor = locales

@@ -1,51 +1,45 @@
 import { findPreposition } from '../terms/accounts.js';
 import { detectLanguage } from '../terms/languages.js';
 import { tagPhrases } from '../terms/lexicon.js';
-import { hasTag, isSubject } from '../terms/termList.js';
+import { containsTag, hasTag, isSubject } from '../terms/termList.js';
 import { tokenize } from '../terms/tokenize.js';
 import { CONCEPT_FALLBACKS, DOMINANT_CONCEPTS, GENERIC_CONCEPTS } from '../vocabulary/concepts.js';
+
+const SUBJECT_RANK = { generic: 1, modifier: 2, merchant: 3, keyword: 4, name: 5, dominant: 6 };
+const LIST_PUNCTUATION_PATTERN = /[/,]/;
 
 function listNameConcepts({ name, defaultKey }, locale) {
   const tokens = tokenize(name);
   const terms = tagPhrases(tokens, [detectLanguage(tokens, locale).lexicon]);
   const concepts = terms.map(({ tags }) => tags.concept).filter(Boolean);
+  if (concepts.length === 0)
+    return containsTag(terms, 'catchAll') ? ['other'] : [defaultKey].filter(Boolean);
   // "Car insurance" is about insurance, while "Gifts & charity" is about both.
-  const isList = terms.some((term) => hasTag(term, 'and')) || /[/,]/.test(name);
+  const isList = containsTag(terms, 'and') || LIST_PUNCTUATION_PATTERN.test(name);
   const dominantConcept = !isList && concepts.findLast((concept) => DOMINANT_CONCEPTS.has(concept));
-  if (dominantConcept) return [dominantConcept];
-  return concepts.length > 0 || !defaultKey ? concepts : [defaultKey];
+  return dominantConcept ? [dominantConcept] : concepts;
 }
 
-function scoreSubject(terms, index, { isHeadFinal }) {
-  const { concept, categoryId } = terms[index].tags;
-  if (DOMINANT_CONCEPTS.has(concept)) return 6;
-  if (GENERIC_CONCEPTS.has(concept)) return 1;
-  const nextConcept = terms[index + 1]?.tags.concept;
-  // The head of "airport parking" is its last noun.
-  if (
-    isHeadFinal &&
-    nextConcept &&
-    !GENERIC_CONCEPTS.has(nextConcept) &&
-    !terms[index + 1].tags.merchant
-  )
-    return 2;
-  if (categoryId && (!concept || !findPreposition(terms, index))) return 5;
-  return terms[index].tags.merchant ? 3 : 4;
+/** Tells whether the noun only qualifies another: "airport" in "airport parking", "bar" in "Uber from the bar". */
+function isModifier(terms, index) {
+  const { concept, merchant } = terms[index + 1]?.tags ?? {};
+  const precedesHeadNoun = concept && !GENERIC_CONCEPTS.has(concept) && !merchant;
+  return precedesHeadNoun || hasTag(findPreposition(terms, index), 'from', 'to');
+}
+
+function rankSubject(terms, index, { isHeadFinal }) {
+  const { concept, categoryId, merchant, catchAll } = terms[index].tags;
+  if (DOMINANT_CONCEPTS.has(concept)) return SUBJECT_RANK.dominant;
+  if (GENERIC_CONCEPTS.has(concept) || catchAll) return SUBJECT_RANK.generic;
+  if (isHeadFinal && isModifier(terms, index)) return SUBJECT_RANK.modifier;
+  if (categoryId && (!concept || !findPreposition(terms, index))) return SUBJECT_RANK.name;
+  return merchant ? SUBJECT_RANK.merchant : SUBJECT_RANK.keyword;
 }
 
 /** Lists the terms that name a category or a concept, the most specific first. */
 export function rankSubjects(terms, language) {
-  return terms
-    .map(
-      (term, index) =>
-        isSubject(term) && {
-          term,
-          score: scoreSubject(terms, index, language),
-        },
-    )
-    .filter(Boolean)
-    .sort((left, right) => right.score - left.score)
-    .map(({ term }) => term);
+  const getRank = (term) => rankSubject(terms, terms.indexOf(term), language);
+  return terms.filter(isSubject).sort((left, right) => getRank(right) - getRank(left));
 }
 
 /** Maps words to the household's categories: by name, then by concept. */
@@ -75,5 +69,13 @@ export function createCategoryMatcher({ categories, locale, language }) {
     );
   }
 
-  return { findByConcept, findByTerms };
+  /** A known purchase that no category fits goes to "Other". An unknown one stays uncategorized. */
+  function findForEntry(terms, kind) {
+    const categoryId = findByTerms(terms, kind);
+    if (categoryId) return categoryId;
+    if (kind === 'income') return findByConcept('other_income', kind);
+    return terms.some(isSubject) ? findByConcept('other', kind) : null;
+  }
+
+  return { findByTerms, findForEntry };
 }

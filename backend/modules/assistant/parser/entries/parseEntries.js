@@ -1,7 +1,7 @@
 import { buildTransactionDraft, sumAmounts } from '@kinpurse/domain';
 import { findPreposition } from '../terms/accounts.js';
 import { containsTag, findTagged, findTagValue, hasTag, isContentTerm } from '../terms/termList.js';
-import { findAmountTerm, readAmountMinor } from './amounts.js';
+import { findAmountTerm, hasCompetingAmounts, readAmountMinor } from './amounts.js';
 import { applyCorrections } from './applyCorrections.js';
 import { resolveEntryAccount, resolveTransferAccounts } from './entryAccounts.js';
 import { classifyEntry } from './entryType.js';
@@ -64,13 +64,6 @@ function findCurrencies(terms, amountTerm) {
   return amountTerm?.tags.number.currencies ?? term?.tags.currencies;
 }
 
-function findCategoryId(terms, type, { categoryMatcher }) {
-  return (
-    categoryMatcher.findByTerms(terms, type) ??
-    (type === 'income' ? categoryMatcher.findByConcept('other_income', type) : null)
-  );
-}
-
 function parseEntry(entries, index, context) {
   const terms = entries[index];
   const entryType = classifyEntry([...listSharedVerbs(entries, index), ...terms], context);
@@ -92,17 +85,20 @@ function parseEntry(entries, index, context) {
       ? currencies[0]
       : (account?.currency ?? context.accounts[0]?.currency ?? context.baseCurrency);
   const date = findEntryDate(entries, index);
+  const isAmountKnown = amountTerm && !hasCompetingAmounts(terms);
 
   return buildTransactionDraft(
     {
       type,
       isRefund: entryType === 'refund',
-      amountMinor: amountTerm ? readAmountMinor(terms, amountTerm, { ...context, currency }) : null,
+      amountMinor: isAmountKnown
+        ? readAmountMinor(terms, amountTerm, { ...context, currency })
+        : null,
       currency,
       accountId: account?.id,
       toAccountId: toAccount?.id,
       date: date ? date.value : context.today,
-      categoryId: findCategoryId(terms, type, context),
+      categoryId: context.categoryMatcher.findForEntry(terms, type),
       note: buildNote(terms, amountTerm, context),
     },
     context,

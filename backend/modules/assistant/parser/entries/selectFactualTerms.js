@@ -1,6 +1,13 @@
 import { findPreposition } from '../terms/accounts.js';
-import { containsTag, hasTag, isContentTerm, isSubject, splitClauses } from '../terms/termList.js';
-import { containsAmount, findAmountTerm } from './amounts.js';
+import {
+  containsTag,
+  hasTag,
+  isContentTerm,
+  isSubject,
+  splitBefore,
+  splitClauses,
+} from '../terms/termList.js';
+import { AMOUNT_RANK, containsAmount, findAmountTerm } from './amounts.js';
 import { MONEY_VERB_TAGS, MOVEMENT_VERB_TAGS } from './verbTags.js';
 
 const VERB_TAGS = [...MONEY_VERB_TAGS, ...MOVEMENT_VERB_TAGS, 'gain'];
@@ -50,10 +57,26 @@ function isUnrealized(clause, language) {
   return Boolean(amountTerm) && hasTag(description.at(-1), 'state') && !clause.some(isSubject);
 }
 
+/** Drops the balance that ends a bank's message: "Purchase $45 at Lidl avail bal $1,200". */
+function dropClosingBalance(terms) {
+  const balanceIndex = terms.findIndex((term, index) => {
+    if (!hasTag(term, 'balance') || hasTag(terms[index - 1], 'and')) return false;
+    const [label, figure] = splitBefore(terms.slice(index), (laterTerm) =>
+      hasTag(laterTerm, 'number'),
+    );
+    return (
+      figure &&
+      label.filter(isContentTerm).every((word) => hasTag(word, 'balance')) &&
+      containsAmount(terms.slice(0, index), AMOUNT_RANK.decimal)
+    );
+  });
+  return balanceIndex < 0 ? terms : terms.slice(0, balanceIndex);
+}
+
 /** Drops the clauses in which no money moved. A plan extends to the next clause with a verb. */
 export function selectFactualTerms(terms, { language }) {
   let isInPlan = false;
-  return splitClauses(terms).flatMap((clause) => {
+  return splitClauses(dropClosingBalance(terms)).flatMap((clause) => {
     const isDropped =
       isUnrealized(clause, language) || (isInPlan && !containsTag(clause, ...VERB_TAGS));
     isInPlan = isDropped && (isInPlan || containsAmount(clause));

@@ -3,6 +3,8 @@ import { getCurrencies } from './money.js';
 import { resolveDate } from './resolveDate.js';
 import { containsTag, hasTag, mergeTerms } from './termList.js';
 
+const SLOT_PATTERN = /\{(\w+)\}/g;
+
 /** Returns the integer at `index`, unless a currency marks it as money. */
 function readBareInteger(terms, index) {
   const hasPrefix = getCurrencies(terms[index - 1]) && !hasTag(terms[index - 2], 'number');
@@ -39,7 +41,7 @@ function matchPattern(terms, startIndex, { elements, template }, context) {
     if (value && slot) slotValues[slot] = value;
     if (value) index += 1;
   }
-  const phrase = template.replace(/\{(\w+)\}/g, (_, slot) => slotValues[slot] ?? '').trim();
+  const phrase = template.replace(SLOT_PATTERN, (_, slot) => slotValues[slot] ?? '').trim();
   return { length: index - startIndex, phrase };
 }
 

@@ -6,6 +6,8 @@ import { addLexiconEntry, tagPhrases } from './lexicon.js';
 import { isUntagged } from './termList.js';
 import { listPhraseKeys, toPhraseKey } from './tokenize.js';
 
+const SLOT_NAME_PATTERN = /^\{(\w+)\}/;
+
 const compiledLanguages = new Map();
 
 function addTable(lexicon, table, createTags) {
@@ -77,7 +79,7 @@ function compilePatterns(patterns) {
     template,
     elements: pattern.split(' ').map((element) => ({
       isOptional: element.endsWith('?'),
-      slot: /^\{(\w+)\}/.exec(element)?.[1],
+      slot: SLOT_NAME_PATTERN.exec(element)?.[1],
       keys: foldText(element).replace('?', '').split('|'),
     })),
   }));

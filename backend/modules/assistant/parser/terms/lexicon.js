@@ -6,25 +6,28 @@ import { joinKeys } from './tokenize.js';
 const MAX_PHRASE_TOKEN_COUNT = 8;
 const INFLECTED_TAGS = ['concept', 'categoryId'];
 
+const MIN_PLURAL_LENGTH = 4;
+const PLURAL_ENDINGS = [
+  [/[sx]$/, ''], // shoes, cadeaux
+  [/(?<=[hosxz]|on|or|al)es$/, ''], // lunches, limones
+  [/ies$/, 'y'], // batteries
+];
+
 /** Adds `tags` to the phrase `key`. A tag that the phrase already has keeps its value. */
 export function addLexiconEntry(lexicon, key, tags) {
   lexicon.set(key, { ...tags, ...lexicon.get(key) });
 }
 
-function listInflections(key) {
-  if (key.length < 4) return [];
-  return [
-    key.replace(/[sx]$/, ''),
-    key.replace(/(?<=[hosxz]|on|or|al)es$/, ''),
-    key.replace(/ies$/, 'y'),
-  ];
-}
+const listSingularForms = (key) =>
+  key.length < MIN_PLURAL_LENGTH
+    ? []
+    : PLURAL_ENDINGS.map(([pattern, ending]) => key.replace(pattern, ending));
 
 /** Returns the tags of `key`, or the noun tags of its singular, or undefined. */
 export function findLexiconTags(lexicon, key) {
   if (lexicon.has(key)) return lexicon.get(key);
-  const entries = listInflections(key)
-    .flatMap((inflection) => Object.entries(lexicon.get(inflection) ?? {}))
+  const entries = listSingularForms(key)
+    .flatMap((singular) => Object.entries(lexicon.get(singular) ?? {}))
     .filter(([name]) => INFLECTED_TAGS.includes(name));
   return entries.length > 0 ? Object.fromEntries(entries) : undefined;
 }

@@ -10,6 +10,8 @@ const AMBIGUOUS_CODES = new Set('all bam bob cop cup gel mad mop pen ron sos top
 // Prices in these currencies are whole, so "two fifty rupees" is 250.
 const WHOLE_UNIT_CODES = new Set(['INR', 'BDT', 'JPY', 'KES', 'NGN']);
 
+const DASH_PATTERN = /[-–]/;
+
 /** Returns the currencies that `term` may stand for, or undefined. */
 export function getCurrencies(term) {
   if (!term || hasTag(term, 'currencies')) return term?.tags.currencies;
@@ -63,7 +65,9 @@ function readSubunits(terms, index, { whole, hasPrefix, hasSuffix, language, tex
   if (hasTag(nextTerm, 'subunit')) return { ...fraction, length: fraction.length + 1 };
   if (hasTag(nextTerm, 'measure', 'counter', 'times') || (hasSuffix && getCurrencies(nextTerm)))
     return null;
-  const isHyphenated = /[-–]/.test(sourceText.slice(terms[index - 1].end, terms[index].start));
+  const isHyphenated = DASH_PATTERN.test(
+    sourceText.slice(terms[index - 1].end, terms[index].start),
+  );
   if (
     (isHyphenated && !isSpelled) ||
     terms

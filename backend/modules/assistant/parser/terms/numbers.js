@@ -1,5 +1,5 @@
 import Big from 'big.js';
-import { hasTag, mergeTerms } from './termList.js';
+import { hasTag, isAttached, mergeTerms } from './termList.js';
 
 // A `number` tag is `{ text, integer, isSpelled }`. `text` is a numeral for `parseAmount`, and
 // `integer` is null unless it has only digits.
@@ -7,10 +7,17 @@ import { hasTag, mergeTerms } from './termList.js';
 const MULTIPLIERS = [100, 1000, 100_000, 1_000_000, 10_000_000, 1_000_000_000];
 
 // The likelier a space is to separate two numbers ("dinner for 4 120"), the rounder a group must be.
-const DIGIT_GROUP_PATTERNS = [/^ \d{3}(,\d\d?)?$/, /^ \d00$/, /^ 000$/];
+const DIGIT_GROUP_PATTERNS = [
+  /^ \d{3}(,\d\d?)?$/, // 1 250,50
+  /^ \d00$/, // 4 200
+  /^ 000$/, // 4 000
+];
+const INTEGER_PATTERN = /^\d+$/;
+const SPACE_GROUPED_INTEGER_PATTERN = /^[1-9]\d{0,2}( \d{3})*$/;
+const UNGROUPED_DECIMAL_PATTERN = /^\d+([.,]\d\d?)?$/;
 
 export function createNumber(text, fields) {
-  return { ...fields, text, integer: /^\d+$/.test(text) ? Number(text) : null };
+  return { ...fields, text, integer: INTEGER_PATTERN.test(text) ? Number(text) : null };
 }
 
 /** Returns the multiplier that ends `term`, such as 1000 in "five grand", or null. */
@@ -104,7 +111,7 @@ function readGroupedDigits(terms, index, { language, text: sourceText }) {
     DIGIT_GROUP_PATTERNS[canStandAlone ? separatorHints.filter(Boolean).length : 0];
   let { text } = terms[index];
   let length = 1;
-  while (terms[index + length] && /^[1-9]\d{0,2}( \d{3})*$/.test(text)) {
+  while (terms[index + length] && SPACE_GROUPED_INTEGER_PATTERN.test(text)) {
     const group = sourceText.slice(terms[index + length - 1].end, terms[index + length].end);
     if (!groupPattern.test(group)) break;
     text += group;
@@ -116,11 +123,11 @@ function readGroupedDigits(terms, index, { language, text: sourceText }) {
 /** Reads digits with a multiplier: "1.5k", "2 mil". */
 function readScaledDigits(terms, index, context) {
   const [term, nextTerm] = terms.slice(index, index + 2);
-  if (!/^\d+([.,]\d\d?)?$/.test(term.text) || hasTag(nextTerm, 'subunit')) return null;
+  if (!UNGROUPED_DECIMAL_PATTERN.test(term.text) || hasTag(nextTerm, 'subunit')) return null;
   const factor = new Big(term.text.replace(',', '.'));
   // "1.2m" is millions, while "30m" is more often minutes or metres.
   const isInMillions =
-    hasTag(nextTerm, 'millionSuffix') && nextTerm.start === term.end && factor.lt(10);
+    hasTag(nextTerm, 'millionSuffix') && isAttached(term, nextTerm) && factor.lt(10);
   const multiplier = isInMillions ? 1_000_000 : context.language.cardinals.get(nextTerm?.key);
   if (!MULTIPLIERS.includes(multiplier) && !hasTag(nextTerm, 'dozen')) return null;
   return { text: factor.times(multiplier).toFixed(), length: 2 };
@@ -129,7 +136,7 @@ function readScaledDigits(terms, index, context) {
 function matchDigits(terms, index, context) {
   const { language } = context;
   const [term, nextTerm] = terms.slice(index, index + 2);
-  if (nextTerm?.start === term.end && language.ordinalSuffixes.includes(nextTerm.key)) {
+  if (isAttached(term, nextTerm) && language.ordinalSuffixes.includes(nextTerm.key)) {
     return { length: 2, tags: { ordinal: Number(term.text) } };
   }
   const { text, length } =

@@ -1,5 +1,13 @@
 // A term is one or more tokens with `tags`, the meanings found for them so far.
 
+const SEPARATOR_KEYS = new Set([',', ';', ':', '.', '!', '\n']);
+
+// A word of the phrase ends in a single s, or in the French -ux, or in the Greek -ες or -ια.
+const PLURAL_ENDING_PATTERN = /([^s]s|ux|εσ|ια)( |$)/;
+const POSSESSIVE_PATTERN = /^['’]s\b/;
+// The lookahead leaves "iPhone" as it is.
+const LOWERCASE_INITIAL_PATTERN = /^\p{Ll}(?!\p{Lu})/u;
+
 export const hasTag = (term, ...names) => names.some((name) => term?.tags[name] !== undefined);
 
 export const isUntagged = (term) => Object.keys(term.tags).length === 0;
@@ -16,7 +24,10 @@ export const findTagValue = (terms, name) => findTagged(terms, name)?.tags[name]
 
 export const isSubject = (term) => hasTag(term, 'concept', 'categoryId');
 
-export const isSeparator = (term) => hasTag(term, 'and', 'then') || /^[,;:.!\n]$/.test(term.key);
+export const isSeparator = (term) => hasTag(term, 'and', 'then') || SEPARATOR_KEYS.has(term.key);
+
+/** Tells whether no space separates `leftTerm` from `rightTerm`. */
+export const isAttached = (leftTerm, rightTerm) => leftTerm.end === rightTerm?.start;
 
 /**
  * Scans `terms` from the left. Where `matchAt(terms, index)` returns `{ length, tags }`, that run
@@ -77,13 +88,18 @@ export function isContentTerm(term) {
   return isSubject(term) || !hasTag(term, ...FUNCTION_TAGS);
 }
 
+export const isPluralNoun = (term) =>
+  isContentTerm(term) &&
+  PLURAL_ENDING_PATTERN.test(term.key) &&
+  !hasTag(term, 'uncountable', 'aside');
+
 /** Returns the source text of consecutive `terms`, with a closing possessive as in "McDonald's". */
 export function sliceText(text, terms) {
   if (terms.length === 0) return '';
   const { end } = terms.at(-1);
-  const possessive = /^['’]s\b/.exec(text.slice(end))?.[0] ?? '';
+  const possessive = POSSESSIVE_PATTERN.exec(text.slice(end))?.[0] ?? '';
   return text.slice(terms[0].start, end).replace(/\s+/g, ' ') + possessive;
 }
 
 export const capitalizeText = (text) =>
-  text.replace(/^\p{Ll}(?!\p{Lu})/u, (letter) => letter.toUpperCase());
+  text.replace(LOWERCASE_INITIAL_PATTERN, (letter) => letter.toUpperCase());

@@ -27,7 +27,7 @@ export const CONCEPT_FALLBACKS = {
   energy: ['utilities', 'bills', 'housing', 'home'],
   water: ['utilities', 'bills', 'housing', 'home'],
   internet: ['utilities', 'bills', 'phone', 'subscriptions', 'housing', 'home'],
-  phone: ['utilities', 'bills', 'internet', 'subscriptions'],
+  phone: ['utilities', 'bills', 'internet', 'subscriptions', 'home'],
   health: ['pharmacy', 'personal_care'],
   pharmacy: ['health', 'personal_care'],
   fitness: ['health', 'entertainment', 'subscriptions', 'personal_care'],
@@ -65,7 +65,7 @@ export const CONCEPT_FALLBACKS = {
   investments: ['other_income', 'income'],
   benefits: ['other_income', 'income'],
   income: ['other_income'],
-  other_income: ['income'],
+  other_income: ['income', 'other'],
 };
 
 export const INCOME_CONCEPTS = new Set([
@@ -77,6 +77,9 @@ export const INCOME_CONCEPTS = new Set([
   'income',
   'other_income',
 ]);
+
+/** What a payer can give the household: "rent from the tenant". */
+export const RECEIVABLE_CONCEPTS = new Set([...INCOME_CONCEPTS, 'gifts', 'rent']);
 
 /** They name the purpose of whatever else is mentioned: "shampoo for the dog", "car insurance". */
 export const DOMINANT_CONCEPTS = new Set(['pets', 'gifts', 'insurance']);

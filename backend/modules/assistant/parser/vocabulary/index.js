@@ -23,6 +23,13 @@ import { keywords as frenchKeywords } from './fr/keywords.js';
  *   `offTopic` words mark conversation, in which a bare number is not an amount.
  * - A `planNoun` is `unrealized`, and a `labelNoun` is a `label`, unless it is part of what was
  *   bought: "budget hotel 80", "bike pump 15".
+ * - A `reference` noun precedes, and a `fare` follows, a number that is an identifier if an amount
+ *   comes after it: "order 4471 pizza 22", "bus 42 fare 3".
+ * - A `payer` is someone outside the household, who is the source of income before a `pay` verb or
+ *   after an `origin`: "Dad gave 50", "50 from Dad". A `remittance` names the money itself.
+ * - A `twoWay` noun is income unless a purchase precedes it: "interest 4", but "mortgage interest 400".
+ * - `balance` labels the closing figure of a bank's message, and `catchAll` names a category such as
+ *   "Other". A `staple` never qualifies the next product: "milk bread" is two items.
  * - `multiplierOnly` words never start a number: "2 grand", but not "Grand Hotel".
  * - `questionOnly` names a report only in a question, and `weakReport` and `lightVerb` only among
  *   known words. A `lightVerb` also yields to any other report.
