@@ -104,6 +104,28 @@ const CASES = [
     expectedReasons: ['notCompleted'],
   },
   {
+    title: 'Wise transaction history in German',
+    lines: [
+      'ID,Status,Richtung,Erstellt am,Betrag der Ausgangsgebühr,Quellenname,Ausgangsbetrag (nach Gebühren),Ausgangswährung,Name des Empfängers,Zielbetrag (nach Gebühren),Zielwährung,Referenz',
+      'T1,COMPLETED,OUT,2027-01-15 10:00:00,0.50,Ana,10.00,EUR,Laden,11.00,USD,Mai',
+      'T2,COMPLETED,IN,2027-01-16 10:00:00,,Ben,5.00,EUR,Ana,6.00,USD,',
+    ],
+    expectedRows: [
+      { signedAmountMinor: -1050, currency: 'EUR', note: 'Laden · Mai' },
+      { signedAmountMinor: 600, currency: 'USD', note: 'Ben' },
+    ],
+  },
+  {
+    title: 'Revolut in German',
+    lines: [
+      'Art,Produkt,Datum des Beginns,Datum des Abschlusses,Beschreibung,Betrag,Gebühr,Währung,Status,Kontostand',
+      'Kartenbezahlung,Giro,2027-01-15 10:00:00,2027-01-16 10:00:00,Laden,-10.00,2.00,CHF,ABGESCHLOSSEN,10.00',
+      'Kartenbezahlung,Giro,2027-01-17 10:00:00,,Laden,-5.00,0.00,CHF,AUSSTEHEND,',
+    ],
+    expectedRows: [{ date: '2027-01-15', signedAmountMinor: -1200, note: 'Laden' }],
+    expectedReasons: ['notCompleted'],
+  },
+  {
     title: 'N26',
     lines: [
       'Booking Date,Value Date,Partner Name,Partner Iban,Type,Payment Reference,Account Name,Amount (EUR),Original Amount,Original Currency,Exchange Rate',

@@ -8,10 +8,10 @@ import { readQifStatement } from './formats/qif.js';
 import { StatementError } from './statementError.js';
 import { readTableStatement } from './table/readTableStatement.js';
 
-/** What Excel and banks write. */
+/** What Excel and banks write. Windows-1257 is left out, because short French text is taken for it. */
 const STATEMENT_ENCODINGS = [
   ...['utf-8', 'utf-16', 'utf-16-le', 'utf-16-be', 'utf-32', 'cp932', 'gb18030'],
-  ...[1252, 1250, 1251, 1253, 1254, 1257].map((codePage) => `windows-${codePage}`),
+  ...[1252, 1250, 1251, 1253, 1254].map((codePage) => `windows-${codePage}`),
 ];
 const SIGNATURE_LENGTH = 4096;
 const BINARY_SIGNATURES = [
@@ -52,7 +52,8 @@ function decodeText(buffer, fileName) {
     maxBytes: LIMITS.importBytes,
   });
   if (!encoding) throw createFormatError('binary', fileName);
-  return iconv.decode(buffer, encoding);
+  // Without the suffix iconv-lite chooses the byte order, which jschardet reverses in numeric text.
+  return iconv.decode(buffer, encoding.replace(/-[bl]e$/, ''));
 }
 
 /**

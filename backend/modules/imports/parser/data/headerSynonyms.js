@@ -55,8 +55,8 @@ export const HEADER_SYNONYMS = {
   net: `net, netto, neto`,
   direction: `debit credit, credit debit, dr cr, cr dr, d c, c d, d k, credit debit indicator,
     cdtdbtind, direction, in out, income expense, sign, transaction type, type, kind, details,
-    soll haben, s h, typ, art, umsatztyp, sens, tipo, signo, natureza, af bij, bij af,
-    debet credit, τύπος, χρέωση πίστωση, πρόσημο, πρόσημο ποσού, тип, 收 支`,
+    soll haben, s h, typ, art, umsatztyp, sens, tipo, signo, segno, natureza, af bij, bij af,
+    debet credit, strona, τύπος, χρέωση πίστωση, πρόσημο, πρόσημο ποσού, тип, 收 支`,
   // Its values `Debit` and `Credit` name a card, not a direction.
   paymentMethod: `payment method, method, payment mode, paid with, paid by, card, card type,
     account type, kartentyp, zahlungsmethode`,

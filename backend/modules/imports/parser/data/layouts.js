@@ -9,6 +9,7 @@ import { TRANSACTION_CSV_COLUMNS } from '@kinpurse/domain';
  * - `rules`: the first rule whose `pattern` matches its `column` sets `fields` on the record. Named
  *   groups of the pattern become fields too.
  * - `sides`: a line gives one record for each matching side, read from the side's `columns`.
+ * - `translations`: what localized exports write in place of a header.
  * - `dateOrder` and `decimalSeparator` apply only where the values leave them open.
  */
 export const LAYOUTS = [
@@ -111,8 +112,21 @@ export const LAYOUTS = [
     headers: ['Type', 'Product', 'Started Date', 'Completed Date', 'Amount', 'Fee', 'State'],
     columns: { date: ['Started Date'], fee: ['Fee'], account: ['Product'], direction: [] },
     rules: [
-      { column: 'State', pattern: /^(?!COMPLETED$)/i, fields: { skipReason: 'notCompleted' } },
+      {
+        column: 'State',
+        pattern: /^(?!(COMPLETED|ABGESCHLOSSEN)$)/i,
+        fields: { skipReason: 'notCompleted' },
+      },
     ],
+    translations: {
+      Type: ['Art'],
+      Product: ['Produkt'],
+      'Started Date': ['Datum des Beginns'],
+      'Completed Date': ['Datum des Abschlusses'],
+      Amount: ['Betrag'],
+      Fee: ['Gebühr'],
+      State: ['Status'],
+    },
   },
   {
     name: 'Wise',
@@ -157,6 +171,18 @@ export const LAYOUTS = [
       { column: 'Status', pattern: /^(?!COMPLETED$)/i, fields: { skipReason: 'notCompleted' } },
       { column: 'Direction', pattern: /^NEUTRAL$/i, fields: { kind: 'transfer' } },
     ],
+    translations: {
+      Direction: ['Richtung'],
+      'Created on': ['Erstellt am'],
+      'Source name': ['Quellenname'],
+      'Source amount (after fees)': ['Ausgangsbetrag (nach Gebühren)'],
+      'Source fee amount': ['Betrag der Ausgangsgebühr'],
+      'Source currency': ['Ausgangswährung'],
+      'Target name': ['Name des Empfängers'],
+      'Target amount (after fees)': ['Zielbetrag (nach Gebühren)'],
+      'Target currency': ['Zielwährung'],
+      Reference: ['Referenz'],
+    },
   },
   {
     name: 'N26',

@@ -4,13 +4,26 @@ import { countMatches } from '../../aggregates.js';
 import { containsKeyword, isKeyword } from '../values/keywordText.js';
 import { createAmbiguity } from './ambiguity.js';
 
-const SHORT_FILE_ROW_COUNT = 8;
+const SHORT_FILE_ROW_COUNT = 12;
 const EXAMINED_NOTE_COUNT = 200;
 
 const isIncomeNote = (note) => containsKeyword('income', note);
 const isRepaymentNote = (note) => containsKeyword('cardRepayment', note);
 const isCardCreditNote = (note) => containsKeyword('refund', note) || isKeyword('payment', note);
 const listNotes = (rows) => rows.slice(0, EXAMINED_NOTE_COUNT).map(({ note }) => note);
+
+/** In a short file, one salary or refund among the positive rows shows which way the signs go. */
+function isSignConfirmed(positiveRows, negativeRows) {
+  const hasInflowNote = (rows) =>
+    rows.some(({ note }) => isIncomeNote(note) || containsKeyword('refund', note));
+  return (
+    negativeRows.length > 0 &&
+    positiveRows.length + negativeRows.length <= SHORT_FILE_ROW_COUNT &&
+    hasInflowNote(positiveRows) &&
+    !hasInflowNote(negativeRows) &&
+    !negativeRows.some(({ note }) => isRepaymentNote(note) || isCardCreditNote(note))
+  );
+}
 
 function mayBeInverted(positiveRows, negativeRows, hasRunningBalance) {
   if (positiveRows.length < negativeRows.length) return false;
@@ -45,8 +58,9 @@ export function decideAmountSign(
   const amountSign = defaultSign ?? 'asWritten';
   const isAmbiguous = defaultSign
     ? defaultSign === 'inverted' && negativeRows.length > positiveRows.length + 1
-    : isSignUncertain ||
-      (!hasDirections && mayBeInverted(positiveRows, negativeRows, hasRunningBalance));
+    : !isSignConfirmed(positiveRows, negativeRows) &&
+      (isSignUncertain ||
+        (!hasDirections && mayBeInverted(positiveRows, negativeRows, hasRunningBalance)));
   if (!isAmbiguous) return { amountSign };
 
   const exampleRows = isSignUncertain || defaultSign ? rows : positiveRows;

@@ -29,7 +29,13 @@ export function decideDecimalSeparator(
   if (ambiguousTerms.every((term) => getCurrencyDigits(term.currency) === 0)) {
     return { decimalSeparator: options[0] };
   }
-  if (getCurrencyDigits(currency) === 3) options.reverse();
+  if (getCurrencyDigits(currency) === 3) {
+    // With three decimals, grouping is plausible only for a comma beside amounts without one.
+    const hasOnlyPoints = !terms.some((term) => term.amount.digits.includes(','));
+    const hasFixedDecimals = terms.every((term) => term.amount.digits.includes(writtenSeparator));
+    if (hasFixedDecimals || hasOnlyPoints) return { decimalSeparator: writtenSeparator };
+    options.reverse();
+  }
   return {
     decimalSeparator: options[0],
     ambiguity: createAmbiguity(

@@ -3,7 +3,7 @@ import { containsKeyword, isBalanceLabel, isKeyword } from '../values/keywordTex
 /** True for a date cell such as `Total 31 January 2026` or `Saldo 31.01.2026`. */
 export function isSummaryDate(text) {
   return (
-    /\p{L}{4}/u.test(text) && (containsKeyword('total', text) || containsKeyword('balance', text))
+    /\p{L}{3}/u.test(text) && (containsKeyword('total', text) || containsKeyword('balance', text))
   );
 }
 
@@ -16,19 +16,25 @@ export function hasSummaryLabel({ cells, dateText }) {
 
 /**
  * Returns a predicate to call on each row in order. Total is also a fuel brand, so a dated row
- * is a total only if it equals the sum of all rows above it, or of those since the last total.
+ * is a total only if it equals the sum of the rows above it: of all, of the side that it names, or of
+ * those since the last total.
  */
 export function createTotalDetector() {
-  let totalMinor = 0;
+  let inflowMinor = 0;
+  let outflowMinor = 0;
   let subtotalMinor = 0;
   let rowCount = 0;
   return ({ signedAmountMinor, note, kind }) => {
-    const equalsSum = signedAmountMinor === totalMinor || signedAmountMinor === subtotalMinor;
+    const equalsSum =
+      [inflowMinor + outflowMinor, subtotalMinor].includes(signedAmountMinor) ||
+      (signedAmountMinor === inflowMinor && containsKeyword('inflow', note)) ||
+      (signedAmountMinor === outflowMinor && containsKeyword('outflow', note));
     if (equalsSum && rowCount > 1 && !kind && containsKeyword('total', note)) {
       subtotalMinor = 0;
       return true;
     }
-    totalMinor += signedAmountMinor;
+    inflowMinor += Math.max(signedAmountMinor, 0);
+    outflowMinor += Math.min(signedAmountMinor, 0);
     subtotalMinor += signedAmountMinor;
     rowCount += 1;
     return false;

@@ -103,9 +103,13 @@ function listUnnamedCandidates(profiles, rows) {
     (profile) => profile.amountShare >= 0.6 && hasFigures(profile),
   );
   const monetaryProfiles = numericProfiles.filter(
-    ({ fractionShare, negativeShare }) => fractionShare > 0 || negativeShare > 0,
+    ({ hasNumberSeparator, isUnsigned }) => hasNumberSeparator || !isUnsigned,
   );
-  const candidates = (monetaryProfiles.length > 0 ? monetaryProfiles : numericProfiles)
+  const isCandidate = (profile) =>
+    monetaryProfiles.length === 0 ||
+    monetaryProfiles.some((other) => other === profile || areComplementary(other, profile));
+  const candidates = numericProfiles
+    .filter(isCandidate)
     .filter(mayHoldAmounts)
     .slice(0, MAX_CANDIDATE_COUNT);
   return candidates.filter(
@@ -138,7 +142,7 @@ function findUnnamedColumns(profiles, rows) {
   return {
     columns: { amount: best?.index ?? null },
     amountOptions: rankedCandidates.filter(isAlternative).map(({ index }) => index),
-    isSignUncertain: best?.negativeShare === 0,
+    isSignUncertain: best?.isUnsigned,
   };
 }
 

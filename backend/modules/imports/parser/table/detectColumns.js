@@ -1,7 +1,7 @@
 import { memoize } from 'es-toolkit';
 import { countMatches } from '../../aggregates.js';
 import { parseAmountText } from '../values/amountText.js';
-import { isKeyword, parseDirectionText } from '../values/keywordText.js';
+import { createDirectionParser, isKeyword, parseDirectionText } from '../values/keywordText.js';
 import { detectAmountColumns } from './detectAmountColumns.js';
 import { findExactColumn, listColumnsByRole } from './profileColumns.js';
 import { isFeeAdditional, isRunningBalance } from './runningBalance.js';
@@ -50,14 +50,19 @@ function contradictsSignedAmounts(directionProfile, amountProfile) {
 
 function findDirectionColumn(profiles, amountProfile) {
   return [...listColumnsByRole(profiles, 'direction'), ...profiles].find((profile) => {
-    if ('paymentMethod' in profile.roles || contradictsSignedAmounts(profile, amountProfile)) {
-      return false;
-    }
-    const directions = profile.cells.filter(Boolean).map(parseDirectionText);
+    const { roles, values, cells } = profile;
+    const isNamed = 'direction' in roles;
+    const hasOtherRole =
+      'paymentMethod' in roles || (!isNamed && !amountProfile.isUnsigned && 'description' in roles);
+    const parseDirection =
+      isNamed && amountProfile.isUnsigned ? createDirectionParser(values) : parseDirectionText;
+    if (hasOtherRole || contradictsSignedAmounts(profile, amountProfile)) return false;
+
+    const directions = cells.filter(Boolean).map(parseDirection);
     const knownShare = directions.filter(Boolean).length / directions.length;
     const hasBothDirections = directions.includes(-1) && directions.includes(1);
     // Beside signed amounts, or under another header, a lone `C` may as well mean "cleared".
-    if (amountProfile.negativeShare > MAX_REVERSAL_SHARE || !('direction' in profile.roles)) {
+    if (amountProfile.negativeShare > MAX_REVERSAL_SHARE || !isNamed) {
       return hasBothDirections && knownShare === 1;
     }
     return knownShare >= 0.5;

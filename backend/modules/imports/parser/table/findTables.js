@@ -12,8 +12,10 @@ function findUnknownHeaderRow(rows) {
   const dataIndex = leadingRows.findIndex(({ cells }) => isDataRow(cells));
   if (dataIndex === -1) return leadingRows.find(({ cells }) => isLabelRow(cells));
   const countFilledCells = ({ cells }) => cells.filter(Boolean).length;
+  const lastFilledIndex = rows[dataIndex].cells.findLastIndex(Boolean);
   return leadingRows
     .slice(0, dataIndex)
+    .filter(({ cells }) => cells.length > lastFilledIndex)
     .findLast(
       (row) =>
         isLabelRow(row.cells) && countFilledCells(row) >= countFilledCells(rows[dataIndex]) - 1,

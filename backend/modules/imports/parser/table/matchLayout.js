@@ -3,13 +3,20 @@ import { toHeaderKey } from './headerRoles.js';
 
 const UNKNOWN_LAYOUT = { name: null, columns: {}, rules: [], sides: null, defaults: {} };
 
+function findHeaderIndex(headerKeys, { translations }, header) {
+  const acceptedKeys = [header, ...(translations?.[header] ?? [])].map(toHeaderKey);
+  return headerKeys.findIndex((key) => acceptedKeys.includes(key));
+}
+
 /** The layout that `headers` belong to, with its header names replaced by column indexes. */
 export function matchLayout(headers) {
   const headerKeys = headers.map(toHeaderKey);
-  const findIndex = (header) => headerKeys.indexOf(toHeaderKey(header));
-  const layout = LAYOUTS.find((item) => item.headers.every((header) => findIndex(header) !== -1));
+  const layout = LAYOUTS.find((item) =>
+    item.headers.every((header) => findHeaderIndex(headerKeys, item, header) !== -1),
+  );
   if (!layout) return UNKNOWN_LAYOUT;
 
+  const findIndex = (header) => findHeaderIndex(headerKeys, layout, header);
   const resolveColumns = (columns = {}) =>
     Object.fromEntries(
       Object.entries(columns).map(([role, names]) => {

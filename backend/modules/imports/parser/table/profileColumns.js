@@ -6,6 +6,8 @@ import { isDataRow, MAX_COLUMN_COUNT } from './classifyRows.js';
 import { findHeaderRoles, PARTIAL_MATCH_RANK } from './headerRoles.js';
 
 const SAMPLE_ROW_COUNT = 400;
+/** Spreadsheet serial numbers from 2009 to 2036. */
+const RECENT_SERIAL_DATE_PATTERN = /^4\d{4}$/;
 
 /** True for an empty cell, and for the dash that some banks write in place of one. */
 export function isBlankCell(cell) {
@@ -18,11 +20,15 @@ export function sampleEvenly(items) {
   return items.filter((_, index) => index % step === 0);
 }
 
-function profileColumn(index, header, cells) {
+function profileColumn({ index, header, cells, hasDateText }) {
   const values = cells.filter((cell) => !isBlankCell(cell));
   const getShare = (isMatch) => countMatches(values, isMatch) / Math.max(values.length, 1);
   const roles = findHeaderRoles(header);
   const allowBareNumber = 'date' in roles || 'valueDate' in roles;
+  const isDate = (value) =>
+    parseDateText(value, { allowBareNumber }) ||
+    (!header && !hasDateText && RECENT_SERIAL_DATE_PATTERN.test(value));
+  const amounts = values.map(parseAmountText);
   return {
     index,
     header,
@@ -30,9 +36,10 @@ function profileColumn(index, header, cells) {
     cells,
     values,
     fillShare: values.length / cells.length,
-    dateShare: getShare((value) => parseDateText(value, { allowBareNumber })),
+    dateShare: getShare(isDate),
     amountShare: getShare(parseAmountText),
-    fractionShare: getShare((value) => /\d[.,]\d{1,2}(?!\d)/.test(value)),
+    hasNumberSeparator: values.some((value) => /\d[.,]\d/.test(value)),
+    isUnsigned: !amounts.some((amount) => amount?.isNegative || amount?.direction),
     negativeShare: getShare((value) => parseAmountText(value)?.isNegative),
     currencyShare: getShare(parseCurrencyText),
   };
@@ -45,11 +52,12 @@ export function profileColumns({ headers, rows }) {
   const profiledRows = dataRows.length > Math.min(sampleRows.length / 4, 1) ? dataRows : sampleRows;
   const columnCount = Math.max(headers.length, ...profiledRows.map(({ cells }) => cells.length));
   return Array.from({ length: Math.min(columnCount, MAX_COLUMN_COUNT) }, (_, index) =>
-    profileColumn(
+    profileColumn({
       index,
-      headers[index] ?? '',
-      profiledRows.map(({ cells }) => cells[index] ?? ''),
-    ),
+      header: headers[index] ?? '',
+      cells: profiledRows.map(({ cells }) => cells[index] ?? ''),
+      hasDateText: dataRows.length > 0,
+    }),
   );
 }
 

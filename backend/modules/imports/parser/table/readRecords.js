@@ -2,7 +2,7 @@ import { memoize } from 'es-toolkit';
 import Papa from 'papaparse';
 
 import { findCurrencyInHeader, parseCurrencyText } from '../values/currencyText.js';
-import { isBalanceLabel, isKeyword, parseDirectionText } from '../values/keywordText.js';
+import { createDirectionParser, isBalanceLabel, isKeyword } from '../values/keywordText.js';
 import { joinNoteParts } from '../values/text.js';
 import { isBlankCell } from './profileColumns.js';
 import { inferSignsFromBalance } from './runningBalance.js';
@@ -20,11 +20,11 @@ function applyRules(rules, cells) {
   return null;
 }
 
-function createRowReader({ headers, columns, layout, isUnsigned, getSign }) {
+function createRowReader({ headers, columns, layout, isUnsigned, directionTexts, getSign }) {
   const amountIndex = columns.amount ?? columns.debit ?? columns.credit;
   const headerCurrency = findCurrencyInHeader(headers[amountIndex] ?? '');
   const getCurrency = memoize(parseCurrencyText);
-  const getDirection = memoize(parseDirectionText);
+  const getDirection = memoize(createDirectionParser(directionTexts));
   const getTagNames = memoize(parseTagNames);
   const isNotCompleted = memoize((status) => isKeyword('notCompleted', status));
 
@@ -70,8 +70,8 @@ function createRowReader({ headers, columns, layout, isUnsigned, getSign }) {
 }
 
 /** Turns table rows into records, whose dates and amounts are still text. */
-export function readRecords(rows, { headers, columns, layout, isUnsigned }) {
-  const tableFormat = { headers, columns, layout, isUnsigned };
+export function readRecords(rows, tableFormat) {
+  const { columns, layout, isUnsigned } = tableFormat;
   const balanceSigns =
     isUnsigned && columns.direction === null
       ? inferSignsFromBalance(rows, {

@@ -1,12 +1,13 @@
 import { groupItems } from '@kinpurse/domain';
 import { maxBy } from 'es-toolkit';
 import { parseAmountText } from '../values/amountText.js';
+import { isDataRow } from './classifyRows.js';
 
 /** The cell count of a well-formed row. Some banks end each row, but not the header, with a delimiter. */
 function findRowWidth({ headers, rows }) {
   const [width, usualRows] = maxBy(
     [...groupItems(rows, ({ cells }) => cells.length)],
-    ([cellCount, group]) => (cellCount > 1 ? group.length : 0),
+    ([, group]) => (group.some(({ cells }) => isDataRow(cells)) ? group.length : 0),
   );
   if (headers.length === 0) return width;
   const hasTrailingDelimiter = usualRows.every(

@@ -5,18 +5,20 @@ import { parseAmountText, resolveAmountMinor } from '../values/amountText.js';
 const COMPARED_ROW_COUNT = 200;
 const MIN_AGREEMENT_SHARE = 0.6;
 // Any currency with three decimals: the figures are only compared with each other.
-const COMPARISON_FORMAT = { currency: 'KWD', decimalSeparator: '.' };
+const COMPARISON_CURRENCY = 'KWD';
 
-function readFigure(cell = '') {
-  const amount = parseAmountText(cell);
-  return amount ? resolveAmountMinor(amount, COMPARISON_FORMAT) * (amount.direction || 1) : NaN;
+function parseFigure(cell, decimalSeparator) {
+  const amount = parseAmountText(cell ?? '');
+  const format = { currency: COMPARISON_CURRENCY, decimalSeparator };
+  return amount ? resolveAmountMinor(amount, format) * (amount.direction || 1) : NaN;
 }
 
 /**
  * For each row, -1 or 1 if the balance fell or rose by the row's amount, 0 if it changed by another
  * figure, and null if there is nothing to compare. The rows may be oldest or newest first.
  */
-function listBalanceSigns(rows, { balanceIndex, amountIndexes, feeIndex }) {
+function compareBalances(rows, { balanceIndex, amountIndexes, feeIndex }, decimalSeparator) {
+  const readFigure = (cell) => parseFigure(cell, decimalSeparator);
   const balances = rows.map(({ cells }) => readFigure(cells[balanceIndex]));
   const amounts = rows.map(
     ({ cells }) =>
@@ -31,6 +33,15 @@ function listBalanceSigns(rows, { balanceIndex, amountIndexes, feeIndex }) {
     }),
   );
   return maxBy(signLists, (signs) => countMatches(signs, Boolean));
+}
+
+/** The decimal separator is not decided yet, so `1.234` is read in the way that fits the balance. */
+function listBalanceSigns(rows, indexes) {
+  const leadingRows = rows.slice(0, COMPARED_ROW_COUNT);
+  const decimalSeparator = maxBy(['.', ','], (separator) =>
+    countMatches(compareBalances(leadingRows, indexes, separator), Boolean),
+  );
+  return compareBalances(rows, indexes, decimalSeparator);
 }
 
 /** True if one column changes from row to row by the others, and by `sign` if that is given. */

@@ -7,16 +7,18 @@ const MAX_TEXT_LENGTH = 48;
 const PLAIN_AMOUNT_PATTERN = /^-?\d+([.,]\d+)?$/;
 const EXPONENT_PATTERN = /^[-+]?\d+([.,]\d+)?e[-+]?\d{1,2}$/i;
 const AMOUNT_PARTS_PATTERN = /^(\D*?)((?:(?<!\p{L})[.,])?\d(?:[\d.,' ]*\d)?)(\D*)$/u;
+// Between digits, U+FFFD is a grouping mark that an earlier conversion of the file lost.
+const APOSTROPHE_PATTERN = /[‘’ʼ´`]|(?<=\d)\ufffd(?=\d)/g;
 const UNIT_PATTERN =
-  /^(\p{Lu}{0,3}\p{Sc}\p{Lu}{0,3}|[dns]?kr|s?fr|r[spm]?|lei|tl|s\/|us|ca|лв|руб|р|грн|din|\p{sc=Arabic}{1,2}|円|元|원|\?|\ufffd)$/iu;
+  /^(\p{Lu}{0,3}\p{Sc}\p{Lu}{0,3}|[dns]?kr|s?fr|r[spm]?|lei|tl|s\/|us|ca|лв|руб|р|грн|din|[bjk]d|\p{sc=Arabic}{1,2}|円|元|원|\?|\ufffd)$/iu;
 const DIRECTIONS_BY_MARKER = new Map([
-  ...['dr', 'db', 'd', 's', 'debit', 'af'].map((marker) => [marker, -1]),
-  ...['cr', 'c', 'h', 'credit', 'bij'].map((marker) => [marker, 1]),
+  ...['dr', 'db', 'd', 's', 'debit', 'débit', 'soll', 'af', 'χ'].map((marker) => [marker, -1]),
+  ...['cr', 'c', 'h', 'credit', 'crédit', 'haben', 'bij', 'π'].map((marker) => [marker, 1]),
 ]);
 // Groups of two digits are the Indian lakh and crore.
 const NUMBER_PATTERNS = {
-  '.': /^(\d*|[1-9]\d{0,2}([,' ]\d{2,3})*[,' ]\d{3})(\.\d+)?$/,
-  ',': /^(\d*|[1-9]\d{0,2}([.' ]\d{3})+)(,\d+)?$/,
+  '.': /^(?:\d*|[1-9]\d{0,2}([,' ])(?:\d{2,3}\1)*\d{3})(?:\.\d+)?$/,
+  ',': /^(?:\d*|[1-9]\d{0,2}([.' ])(?:\d{3}\1)*\d{3})(?:,\d+)?$/,
 };
 /** A fraction this long is an unrounded result. A shorter one suggests a wrong currency or separator. */
 const COMPUTED_FRACTION_LENGTH = 4;
@@ -53,9 +55,9 @@ export function parseAmountText(text) {
     return createAmount(isNegative ? text.slice(1) : text, { isNegative });
   }
   const normalizedText = text
+    .replace(APOSTROPHE_PATTERN, "'")
     .normalize('NFKC')
     .replace(/[\p{Pd}−]/gu, '-')
-    .replaceAll('’', "'")
     .replace(/(\d)[.,]--?(?!\d)/, '$1');
   if (EXPONENT_PATTERN.test(normalizedText)) {
     const value = new Big(normalizedText.replace(',', '.').replace(/^\+/, ''));

@@ -5,6 +5,8 @@ const CURRENCIES_BY_SYMBOL = new Map([
   ['€', 'EUR'],
   ['EURO', 'EUR'],
   ['EUROS', 'EUR'],
+  ['ΕΥΡΏ', 'EUR'],
+  ['ΕΥΡΩ', 'EUR'],
   ['£', 'GBP'],
   ['₹', 'INR'],
   ['₽', 'RUB'],
@@ -26,7 +28,7 @@ export function parseCurrencyText(text) {
 /** The currency in a header such as `Amount (EUR)` or `Betrag in €`, or null. */
 export function findCurrencyInHeader(header) {
   return (
-    (header.match(/(?<!\p{L})[A-Z]{3}(?!\p{L})|[€£]/gu) ?? [])
+    (header.match(/(?<!\p{L})[A-Z]{3}(?!\p{L})|(?<=\()[A-Za-z]{3}(?=\))|[€£]/gu) ?? [])
       .map(parseCurrencyText)
       .find(Boolean) ?? null
   );

@@ -1,7 +1,7 @@
 import { findMonthByName } from './monthNames.js';
 import { normalizeLabel } from './text.js';
 
-const MAX_TEXT_LENGTH = 64;
+const MAX_TEXT_LENGTH = 80;
 const MIN_YEAR = 1900;
 const MAX_YEAR = 2099;
 const TWO_DIGIT_YEAR_PIVOT = 70;
@@ -12,12 +12,12 @@ const joinPatterns = (...patterns) =>
 const TIME_PATTERN = joinPatterns(
   /(?:T|[\s,/:-]+(?:at |à |um )?|^)/,
   /\d{1,2}[:h]\d{2}(?::\d{2}(?:[.,:]\d+)?)?/, // 23:30:00.000
-  /(?: ?[ap]\.?m\.?| [πμ]\.?μ\.?| Uhr)?/,
+  /(?: ?[ap](?:\. ?)?m\.?| [πμ]\.?μ\.?| Uhr)?/,
   /(?: ?(?:Z|UTC|[A-Z]{1,2}[DEMS]T))?/, // time zone name
   /(?: ?[+-]\d{1,2}(?::?\d{2})?)?/, // UTC offset
 );
-/** A dotted time, or a broker's second date, after the date. */
-const SUFFIX_PATTERN = /(?<=\d) (\d{2}\.\d{2}\.\d{2}|as of .*)$/;
+/** After the date: a dotted time, a broker's second date, or a weekday or time zone in brackets. */
+const SUFFIX_PATTERN = /(?<=\d)( (klo?\.? )?\d{1,2}(\.\d{2}){1,2}| as of .*| ?[([]\D*[)\]])$/;
 const NUMERIC_DATE_PATTERN = joinPatterns(
   /^(?:\p{L}{2,10}[.,]* )?/u, // weekday
   /(\d{1,4}) ?([-/.年년 ]|(?<=\d{4}):) ?/,

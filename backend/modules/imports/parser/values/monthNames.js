@@ -4,6 +4,8 @@ import { normalizeLabel } from './text.js';
 const LOCALES = 'en de de-AT fr es it pt nl el sv da nb fi pl cs sk hu ro tr ru uk ca id'.split(
   ' ',
 );
+/** Abbreviations that Excel writes and `Intl` lacks. */
+const WINDOWS_MONTH_NAMES = [{ name: 'mrz', month: 3 }];
 const MIN_ABBREVIATION_LENGTH = 3;
 
 let monthNameLists;
@@ -24,7 +26,7 @@ function listMonthNames(locale) {
 /** The month (1 to 12) that a normalized word names or abbreviates, or null. */
 export function findMonthByName(word) {
   if (word.length < MIN_ABBREVIATION_LENGTH) return null;
-  monthNameLists ??= LOCALES.map(listMonthNames);
+  monthNameLists ??= [...LOCALES.map(listMonthNames), WINDOWS_MONTH_NAMES];
   for (const monthNames of monthNameLists) {
     const matches = monthNames.filter(({ name }) => name.startsWith(word));
     if (new Set(matches.map(({ month }) => month)).size === 1) return matches[0].month;
