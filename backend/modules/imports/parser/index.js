@@ -17,7 +17,7 @@ export async function parseStatement(
   { fileName = 'The file', currency, importMapping = {} },
 ) {
   assertFileSize(bytes.byteLength);
-  const statement = await readStatement(Buffer.from(bytes), { fileName, importMapping });
+  const statement = await readStatement(Buffer.from(bytes), { fileName, currency, importMapping });
   assertRowCount(statement.records.length, MAX_LINE_COUNT);
 
   const result = buildRows(statement, { currency, importMapping });

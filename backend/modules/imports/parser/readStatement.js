@@ -2,17 +2,13 @@ import { LIMITS } from '@kinpurse/domain';
 import iconv from 'iconv-lite';
 import { chardet } from 'jschardet';
 
+import { COMMON_ENCODINGS, ENCODING_BY_CURRENCY } from './data/encodings.js';
 import { readDelimitedSheets } from './formats/delimitedText.js';
 import { readOfxStatement } from './formats/ofx.js';
 import { readQifStatement } from './formats/qif.js';
 import { StatementError } from './statementError.js';
 import { readTableStatement } from './table/readTableStatement.js';
 
-/** What Excel and banks write. Windows-1257 is left out, because short French text is taken for it. */
-const STATEMENT_ENCODINGS = [
-  ...['utf-8', 'utf-16', 'utf-16-le', 'utf-16-be', 'utf-32', 'cp932', 'gb18030'],
-  ...[1252, 1250, 1251, 1253, 1254].map((codePage) => `windows-${codePage}`),
-];
 const SIGNATURE_LENGTH = 4096;
 const BINARY_SIGNATURES = [
   { format: 'xlsx', pattern: /^504b0304/ },
@@ -46,9 +42,9 @@ function createFormatError(format, fileName) {
   );
 }
 
-function decodeText(buffer, fileName) {
+function decodeText(buffer, { fileName, currency }) {
   const { encoding } = chardet.detect(buffer, {
-    includeEncodings: STATEMENT_ENCODINGS,
+    includeEncodings: COMMON_ENCODINGS.concat(ENCODING_BY_CURRENCY[currency] ?? []),
     maxBytes: LIMITS.importBytes,
   });
   if (!encoding) throw createFormatError('binary', fileName);
@@ -60,7 +56,7 @@ function decodeText(buffer, fileName) {
  * Reads a file into records whose dates and amounts are still text. The content decides the format,
  * because banks and phones give files the wrong extension.
  */
-export async function readStatement(buffer, { fileName, importMapping }) {
+export async function readStatement(buffer, { fileName, currency, importMapping }) {
   const binaryFormat = findFormat(BINARY_SIGNATURES, buffer.toString('hex', 0, 4));
   if (binaryFormat === 'xlsx') {
     const { readWorkbookSheets } = await import('./formats/workbook.js');
@@ -71,7 +67,7 @@ export async function readStatement(buffer, { fileName, importMapping }) {
   }
   if (binaryFormat) throw createFormatError(binaryFormat, fileName);
 
-  const text = decodeText(buffer, fileName).replace(/\r\n?/g, '\n');
+  const text = decodeText(buffer, { fileName, currency }).replace(/\r\n?/g, '\n');
   const format = findFormat(TEXT_SIGNATURES, text.slice(0, SIGNATURE_LENGTH)) ?? 'csv';
   switch (format) {
     case 'csv':
