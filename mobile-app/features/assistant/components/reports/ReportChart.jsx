@@ -14,14 +14,12 @@ export function MonthChart({ report: { rows, currency }, title }) {
     <BarChart
       currency={currency}
       series={[{ key: 'amountMinor', label: title, tone: 'primary' }]}
-      groups={rows
-        .slice(-MAX_BAR_COUNT)
-        .map(({ month, amountMinor }) => ({
-          id: month,
-          label: formatDate(month, 'monthShort'),
-          fullLabel: formatDate(month, 'monthYear'),
-          amountMinor,
-        }))}
+      groups={rows.slice(-MAX_BAR_COUNT).map(({ month, amountMinor }) => ({
+        id: month,
+        label: formatDate(month, 'monthShort'),
+        fullLabel: formatDate(month, 'monthYear'),
+        amountMinor,
+      }))}
     />
   );
 }
