@@ -1,4 +1,5 @@
 import fs from 'node:fs';
+import os from 'node:os';
 import path from 'node:path';
 import { setTimeout as sleep } from 'node:timers/promises';
 import { parseArgs } from 'node:util';
@@ -21,11 +22,21 @@ function reloadFunctionsOnChange() {
   }
 }
 
-async function printAddressesWhenReady() {
+function listLanAddresses() {
+  return Object.values(os.networkInterfaces())
+    .flat()
+    .filter(({ family, internal }) => family === 'IPv4' && !internal)
+    .map(({ address }) => address);
+}
+
+async function printAddressesWhenReady(lanAddresses) {
   const appUrl = `http://localhost:${DEFAULT_PORTS.app}`;
   while (!(await fetch(appUrl).catch(() => null))) await sleep(250);
   console.log('\nKinpurse is running. Press Ctrl-C to stop it.');
   console.log(`  App:        ${appUrl}`);
+  for (const address of lanAddresses) {
+    console.log(`  Phone:      exp://${address}:${DEFAULT_PORTS.app}`);
+  }
   console.log(`  Mail inbox: http://${LOOPBACK_HOST}:${DEFAULT_PORTS.inbox}\n`);
 }
 
@@ -47,6 +58,6 @@ runScript(async () => {
 
   const hostOption = options.lan ? '--lan' : '--localhost';
   const expo = startExpo(['start', '--port', String(DEFAULT_PORTS.app), hostOption]);
-  printAddressesWhenReady();
+  printAddressesWhenReady(options.lan ? listLanAddresses() : []);
   return (await expo).exitCode;
 });
