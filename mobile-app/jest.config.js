@@ -38,6 +38,8 @@ function createPhoneProject(platform) {
 
 module.exports = {
   testTimeout: 60_000,
+  // Restarts a worker that has accumulated the module graphs of many test files.
+  workerIdleMemoryLimit: '1500MB',
   projects: [
     createPhoneProject('ios'),
     createPhoneProject('android'),
