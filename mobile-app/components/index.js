@@ -1,3 +1,4 @@
+export { AddButton } from './controls/AddButton';
 export { Button } from './controls/Button';
 export { Chip, ChipRow } from './controls/Chip';
 export { HideAmountsButton } from './controls/HideAmountsButton';

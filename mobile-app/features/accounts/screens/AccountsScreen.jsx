@@ -4,7 +4,7 @@ import Wallet from 'lucide-react-native/icons/wallet';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { EmptyState, IconButton, Screen, Section, SegmentedControl } from '../../../components';
+import { AddButton, EmptyState, Screen, Section, SegmentedControl } from '../../../components';
 import { useDocuments, useSession } from '../../../services';
 import { AccountList } from '../components/AccountList';
 import { TotalBalance } from '../components/TotalBalance';
@@ -27,15 +27,7 @@ export function AccountsScreen() {
   return (
     <Screen
       title={t('title')}
-      actions={
-        <IconButton
-          icon={Plus}
-          tone="primary"
-          variant="tinted"
-          label={t('form.newTitle')}
-          onPress={openNewAccount}
-        />
-      }
+      actions={<AddButton label={t('form.newTitle')} onPress={openNewAccount} />}
     >
       {allAccounts.length > 0 && (
         <SegmentedControl

@@ -3,7 +3,7 @@ import PiggyBank from 'lucide-react-native/icons/piggy-bank';
 import Plus from 'lucide-react-native/icons/plus';
 import { useTranslation } from 'react-i18next';
 
-import { Card, EmptyState, IconButton, Screen, Section, SkeletonList } from '../../../components';
+import { AddButton, Card, EmptyState, Screen, Section, SkeletonList } from '../../../components';
 import { GoalRow } from '../components/GoalRow';
 import { useGoals } from '../hooks/useGoals';
 
@@ -19,10 +19,7 @@ export function GoalsScreen() {
   const archivedGoals = goals?.filter((goal) => goal.archived) ?? [];
   const addAction = { icon: Plus, label: t('add'), onPress: () => router.navigate('/goals/new') };
   return (
-    <Screen
-      title={t('title')}
-      actions={goals?.length > 0 && <IconButton variant="tinted" tone="primary" {...addAction} />}
-    >
+    <Screen title={t('title')} actions={goals?.length > 0 && <AddButton {...addAction} />}>
       {!goals && <SkeletonList />}
       {goals?.length === 0 && (
         <EmptyState

@@ -1,8 +1,7 @@
-import Plus from 'lucide-react-native/icons/plus';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Card, IconButton, Screen, SegmentedControl, SkeletonList } from '../../../components';
+import { AddButton, Card, Screen, SegmentedControl, SkeletonList } from '../../../components';
 import { useDocuments, useIsCollectionLoaded } from '../../../services';
 import { AgendaView } from '../components/AgendaView';
 import { CalendarView } from '../components/CalendarView';
@@ -19,18 +18,7 @@ export function ScheduledScreen() {
   const { t } = useTranslation('schedules');
   const isLoaded = useIsCollectionLoaded('schedules');
   return (
-    <Screen
-      title={t('title')}
-      actions={
-        <IconButton
-          icon={Plus}
-          variant="tinted"
-          tone="primary"
-          label={t('add')}
-          onPress={openNewSchedule}
-        />
-      }
-    >
+    <Screen title={t('title')} actions={<AddButton label={t('add')} onPress={openNewSchedule} />}>
       {isLoaded ? <ScheduledContent /> : <SkeletonList rowCount={6} />}
     </Screen>
   );
